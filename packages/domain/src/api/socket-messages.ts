@@ -1,0 +1,35 @@
+import * as v from 'valibot';
+
+import { idSchema } from '../records';
+import { SECOND_MS } from '../time';
+
+export const SOCKET_PATH = '/socket';
+export const MAX_SOCKET_FRAME_BYTES = 128 * 1024;
+
+/** The client pings at this interval. Each side closes a socket that is silent for the timeout. */
+export const SOCKET_PING_INTERVAL_MS = 15 * SECOND_MS;
+export const SOCKET_IDLE_TIMEOUT_MS = 40 * SECOND_MS;
+
+export const SOCKET_CLOSE_CODES = {
+  serviceRestart: 1012,
+  invalidMessage: 4400,
+  unauthorized: 4401,
+  idleTimeout: 4408,
+  rateLimited: 4429,
+} as const;
+
+export const clientMessageSchema = v.variant('type', [
+  /** The first message. A token in the URL would reach proxy logs. */
+  v.object({ type: v.literal('authenticate'), token: v.string() }),
+  v.object({ type: v.literal('ping') }),
+]);
+export type ClientMessage = v.InferOutput<typeof clientMessageSchema>;
+
+export const serverMessageSchema = v.variant('type', [
+  v.object({ type: v.literal('authenticated') }),
+  v.object({ type: v.literal('pong') }),
+  v.object({ type: v.literal('records_changed'), ownerId: idSchema }),
+  /** The profile, or who shares a log with this account, has changed. */
+  v.object({ type: v.literal('account_changed') }),
+]);
+export type ServerMessage = v.InferOutput<typeof serverMessageSchema>;

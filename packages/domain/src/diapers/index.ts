@@ -1,0 +1,2 @@
+export * from './diaper-counts';
+export * from './stool-colors';

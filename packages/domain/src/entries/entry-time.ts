@@ -1,0 +1,34 @@
+import * as v from 'valibot';
+
+import type { EntryContent } from '../records';
+import { getElapsedSeconds, getLocalDate, type LocalDate } from '../time';
+import { MAX_FUTURE_ENTRY_MS } from '../units';
+
+/** Validates a form's time field. The input null stands for "Now" and is read at save time. */
+export function createEntryTimeSchema(
+  getNow: () => number,
+): v.GenericSchema<number | null, number> {
+  return v.pipe(
+    v.nullable(v.number(), getNow),
+    v.check(
+      (time) => time <= getNow() + MAX_FUTURE_ENTRY_MS,
+      'Choose a time that is not in the future',
+    ),
+  );
+}
+
+/** Returns the day to which an entry belongs. A growth date is the same in every time zone. */
+export function getEntryDate(entry: EntryContent, timeZone: string): LocalDate {
+  return entry.type === 'growth' ? entry.payload.date : getLocalDate(entry.occurredAt, timeZone);
+}
+
+/** Returns null for an entry that is an instant, and for a pump session without an end. */
+export function getEntryDurationSeconds(entry: EntryContent): number | null {
+  if (entry.type === 'feed') {
+    return entry.payload.leftSeconds + entry.payload.rightSeconds;
+  }
+  if (entry.type === 'pump_session' && entry.payload.endedAt !== null) {
+    return getElapsedSeconds(entry.occurredAt, entry.payload.endedAt);
+  }
+  return entry.type === 'sleep' ? entry.payload.durationSeconds : null;
+}

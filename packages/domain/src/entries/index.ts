@@ -1,0 +1,3 @@
+export * from './describe-entry';
+export * from './entry-time';
+export * from './entry-totals';

@@ -1,0 +1,5 @@
+export * from './payloads';
+export * from './primitives';
+export * from './record';
+export * from './record-changes';
+export * from './validate-record';
