@@ -1,0 +1,5 @@
+import type { FastifyInstance } from 'fastify';
+
+export function registerArticleRoutes(app: FastifyInstance): void {
+  app.get('/articles', () => ({ articles: [] }));
+}

@@ -1,0 +1,93 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+import { DAY_MS, type Profile } from '@baby-tracker/domain';
+import { eq } from 'drizzle-orm';
+
+import type { Executor } from '../database/database';
+import type { ServerContext } from '../server-context';
+import { sessions } from './tables';
+
+export const SESSION_LIFETIME_MS = 90 * DAY_MS;
+/** The expiry slides at most once in this interval, so that most requests write nothing. */
+const SESSION_RENEWAL_INTERVAL_MS = DAY_MS;
+const TOKEN_BYTE_COUNT = 32;
+
+export interface Session {
+  tokenHash: string;
+  profile: Profile;
+}
+
+type Authentication =
+  | { status: 'authenticated'; session: Session }
+  | { status: 'unauthorized' }
+  | { status: 'account_deleted' };
+
+// Every request runs this query, so it is a named statement that PostgreSQL plans once.
+const SELECT_SESSION = {
+  name: 'select_session',
+  text: `
+    SELECT expires_at AS "expiresAt", (
+      SELECT json_build_object('id', id, 'email', email, 'role', role, 'displayName', display_name)
+      FROM profiles WHERE id = account_id
+    ) AS profile
+    FROM sessions WHERE token_hash = $1`,
+};
+
+export function hashToken(token: string): string {
+  return createHash('sha256').update(token).digest('base64url');
+}
+
+/** Returns the session token. Only its hash is stored. */
+export async function createSession(
+  executor: Executor,
+  accountId: string,
+  now: number,
+): Promise<string> {
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  await executor
+    .insert(sessions)
+    .values({
+      tokenHash: hashToken(token),
+      accountId,
+      expiresAt: new Date(now + SESSION_LIFETIME_MS),
+    });
+  return token;
+}
+
+export async function authenticateToken(
+  { clock, database }: ServerContext,
+  token: string,
+): Promise<Authentication> {
+  const now = clock.getNow();
+  const tokenHash = hashToken(token);
+  const result = await database.$client.query<{ expiresAt: Date; profile: Profile | null }>({
+    ...SELECT_SESSION,
+    values: [tokenHash],
+  });
+  const [row] = result.rows;
+  if (row === undefined) {
+    return { status: 'unauthorized' };
+  }
+  if (row.profile === null) {
+    return { status: 'account_deleted' };
+  }
+  const remainingMs = row.expiresAt.getTime() - now;
+  if (remainingMs <= 0) {
+    return { status: 'unauthorized' };
+  }
+  if (remainingMs < SESSION_LIFETIME_MS - SESSION_RENEWAL_INTERVAL_MS) {
+    await database
+      .update(sessions)
+      .set({ expiresAt: new Date(now + SESSION_LIFETIME_MS) })
+      .where(eq(sessions.tokenHash, tokenHash));
+  }
+  return { status: 'authenticated', session: { tokenHash, profile: row.profile } };
+}
+
+export async function revokeSession(
+  { database, socketHub }: ServerContext,
+  session: Session,
+): Promise<void> {
+  await database.delete(sessions).where(eq(sessions.tokenHash, session.tokenHash));
+  await socketHub.disconnectAccount(session.profile.id, session.tokenHash);
+}

@@ -1,0 +1,95 @@
+import { HOUR_MS, MAX_SOCKET_FRAME_BYTES, MINUTE_MS } from '@baby-tracker/domain';
+import rateLimit from '@fastify/rate-limit';
+import websocket from '@fastify/websocket';
+import Fastify, { type FastifyInstance } from 'fastify';
+
+import { registerAccountRoutes } from './accounts/account-routes';
+import { registerArticleRoutes } from './articles/article-routes';
+import { registerAuthRoutes } from './auth/auth-routes';
+import { deleteExpiredSignInCodes } from './auth/sign-in-codes';
+import { registerCaregiverRoutes } from './caregivers/caregiver-routes';
+import type { Config } from './config';
+import { createDatabase } from './database/database';
+import { deleteExpiredUsage } from './database/usage-counters';
+import { registerErrorHandlers } from './http/error-handling';
+import { HttpError } from './http/http-error';
+import { logSerializers } from './http/log-serializers';
+import { registerRepeatingTask } from './http/repeating-task';
+import { createRouter } from './http/router';
+import { createMailer } from './mail/mailer';
+import { SocketHub } from './realtime/socket-hub';
+import { registerSocketRoute } from './realtime/socket-route';
+import type { Clock, ServerContext } from './server-context';
+import { initializeRestoreGeneration } from './sync/logs';
+import { registerSyncRoutes } from './sync/sync-routes';
+
+export const MAX_BODY_BYTES = 128 * 1024;
+
+export interface ServerDependencies {
+  config: Config;
+  clock: Clock;
+  logStream: { write: (line: string) => void };
+}
+
+async function createContext(
+  app: FastifyInstance,
+  { config, clock }: ServerDependencies,
+): Promise<ServerContext> {
+  const logger = app.log;
+  const database = createDatabase(config.DATABASE_URL, (error) =>
+    logger.warn({ err: error }, 'database connection failed'),
+  );
+  await initializeRestoreGeneration(database);
+  const socketHub = new SocketHub(database, logger);
+  const stopListening = await socketHub.startListening(config.DATABASE_URL);
+  app.addHook('onClose', async () => {
+    await stopListening();
+    await database.$client.end();
+  });
+  return { config, clock, database, logger, mailer: createMailer(config), socketHub };
+}
+
+/** Builds the server on a database that is already migrated. The caller starts it listening. */
+export async function buildServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
+  const { config, logStream } = dependencies;
+  const app = Fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 2 * MINUTE_MS,
+    trustProxy: config.TRUSTED_PROXIES ?? false,
+    logger: { level: config.LOG_LEVEL, serializers: logSerializers, stream: logStream },
+  });
+  const context = await createContext(app, dependencies);
+
+  registerErrorHandlers(app);
+  await app.register(websocket, { options: { maxPayload: MAX_SOCKET_FRAME_BYTES } });
+  await app.register(rateLimit, {
+    max: config.REQUESTS_PER_MINUTE,
+    timeWindow: MINUTE_MS,
+    errorResponseBuilder: () =>
+      new HttpError(429, 'rate_limited', 'Too many requests. Please try again in a minute.'),
+  });
+
+  const router = createRouter(app, context);
+  registerAuthRoutes(router, context);
+  registerAccountRoutes(router, context);
+  registerSyncRoutes(router, context);
+  registerCaregiverRoutes(router, context);
+  registerArticleRoutes(app);
+  registerSocketRoute(app, context);
+
+  app.get('/health', { logLevel: 'warn' }, async () => {
+    await context.database.$client.query('SELECT 1');
+    return { status: 'ok' };
+  });
+
+  registerRepeatingTask(app, {
+    name: 'delete expired rows',
+    intervalMs: HOUR_MS,
+    runTask: async () => {
+      await deleteExpiredSignInCodes(context);
+      await deleteExpiredUsage(context.database, context.clock.getNow());
+    },
+  });
+
+  return app;
+}

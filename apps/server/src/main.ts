@@ -1,0 +1,19 @@
+import closeWithGrace from 'close-with-grace';
+
+import { buildServer } from './build-server';
+import { loadConfigOrExit } from './config';
+import { migrateDatabase } from './database/database';
+
+const config = loadConfigOrExit();
+await migrateDatabase(config.DATABASE_URL);
+
+const app = await buildServer({ config, clock: { getNow: Date.now }, logStream: process.stdout });
+
+closeWithGrace({ logger: app.log }, async ({ err }) => {
+  if (err !== undefined) {
+    app.log.fatal({ err }, 'uncaught error');
+  }
+  await app.close();
+});
+
+await app.listen({ host: config.HOST, port: config.PORT });

@@ -1,0 +1,50 @@
+import pg from 'pg';
+
+const RECONNECT_DELAY_MS = 500;
+
+interface ListenerOptions {
+  databaseUrl: string;
+  channel: string;
+  onNotification: (payload: string) => void;
+  /** Notifications sent while the connection was down are lost. */
+  onReconnect: () => void;
+  onError: (error: unknown) => void;
+}
+
+/** Listens on a PostgreSQL channel, reconnecting as needed. Returns the function that stops it. */
+export async function startNotificationListener(
+  options: ListenerOptions,
+): Promise<() => Promise<void>> {
+  let isStopped = false;
+  let reconnectTimer: NodeJS.Timeout | undefined;
+  let client: pg.Client;
+
+  async function connectClient(): Promise<void> {
+    client = new pg.Client({ connectionString: options.databaseUrl, keepAlive: true });
+    client.on('error', options.onError);
+    client.on('notification', ({ payload }) => options.onNotification(payload ?? ''));
+    await client.connect();
+    await client.query(`LISTEN ${client.escapeIdentifier(options.channel)}`);
+    client.once('end', scheduleReconnect);
+  }
+
+  function scheduleReconnect(): void {
+    if (isStopped) {
+      return;
+    }
+    reconnectTimer = setTimeout(() => {
+      connectClient().then(options.onReconnect, (error: unknown) => {
+        options.onError(error);
+        void client.end();
+        scheduleReconnect();
+      });
+    }, RECONNECT_DELAY_MS);
+  }
+
+  await connectClient();
+  return async () => {
+    isStopped = true;
+    clearTimeout(reconnectTimer);
+    await client.end();
+  };
+}

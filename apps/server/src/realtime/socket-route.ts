@@ -1,0 +1,95 @@
+import {
+  clientMessageSchema,
+  parseJsonAs,
+  SECOND_MS,
+  SOCKET_CLOSE_CODES,
+  SOCKET_IDLE_TIMEOUT_MS,
+  SOCKET_PATH,
+  type ClientMessage,
+  type ServerMessage,
+} from '@baby-tracker/domain';
+import type { WebSocket } from '@fastify/websocket';
+import type { FastifyInstance } from 'fastify';
+
+import { authenticateToken } from '../auth/sessions';
+import type { ServerContext } from '../server-context';
+import type { SocketConnection } from './socket-hub';
+
+export const MAX_MESSAGES_PER_WINDOW = 300;
+const MESSAGE_WINDOW_MS = 10 * SECOND_MS;
+
+function serveSocket(socket: WebSocket, context: ServerContext): void {
+  let connection: SocketConnection | null = null;
+  let messageQueue = Promise.resolve();
+  let windowMessageCount = 0;
+
+  const idleTimer = setTimeout(
+    () => socket.close(SOCKET_CLOSE_CODES.idleTimeout),
+    SOCKET_IDLE_TIMEOUT_MS,
+  );
+  const windowTimer = setInterval(() => {
+    windowMessageCount = 0;
+  }, MESSAGE_WINDOW_MS);
+
+  function sendMessage(message: ServerMessage): void {
+    socket.send(JSON.stringify(message));
+  }
+
+  async function authenticateSocket(message: ClientMessage): Promise<void> {
+    const authentication =
+      message.type === 'authenticate' ? await authenticateToken(context, message.token) : null;
+    if (authentication?.status !== 'authenticated' || socket.readyState !== socket.OPEN) {
+      socket.close(SOCKET_CLOSE_CODES.unauthorized);
+      return;
+    }
+    connection = {
+      session: authentication.session,
+      sendMessage,
+      closeSocket: (closeCode) => socket.close(closeCode),
+    };
+    socket.once('close', context.socketHub.addConnection(connection));
+    sendMessage({ type: 'authenticated' });
+  }
+
+  async function handleMessage(text: string): Promise<void> {
+    if (socket.readyState !== socket.OPEN) {
+      return;
+    }
+    const message = parseJsonAs(clientMessageSchema, text);
+    if (message === null) {
+      socket.close(SOCKET_CLOSE_CODES.invalidMessage, 'Expected a JSON message of a known type');
+    } else if (connection === null) {
+      await authenticateSocket(message);
+    } else if (message.type === 'ping') {
+      sendMessage({ type: 'pong' });
+    }
+  }
+
+  socket.on('message', (data: Buffer) => {
+    idleTimer.refresh();
+    windowMessageCount += 1;
+    if (windowMessageCount > MAX_MESSAGES_PER_WINDOW) {
+      socket.close(
+        SOCKET_CLOSE_CODES.rateLimited,
+        `At most ${MAX_MESSAGES_PER_WINDOW} messages in ${MESSAGE_WINDOW_MS} ms`,
+      );
+      return;
+    }
+    // Messages are handled one at a time, so that they take effect in the order sent.
+    messageQueue = messageQueue
+      .then(() => handleMessage(data.toString()))
+      .catch((error: unknown) => {
+        context.logger.error({ err: error }, 'handling a socket message failed');
+        socket.close(SOCKET_CLOSE_CODES.serviceRestart);
+      });
+  });
+
+  socket.once('close', () => {
+    clearTimeout(idleTimer);
+    clearInterval(windowTimer);
+  });
+}
+
+export function registerSocketRoute(app: FastifyInstance, context: ServerContext): void {
+  app.get(SOCKET_PATH, { websocket: true }, (socket) => serveSocket(socket, context));
+}

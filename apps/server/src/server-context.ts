@@ -1,0 +1,21 @@
+import type { FastifyBaseLogger } from 'fastify';
+
+import type { Config } from './config';
+import type { Database } from './database/database';
+import type { Mailer } from './mail/mailer';
+import type { SocketHub } from './realtime/socket-hub';
+
+export interface Clock {
+  /** Epoch milliseconds. */
+  getNow: () => number;
+}
+
+/** What every route and background task works with. */
+export interface ServerContext {
+  config: Config;
+  clock: Clock;
+  database: Database;
+  logger: FastifyBaseLogger;
+  mailer: Mailer;
+  socketHub: SocketHub;
+}

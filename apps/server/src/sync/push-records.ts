@@ -1,0 +1,78 @@
+import {
+  MAX_CLOCK_SKEW_MS,
+  validateRecord,
+  type PushResult,
+  type SyncRecord,
+} from '@baby-tracker/domain';
+
+import type { ServerContext } from '../server-context';
+import { readRecordsById, type LogAccess } from './read-records';
+import { upsertRecords } from './upsert-records';
+
+type RecordCheck = PushResult | { status: 'valid'; record: SyncRecord };
+
+function checkRecords(
+  inputs: unknown[],
+  { ownerId, accountId }: LogAccess,
+  now: number,
+): RecordCheck[] {
+  const seenIds = new Set<string>();
+  return inputs.map((input) => {
+    const validation = validateRecord(input);
+    if (validation.status === 'invalid') {
+      return { status: 'rejected', reason: validation.reason };
+    }
+    const { record } = validation;
+    if (record.ownerId !== ownerId) {
+      return { status: 'rejected', reason: 'record.ownerId must equal request.ownerId' };
+    }
+    if (record.babyId === null && accountId !== ownerId) {
+      return { status: 'rejected', reason: 'record.babyId is required from a caregiver' };
+    }
+    if (seenIds.has(record.id)) {
+      return { status: 'rejected', reason: 'record.id occurs twice in request.records' };
+    }
+    seenIds.add(record.id);
+    return record.updatedAt > now + MAX_CLOCK_SKEW_MS
+      ? { status: 'clock_skew', serverTime: now }
+      : validation;
+  });
+}
+
+/** Returns one result for each of `inputs`, or null if the account is not a member of the log. */
+export async function pushRecords(
+  { clock, database, socketHub }: ServerContext,
+  access: LogAccess,
+  inputs: unknown[],
+): Promise<PushResult[] | null> {
+  const checks = checkRecords(inputs, access, clock.getNow());
+  const validRecords = checks
+    .filter((check) => check.status === 'valid')
+    .map(({ record }) => record);
+  const upsert = await upsertRecords(database, access, validRecords);
+  if (upsert === null) {
+    return null;
+  }
+  // A retry announces too, in case the first attempt committed but ended before it announced.
+  void socketHub.sendToAccounts(upsert.memberIds, {
+    type: 'records_changed',
+    ownerId: access.ownerId,
+  });
+
+  const writtenIds = new Set(upsert.writtenIds);
+  const losingIds = validRecords.map(({ id }) => id).filter((id) => !writtenIds.has(id));
+  const winningRecords = await readRecordsById(database, access, losingIds);
+
+  return checks.map((check) => {
+    if (check.status !== 'valid') {
+      return check;
+    }
+    if (writtenIds.has(check.record.id)) {
+      return { status: 'accepted' };
+    }
+    const record = winningRecords.get(check.record.id);
+    return record === undefined
+      ? { status: 'rejected', reason: 'record.id belongs to a record that is not shared' }
+      : { status: 'superseded', record };
+  });
+}

@@ -1,0 +1,60 @@
+import { listLogsEndpoint, pullEndpoint, pushEndpoint } from '@baby-tracker/domain';
+
+import { HttpError } from '../http/http-error';
+import type { Router } from '../http/router';
+import type { ServerContext } from '../server-context';
+import { getRestoreGeneration, listReadableLogs } from './logs';
+import { pushRecords } from './push-records';
+import { readRecordPage } from './read-records';
+
+/** Fits a full batch in which every note has the maximum length in 4-byte characters. */
+export const MAX_PUSH_BODY_BYTES = 16 * 1024 * 1024;
+
+function createForbiddenLogError(): HttpError {
+  return new HttpError(403, 'forbidden', 'request.ownerId is not a log shared with this account');
+}
+
+export function registerSyncRoutes(router: Router, context: ServerContext): void {
+  const { clock, database } = context;
+
+  router.addEndpoint(listLogsEndpoint, async ({ session }) => ({
+    restoreGeneration: await getRestoreGeneration(database),
+    logs: await listReadableLogs(database, session.profile.id),
+    serverTime: clock.getNow(),
+  }));
+
+  router.addEndpoint(
+    pushEndpoint,
+    async ({ input, session }) => {
+      const access = { ownerId: input.ownerId, accountId: session.profile.id };
+      const results = await pushRecords(context, access, input.records);
+      if (results === null) {
+        throw createForbiddenLogError();
+      }
+      return { results };
+    },
+    { bodyLimit: MAX_PUSH_BODY_BYTES },
+  );
+
+  router.addEndpoint(pullEndpoint, async ({ input, session }) => {
+    const access = { ownerId: input.ownerId, accountId: session.profile.id };
+    const logs = await listReadableLogs(database, access.accountId);
+    const log = logs.find(({ ownerId }) => ownerId === input.ownerId);
+    if (log === undefined) {
+      throw createForbiddenLogError();
+    }
+    if (input.restoreGeneration !== (await getRestoreGeneration(database))) {
+      throw new HttpError(
+        409,
+        'restore_generation_changed',
+        'request.restoreGeneration predates a restore',
+      );
+    }
+    const page = await readRecordPage(database, access, input.syncVersion);
+    // Every version up to the counter was committed before the page was read, so the last page
+    // can move the cursor past versions that were superseded or that the caller cannot read.
+    return page.hasMore
+      ? page
+      : { ...page, syncVersion: Math.max(page.syncVersion, log.syncVersion) };
+  });
+}

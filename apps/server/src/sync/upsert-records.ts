@@ -1,0 +1,68 @@
+import type { SyncRecord } from '@baby-tracker/domain';
+
+import type { LogAccess } from './read-records';
+import type { Database } from '../database/database';
+
+interface UpsertResult {
+  writtenIds: string[];
+  /** The owner and the caregivers of the log. */
+  memberIds: string[];
+}
+
+// $1 is the owner, $2 the caller, $3 the record count and $4 the records as JSON.
+const UPSERT_RECORDS = {
+  name: 'upsert_records',
+  text: `
+    WITH log_caregivers AS (
+      -- The lock orders this push before or after the removal of a caregiver.
+      SELECT caregiver_id AS id FROM caregivers
+      WHERE owner_id = $1 AND caregiver_id IS NOT NULL FOR KEY SHARE
+    ), members AS (
+      SELECT array(SELECT id FROM log_caregivers) || $1::uuid AS ids
+    ), counter AS (
+      UPDATE sync_counters SET sync_version = sync_version + $3 FROM members
+      WHERE owner_id = $1 AND $2::uuid = ANY (members.ids)
+      RETURNING sync_version - $3 AS previous_version, members.ids AS member_ids
+    ), written AS (
+      INSERT INTO records AS stored (owner_id, id, type, baby_id, occurred_at, payload, created_by,
+        created_at, updated_at, updated_by_client_id, deleted_at, sync_version)
+      SELECT $1, id, type, "babyId", "occurredAt", payload,
+        CASE WHEN "createdBy" = ANY (member_ids) THEN "createdBy" END,
+        "createdAt", "updatedAt", "updatedByClientId", "deletedAt", previous_version + row_number() OVER ()
+      FROM counter, json_to_recordset($4) AS pushed (id uuid, type text, "babyId" uuid,
+        "occurredAt" bigint, payload json, "createdBy" uuid, "createdAt" bigint, "updatedAt" bigint,
+        "updatedByClientId" uuid, "deletedAt" bigint)
+      ON CONFLICT (owner_id, id) DO UPDATE SET
+        baby_id = excluded.baby_id, occurred_at = excluded.occurred_at, payload = excluded.payload,
+        created_by = CASE WHEN excluded.created_at = stored.created_at
+          THEN stored.created_by ELSE excluded.created_by END,
+        created_at = excluded.created_at, updated_at = excluded.updated_at,
+        updated_by_client_id = excluded.updated_by_client_id, deleted_at = excluded.deleted_at,
+        sync_version = excluded.sync_version
+      -- The earlier creation wins, then the later update, then the greater client ID.
+      WHERE (-excluded.created_at, excluded.updated_at, excluded.updated_by_client_id)
+          > (-stored.created_at, stored.updated_at, stored.updated_by_client_id)
+        AND excluded.type = stored.type
+        -- A caregiver cannot overwrite the parent's own records, or delete or restore a baby.
+        AND ($1 = $2 OR (stored.baby_id IS NOT NULL
+          AND (stored.type <> 'baby' OR coalesce(stored.deleted_at, excluded.deleted_at) IS NULL)))
+      RETURNING id
+    )
+    SELECT to_json(array(SELECT id FROM written)) AS "writtenIds", member_ids AS "memberIds" FROM counter`,
+};
+
+/**
+ * Writes each of `records` that wins over its stored version, in one statement.
+ * Returns null, having written nothing, if the account is not a member of the log.
+ */
+export async function upsertRecords(
+  database: Database,
+  { ownerId, accountId }: LogAccess,
+  records: SyncRecord[],
+): Promise<UpsertResult | null> {
+  const { rows } = await database.$client.query<UpsertResult>({
+    ...UPSERT_RECORDS,
+    values: [ownerId, accountId, records.length, JSON.stringify(records)],
+  });
+  return rows[0] ?? null;
+}
