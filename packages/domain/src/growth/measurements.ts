@@ -1,0 +1,53 @@
+import type { Entry, Payload } from '../records';
+import { countDaysBetween, type LocalDate } from '../time';
+import type { GrowthIndicator } from './indicators';
+
+export interface GrowthMeasurement {
+  indicator: GrowthIndicator;
+  date: LocalDate;
+  /** Kilograms for weight, otherwise centimeters. */
+  value: number;
+}
+
+export type GrowthEntry = Pick<Entry<'growth'>, 'payload' | 'occurredAt' | 'createdAt'>;
+
+const PAYLOAD_FIELDS = {
+  weight: 'weightKg',
+  length: 'heightCm',
+  head_circumference: 'headCm',
+} as const;
+
+/** Entries of one date can share `occurredAt` (local noon), so `createdAt` breaks the tie. */
+function compareEntries(first: GrowthEntry, second: GrowthEntry): number {
+  return (
+    countDaysBetween(second.payload.date, first.payload.date) ||
+    first.occurredAt - second.occurredAt ||
+    first.createdAt - second.createdAt
+  );
+}
+
+/**
+ * Returns the values of `indicator` in date order. Weights start with `baby.birthWeightKg`.
+ * An entry dated before `baby.birthDate`, which an edit of that date can cause, is omitted.
+ */
+export function listGrowthMeasurements(
+  baby: Payload<'baby'>,
+  indicator: GrowthIndicator,
+  entries: readonly GrowthEntry[],
+): GrowthMeasurement[] {
+  const { birthDate, birthWeightKg } = baby;
+  const measurements = entries
+    .filter(({ payload }) => payload.date >= birthDate)
+    .sort(compareEntries)
+    .flatMap(({ payload }) => {
+      const value = payload[PAYLOAD_FIELDS[indicator]];
+      return value === null ? [] : [{ indicator, date: payload.date, value }];
+    });
+  if (indicator !== 'weight' || birthWeightKg === null) {
+    return measurements;
+  }
+  return [
+    { indicator, date: birthDate, value: birthWeightKg },
+    ...measurements.filter(({ date, value }) => date !== birthDate || value !== birthWeightKg),
+  ];
+}
