@@ -1,1 +1,3 @@
-export {};
+export * from './describe-trend';
+export type { TrendMetric, TrendPartId } from './trend-metrics';
+export * from './trend-series';

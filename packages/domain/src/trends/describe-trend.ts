@@ -1,0 +1,151 @@
+import { formatCompactDuration, joinDetails, type Formatter } from '../format';
+import {
+  convertFromMetric,
+  convertToMetric,
+  DISPLAY_UNITS,
+  roundToDecimals,
+  UNIT_DEFINITIONS,
+} from '../units';
+import type { TrendMetric, TrendPartId } from './trend-metrics';
+import type { TrendDay, TrendDayCount, TrendSeries, TrendValue } from './trend-series';
+
+type Quantity = { kind: 'volume' } | { kind: 'duration' } | { kind: 'count'; noun: string };
+
+const QUANTITIES: Record<TrendMetric, Quantity> = {
+  pumpVolume: { kind: 'volume' },
+  pumpSessions: { kind: 'count', noun: 'session' },
+  feeds: { kind: 'count', noun: 'feed' },
+  nursingMinutes: { kind: 'duration' },
+  bottleVolume: { kind: 'volume' },
+  diapers: { kind: 'count', noun: 'diaper' },
+  sleepMinutes: { kind: 'duration' },
+};
+
+export const TREND_PART_LABELS: Record<TrendPartId, string> = {
+  left: 'Left',
+  right: 'Right',
+  unsplit: 'Not split',
+  breast: 'Breast',
+  bottle: 'Bottle',
+  wet: 'Wet',
+  dirty: 'Dirty',
+};
+
+const PREVIOUS_PERIOD_LABELS: Record<TrendDayCount, string> = {
+  7: 'last week',
+  30: 'the 30 days before',
+};
+
+export interface TrendDescription {
+  /** "318 ml", "8.5 feeds", "1h 34m" or "Not recorded". */
+  title: string;
+  /** "7 breast · 1.5 bottle". Empty for a metric without parts. */
+  detail: string;
+}
+
+/** Rounds a mean to the precision that is shown. The result is in the unit of `amount`. */
+function roundAmount(metric: TrendMetric, amount: number, { units }: Formatter): number {
+  switch (QUANTITIES[metric].kind) {
+    case 'volume': {
+      const unit = DISPLAY_UNITS[units].volume;
+      const { displayDecimals } = UNIT_DEFINITIONS[unit];
+      const displayValue = roundToDecimals(convertFromMetric(amount, unit), displayDecimals);
+      return convertToMetric(displayValue, unit);
+    }
+    case 'duration':
+      return Math.round(amount);
+    case 'count':
+      return roundToDecimals(amount, 1);
+  }
+}
+
+function formatAmount(metric: TrendMetric, amount: number, formatter: Formatter): string {
+  switch (QUANTITIES[metric].kind) {
+    case 'volume':
+      return formatter.formatVolume(amount);
+    case 'duration':
+      return formatCompactDuration(amount * 60);
+    case 'count':
+      return formatter.formatNumber(amount);
+  }
+}
+
+function formatTotal(metric: TrendMetric, total: number, formatter: Formatter): string {
+  const quantity = QUANTITIES[metric];
+  const amountText = formatAmount(metric, total, formatter);
+  if (quantity.kind !== 'count') {
+    return amountText;
+  }
+  return `${amountText} ${quantity.noun}${total === 1 ? '' : 's'}`;
+}
+
+/** Omits parts of 0, and an unsplit volume that would only repeat the total. */
+function formatParts(
+  metric: TrendMetric,
+  parts: TrendValue['parts'],
+  formatter: Formatter,
+): string {
+  const nonZeroParts = parts.filter(({ amount }) => amount > 0);
+  if (nonZeroParts.every(({ id }) => id === 'unsplit')) {
+    return '';
+  }
+  return joinDetails(
+    nonZeroParts.map(
+      ({ id, amount }) =>
+        `${formatAmount(metric, amount, formatter)} ${TREND_PART_LABELS[id].toLowerCase()}`,
+    ),
+  );
+}
+
+export function describeTrendDay(
+  metric: TrendMetric,
+  { value, hasMissingVolume }: TrendDay,
+  formatter: Formatter,
+): TrendDescription {
+  if (value === null) {
+    return { title: 'Not recorded', detail: '' };
+  }
+  if (hasMissingVolume && value.total === 0) {
+    return { title: 'Volume missing', detail: '' };
+  }
+  const totalText = formatTotal(metric, value.total, formatter);
+  return hasMissingVolume
+    ? { title: `At least ${totalText}`, detail: 'Volume missing' }
+    : { title: totalText, detail: formatParts(metric, value.parts, formatter) };
+}
+
+/** Describes the average of one day. Returns null if `average` is null. */
+export function describeTrendAverage(
+  { metric, average }: TrendSeries,
+  formatter: Formatter,
+): TrendDescription | null {
+  if (average === null) {
+    return null;
+  }
+  const roundedParts = average.parts.map(({ id, amount }) => ({
+    id,
+    amount: roundAmount(metric, amount, formatter),
+  }));
+  return {
+    title: formatTotal(metric, roundAmount(metric, average.total, formatter), formatter),
+    detail: formatParts(metric, roundedParts, formatter),
+  };
+}
+
+/** "24 ml more than last week", "1.5 fewer than last week". Returns null if `change` is null. */
+export function describeTrendChange(
+  { metric, dayCount, change }: TrendSeries,
+  formatter: Formatter,
+): string | null {
+  if (change === null) {
+    return null;
+  }
+  const periodLabel = PREVIOUS_PERIOD_LABELS[dayCount];
+  const magnitude = roundAmount(metric, Math.abs(change), formatter);
+  if (magnitude === 0) {
+    return `Same as ${periodLabel}`;
+  }
+  const decreaseLabel = QUANTITIES[metric].kind === 'count' ? 'fewer' : 'less';
+  const direction = change > 0 ? 'more' : decreaseLabel;
+  return `${formatAmount(metric, magnitude, formatter)} ${direction} than ${periodLabel}`;
+}
