@@ -1,0 +1,141 @@
+import { getOppositeSide } from '../../feeding';
+import type { BottleContent } from '../../records';
+import { getCell, hasColumns, type CsvRow, type CsvTable } from '../csv-table';
+import {
+  appendDetails,
+  buildBottleDraft,
+  buildDiaperDraft,
+  buildFeedDraft,
+  buildGrowthDraft,
+  buildMedicineDraft,
+  buildPumpDraft,
+  buildSleepDraft,
+  buildTemperatureDraft,
+  parseSide,
+} from '../entry-drafts';
+import { createUnsupportedTypeError, RowError } from '../import-errors';
+import type { EntryDraft, ImportFormat, RowContent } from '../import-format';
+import { readDuration, readQuantity } from '../number-cells';
+import type { TimeReader } from '../time-reader';
+
+type DraftReader = (row: CsvRow, note: string, occurredAt: number) => EntryDraft;
+
+/** The columns that do not tell which type of entry a file holds. */
+const GENERIC_COLUMN_PATTERN = /^(?:baby|time|note|amount|duration)\b|^$/;
+/** Finds the last type in a file name, since the child's name comes first. */
+const FILE_TYPE_PATTERN = /.*(formula|expressed|pumped|sleep)(?![a-z])/;
+
+const BOTTLE_CONTENTS_BY_FILE_TYPE = new Map<string, BottleContent>([
+  ['formula', 'formula'],
+  ['expressed', 'breast_milk'],
+  ['pumped', 'breast_milk'],
+]);
+
+function readFeed(row: CsvRow, note: string): EntryDraft {
+  const startSide = parseSide(getCell(row, 'start side'));
+  return buildFeedDraft({
+    leftSeconds: readDuration(row, 'left duration', 'minutes'),
+    rightSeconds: readDuration(row, 'right duration', 'minutes'),
+    lastSide: startSide === null ? null : getOppositeSide(startSide),
+    note,
+  });
+}
+
+function readPumpSession(row: CsvRow, note: string, occurredAt: number): EntryDraft {
+  const totalSeconds = readDuration(row, 'total duration', 'minutes') ?? 0;
+  const leftSeconds = readDuration(row, 'left duration', 'minutes') ?? 0;
+  const rightSeconds = readDuration(row, 'right duration', 'minutes') ?? 0;
+  return buildPumpDraft({
+    occurredAt,
+    durationSeconds: totalSeconds || leftSeconds + rightSeconds,
+    leftMl: readQuantity(row, 'left amount', 'volume'),
+    rightMl: readQuantity(row, 'right amount', 'volume'),
+    totalMl: readQuantity(row, 'total amount', 'volume') ?? readQuantity(row, 'amount', 'volume'),
+    note,
+  });
+}
+
+function readMedicine(row: CsvRow, note: string): EntryDraft {
+  // The column that holds the dose's unit has no title.
+  const dose = `${getCell(row, 'amount')} ${getCell(row, '')}`;
+  const name = getCell(row, 'medication name') || getCell(row, 'medication');
+  return buildMedicineDraft(name, dose, appendDetails(note, [getCell(row, 'description')]));
+}
+
+function createFailingReader(error: RowError): DraftReader {
+  return () => {
+    throw error;
+  };
+}
+
+/** Supplements also have "Amount" and activities "Duration", but beside a column of their own. */
+function selectBottleOrSleepReader({ fileName, columns }: CsvTable): DraftReader {
+  const fileType = FILE_TYPE_PATTERN.exec(fileName.toLowerCase())?.[1] ?? '';
+  const content = BOTTLE_CONTENTS_BY_FILE_TYPE.get(fileType);
+  const typeTitle = [...columns].find(([name]) => !GENERIC_COLUMN_PATTERN.test(name))?.[1].title;
+  if (columns.has('amount') && content !== undefined) {
+    return (row, note) => buildBottleDraft(readQuantity(row, 'amount', 'volume'), content, note);
+  }
+  if (columns.has('duration') && (fileType === 'sleep' || typeTitle === undefined)) {
+    return (row, note) => buildSleepDraft(readDuration(row, 'duration', 'minutes'), note);
+  }
+  if (columns.has('amount') && typeTitle === undefined) {
+    const reason =
+      'Only the file’s name says what was in this bottle. End the name with “_formula.csv” or “_expressed.csv”.';
+    return createFailingReader(new RowError('incomplete', reason));
+  }
+  return createFailingReader(createUnsupportedTypeError(typeTitle ?? ''));
+}
+
+function selectDraftReader(table: CsvTable): DraftReader {
+  const { columns } = table;
+  if (!columns.has('baby') || columns.has('total amount')) {
+    return readPumpSession;
+  }
+  if (hasColumns(columns, ['left duration', 'right duration'])) {
+    return readFeed;
+  }
+  if (columns.has('status')) {
+    return (row, note) => buildDiaperDraft(getCell(row, 'status'), '', note);
+  }
+  if (columns.has('medication') || columns.has('medication name')) {
+    return readMedicine;
+  }
+  if (columns.has('temperature')) {
+    return (row, note) =>
+      buildTemperatureDraft(readQuantity(row, 'temperature', 'temperature'), note);
+  }
+  return selectBottleOrSleepReader(table);
+}
+
+function readGrowthRow(row: CsvRow, timeReader: TimeReader): RowContent {
+  const start = timeReader.readDate(getCell(row, 'time'));
+  const draft = buildGrowthDraft({
+    date: start.date,
+    weightKg: readQuantity(row, 'weight', 'weight'),
+    heightCm: readQuantity(row, 'length', 'length'),
+    headCm: readQuantity(row, 'head size', 'length'),
+    note: getCell(row, 'note'),
+  });
+  return { start, drafts: [draft] };
+}
+
+/** Baby Tracker by Nighp writes one file for each child and type. Its pump file names no child. */
+export const BABY_TRACKER_FORMAT: ImportFormat = {
+  appName: 'Baby Tracker',
+  timeColumn: 'time',
+  childColumn: 'baby',
+  matchesHeader: (columns) =>
+    hasColumns(columns, ['time', 'note']) &&
+    ['baby', 'amount', 'total amount'].some((name) => columns.has(name)),
+  createRowReader: (timeReader, table) => {
+    if (table.columns.has('weight')) {
+      return (row) => readGrowthRow(row, timeReader);
+    }
+    const readDraft = selectDraftReader(table);
+    return (row) => {
+      const start = timeReader.readTime(getCell(row, 'time'));
+      return { start, drafts: [readDraft(row, getCell(row, 'note'), start.occurredAt)] };
+    };
+  },
+};

@@ -1,0 +1,168 @@
+import { getElapsedSeconds } from '../../time';
+import { getCell, hasColumns, type CsvRow } from '../csv-table';
+import {
+  appendDetails,
+  buildBottleDraft,
+  buildDiaperDraft,
+  buildFeedDraft,
+  buildGrowthDraft,
+  buildMedicineDraft,
+  buildPumpDraft,
+  buildSleepDraft,
+  buildTemperatureDraft,
+  parseBottleContent,
+} from '../entry-drafts';
+import { createCellError, createUnsupportedTypeError } from '../import-errors';
+import type { EntryDraft, ImportFormat, RowContent } from '../import-format';
+import { readQuantity } from '../number-cells';
+import type { TimeReader } from '../time-reader';
+
+// What these three columns and "Duration" hold depends on the row's type.
+const START_CONDITION = 'start condition';
+const START_LOCATION = 'start location';
+const END_CONDITION = 'end condition';
+
+const HOURS_AND_MINUTES_PATTERN = /^(\d+):([0-5]\d)(?::00)?\s*[lr]?$/i;
+const UNUSED_SIDE_PATTERN = /^null [lr]$/i;
+const DIAPER_SIZE_PATTERN = /[,:].*/;
+
+/** Returns the seconds of "00:34" or "00:14R", and 0 for an empty cell or an unused side. */
+function readHoursAndMinutes(row: CsvRow, columnName: string): number {
+  const text = getCell(row, columnName);
+  if (text === '' || UNUSED_SIDE_PATTERN.test(text)) {
+    return 0;
+  }
+  const match = HOURS_AND_MINUTES_PATTERN.exec(text);
+  if (match === null) {
+    throw createCellError(text, 'hours and minutes');
+  }
+  return Number(match[1]) * 3600 + Number(match[2]) * 60;
+}
+
+/** "Duration" is rounded down, so it serves only where "End" is not after the start. */
+function readElapsedSeconds(row: CsvRow, occurredAt: number, timeReader: TimeReader): number {
+  const endText = getCell(row, 'end');
+  const endedAt = endText === '' ? occurredAt : timeReader.readTime(endText).occurredAt;
+  return getElapsedSeconds(occurredAt, endedAt) || readHoursAndMinutes(row, 'duration');
+}
+
+function readFeed(row: CsvRow, note: string): EntryDraft {
+  const method = getCell(row, START_LOCATION);
+  switch (method.toLowerCase()) {
+    case 'breast':
+      return buildFeedDraft({
+        leftSeconds: readHoursAndMinutes(row, END_CONDITION),
+        rightSeconds: readHoursAndMinutes(row, START_CONDITION),
+        lastSide: null,
+        note,
+      });
+    case 'bottle': {
+      const amountMl = readQuantity(row, END_CONDITION, 'volume');
+      const contentText = getCell(row, START_CONDITION);
+      const content = parseBottleContent(contentText);
+      return buildBottleDraft(
+        amountMl,
+        content,
+        content === 'other' ? appendDetails(note, [contentText]) : note,
+      );
+    }
+    default:
+      throw createCellError(method, 'the kind of feed');
+  }
+}
+
+function readPumpSession(row: CsvRow, occurredAt: number, timeReader: TimeReader): EntryDraft {
+  const firstMl = readQuantity(row, START_CONDITION, 'volume');
+  const rightMl = readQuantity(row, END_CONDITION, 'volume');
+  return buildPumpDraft({
+    occurredAt,
+    durationSeconds: readElapsedSeconds(row, occurredAt, timeReader),
+    // An unused side is written as 0, so a single amount is a total.
+    leftMl: rightMl === null ? null : firstMl,
+    rightMl,
+    totalMl: firstMl,
+    note: getCell(row, 'notes'),
+  });
+}
+
+function readDiaper(row: CsvRow, note: string): EntryDraft {
+  const contents = getCell(row, END_CONDITION);
+  const kindText = contents.replace(DIAPER_SIZE_PATTERN, '');
+  const details = [
+    kindText === contents ? '' : contents,
+    getCell(row, START_CONDITION),
+    getCell(row, START_LOCATION),
+  ];
+  return buildDiaperDraft(kindText, getCell(row, 'duration'), appendDetails(note, details));
+}
+
+function readDraft(row: CsvRow, occurredAt: number, timeReader: TimeReader): EntryDraft {
+  const typeText = getCell(row, 'type');
+  const note = getCell(row, 'notes');
+  switch (typeText.toLowerCase()) {
+    case 'feed':
+      return readFeed(row, note);
+    case 'pump':
+      return readPumpSession(row, occurredAt, timeReader);
+    case 'diaper':
+      return readDiaper(row, note);
+    case 'sleep': {
+      const details = [START_CONDITION, START_LOCATION, END_CONDITION].map((name) =>
+        getCell(row, name),
+      );
+      return buildSleepDraft(
+        readElapsedSeconds(row, occurredAt, timeReader),
+        appendDetails(note, details),
+      );
+    }
+    case 'meds':
+      return buildMedicineDraft(getCell(row, START_LOCATION), getCell(row, START_CONDITION), note);
+    case 'temp':
+      return buildTemperatureDraft(readQuantity(row, START_CONDITION, 'temperature'), note);
+    case 'solids':
+      return {
+        type: 'solids',
+        payload: {
+          food: getCell(row, START_CONDITION),
+          note: appendDetails(note, [getCell(row, END_CONDITION)]),
+        },
+      };
+    default:
+      throw createUnsupportedTypeError(typeText);
+  }
+}
+
+function readGrowthRow(row: CsvRow, timeReader: TimeReader): RowContent {
+  const start = timeReader.readDate(getCell(row, 'start'));
+  const draft = buildGrowthDraft({
+    date: start.date,
+    weightKg: readQuantity(row, START_CONDITION, 'weight'),
+    heightCm: readQuantity(row, START_LOCATION, 'length'),
+    headCm: readQuantity(row, END_CONDITION, 'length'),
+    note: getCell(row, 'notes'),
+  });
+  return { start, drafts: [draft] };
+}
+
+export const HUCKLEBERRY_FORMAT: ImportFormat = {
+  appName: 'Huckleberry',
+  timeColumn: 'start',
+  childColumn: null,
+  matchesHeader: (columns) =>
+    hasColumns(columns, [
+      'type',
+      'start',
+      'end',
+      'duration',
+      START_CONDITION,
+      START_LOCATION,
+      END_CONDITION,
+    ]),
+  createRowReader: (timeReader) => (row) => {
+    if (getCell(row, 'type').toLowerCase() === 'growth') {
+      return readGrowthRow(row, timeReader);
+    }
+    const start = timeReader.readTime(getCell(row, 'start'));
+    return { start, drafts: [readDraft(row, start.occurredAt, timeReader)] };
+  },
+};
