@@ -94,6 +94,11 @@ export const SOURCES = {
     publisher: 'US Health Resources and Services Administration',
     url: 'https://mchb.hrsa.gov/national-maternal-mental-health-hotline/faq',
   },
+  inspqHoney: {
+    title: 'Honey: never for babies under age 1',
+    publisher: 'Institut national de santé publique du Québec',
+    url: 'https://www.inspq.qc.ca/en/tiny-tot/feeding-your-child/foods/honey-never-babies-under-age-1',
+  },
   lllBottles: {
     title: 'Bottles',
     publisher: 'La Leche League International',

@@ -20,6 +20,7 @@ export const STARTING_SOLIDS: Article = {
   suggestedAge: { minDays: 150, maxDays: 364 },
   sources: [
     SOURCES.cdcSolids,
+    SOURCES.inspqHoney,
     SOURCES.cdcFeedingFrequency,
     SOURCES.cdcHungerSigns,
     SOURCES.cdcVitaminD,
@@ -49,7 +50,7 @@ Your baby:
 4. **Stop when your baby does.** A closed mouth or a turned head means enough.
 5. **Build up variety.** By 7 or 8 months, your baby can eat meat or other proteins, vegetables, fruit, grains, yogurt and cheese.
 
-For most babies, the order doesn’t matter. If you use infant cereal, rotate oat, barley and multigrain instead of giving only rice. Never put cereal in a bottle.
+For most babies, the order doesn’t matter. If you use infant cereal, rotate oat, barley and multigrain instead of giving only rice. Never put cereal in a bottle. Give no honey before the first birthday, even in cooked food, because it can cause infant botulism.
 
 Foods that can cause allergies, such as egg, fish, wheat, soy, sesame and peanut, can be introduced along with other foods, in a soft form that your baby can swallow. If you are concerned about allergies, ask the doctor first.
 
