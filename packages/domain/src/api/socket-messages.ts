@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { signalMessageSchema } from '../calls/call-signals';
 import { idSchema } from '../records';
 import { SECOND_MS } from '../time';
 
@@ -22,6 +23,10 @@ export const clientMessageSchema = v.variant('type', [
   /** The first message. A token in the URL would reach proxy logs. */
   v.object({ type: v.literal('authenticate'), token: v.string() }),
   v.object({ type: v.literal('ping') }),
+  v.object({ type: v.literal('join_call'), callId: idSchema, token: v.string() }),
+  /** Leaves the room without ending the call. */
+  v.object({ type: v.literal('leave_call'), callId: idSchema }),
+  signalMessageSchema,
 ]);
 export type ClientMessage = v.InferOutput<typeof clientMessageSchema>;
 
@@ -31,5 +36,26 @@ export const serverMessageSchema = v.variant('type', [
   v.object({ type: v.literal('records_changed'), ownerId: idSchema }),
   /** The profile, or who shares a log with this account, has changed. */
   v.object({ type: v.literal('account_changed') }),
+  v.object({ type: v.literal('entitlement_changed') }),
+  /** A call, the queue, or whether a consultant is online has changed. */
+  v.object({ type: v.literal('helpline_changed') }),
+  /** Tells consultants that a request is new to the queue. */
+  v.object({ type: v.literal('call_requested'), callId: idSchema }),
+  v.object({ type: v.literal('call_joined'), callId: idSchema }),
+  /** This socket is not in the room. "replaced" means that the account joined on another socket. */
+  v.object({
+    type: v.literal('call_refused'),
+    callId: idSchema,
+    reason: v.picklist(['invalid_token', 'not_active', 'not_joined', 'replaced']),
+  }),
+  /** Both participants are in the room. Each starts a new peer connection, and one offers. */
+  v.object({
+    type: v.literal('user_joined'),
+    callId: idSchema,
+    negotiationId: idSchema,
+    isOfferer: v.boolean(),
+  }),
+  v.object({ type: v.literal('user_offline'), callId: idSchema }),
+  signalMessageSchema,
 ]);
 export type ServerMessage = v.InferOutput<typeof serverMessageSchema>;

@@ -1,1 +1,3 @@
-export {};
+export * from './billing-endpoints';
+export * from './entitlement';
+export * from './plans';

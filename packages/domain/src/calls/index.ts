@@ -1,1 +1,4 @@
-export {};
+export * from './call';
+export * from './call-endpoints';
+export * from './call-signals';
+export * from './call-state';
