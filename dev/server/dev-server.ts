@@ -4,6 +4,7 @@ import { migrateDatabase } from '@baby-tracker/server/database/database';
 import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 
+import { createSandboxVerifier } from './sandbox-verifier';
 import type { SmtpInbox } from './smtp-inbox';
 
 export interface DevServerOptions extends Partial<Omit<ServerDependencies, 'config'>> {
@@ -12,14 +13,16 @@ export interface DevServerOptions extends Partial<Omit<ServerDependencies, 'conf
   environment?: Record<string, string>;
 }
 
-/** Builds the real server with local mail, CORS for the browser preview and the dev panel's route. */
+/** Builds the real server with local mail, sandbox purchases, CORS and the dev panel's route. */
 export async function buildDevServer({
   databaseUrl,
   inbox,
   environment,
+  clock = { getNow: Date.now },
   ...overrides
 }: DevServerOptions): Promise<FastifyInstance> {
   await migrateDatabase(databaseUrl);
+  const sandboxVerifier = createSandboxVerifier(clock);
   const app = await buildServer({
     config: parseConfig({
       DATABASE_URL: databaseUrl,
@@ -29,7 +32,8 @@ export async function buildDevServer({
       LOG_LEVEL: 'error',
       ...environment,
     }),
-    clock: { getNow: Date.now },
+    clock,
+    purchaseVerifiers: { app_store: sandboxVerifier, google_play: sandboxVerifier },
     logStream: process.stderr,
     ...overrides,
   });

@@ -7,6 +7,10 @@ import { registerAccountRoutes } from './accounts/account-routes';
 import { registerArticleRoutes } from './articles/article-routes';
 import { registerAuthRoutes } from './auth/auth-routes';
 import { deleteExpiredSignInCodes } from './auth/sign-in-codes';
+import { registerBillingRoutes } from './billing/billing-routes';
+import type { PurchaseVerifiers } from './billing/purchase-verifier';
+import { registerCallRoutes } from './calls/call-routes';
+import { startPresenceTracker } from './calls/presence-tracker';
 import { registerCaregiverRoutes } from './caregivers/caregiver-routes';
 import type { Config } from './config';
 import { createDatabase } from './database/database';
@@ -28,12 +32,13 @@ export const MAX_BODY_BYTES = 128 * 1024;
 export interface ServerDependencies {
   config: Config;
   clock: Clock;
+  purchaseVerifiers: PurchaseVerifiers;
   logStream: { write: (line: string) => void };
 }
 
 async function createContext(
   app: FastifyInstance,
-  { config, clock }: ServerDependencies,
+  { config, clock, purchaseVerifiers }: ServerDependencies,
 ): Promise<ServerContext> {
   const logger = app.log;
   const database = createDatabase(config.DATABASE_URL, (error) =>
@@ -46,7 +51,15 @@ async function createContext(
     await stopListening();
     await database.$client.end();
   });
-  return { config, clock, database, logger, mailer: createMailer(config), socketHub };
+  return {
+    config,
+    clock,
+    database,
+    logger,
+    mailer: createMailer(config),
+    purchaseVerifiers,
+    socketHub,
+  };
 }
 
 /** Builds the server on a database that is already migrated. The caller starts it listening. */
@@ -74,8 +87,10 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
   registerAccountRoutes(router, context);
   registerSyncRoutes(router, context);
   registerCaregiverRoutes(router, context);
+  registerBillingRoutes(router, context);
+  registerCallRoutes(router, context);
   registerArticleRoutes(app);
-  registerSocketRoute(app, context);
+  registerSocketRoute(app, context, await startPresenceTracker(app, context));
 
   app.get('/health', { logLevel: 'warn' }, async () => {
     await context.database.$client.query('SELECT 1');

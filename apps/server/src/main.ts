@@ -1,5 +1,6 @@
 import closeWithGrace from 'close-with-grace';
 
+import { createStoreVerifiers } from './billing/store-verifiers';
 import { buildServer } from './build-server';
 import { loadConfigOrExit } from './config';
 import { migrateDatabase } from './database/database';
@@ -7,7 +8,9 @@ import { migrateDatabase } from './database/database';
 const config = loadConfigOrExit();
 await migrateDatabase(config.DATABASE_URL);
 
-const app = await buildServer({ config, clock: { getNow: Date.now }, logStream: process.stdout });
+const clock = { getNow: Date.now };
+const purchaseVerifiers = createStoreVerifiers(config, clock);
+const app = await buildServer({ config, clock, purchaseVerifiers, logStream: process.stdout });
 
 closeWithGrace({ logger: app.log }, async ({ err }) => {
   if (err !== undefined) {

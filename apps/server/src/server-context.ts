@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 
+import type { PurchaseVerifiers } from './billing/purchase-verifier';
 import type { Config } from './config';
 import type { Database } from './database/database';
 import type { Mailer } from './mail/mailer';
@@ -17,5 +18,6 @@ export interface ServerContext {
   database: Database;
   logger: FastifyBaseLogger;
   mailer: Mailer;
+  purchaseVerifiers: PurchaseVerifiers;
   socketHub: SocketHub;
 }

@@ -5,6 +5,7 @@ import {
 } from '@baby-tracker/domain';
 import { eq } from 'drizzle-orm';
 
+import { withdrawFromOpenCall } from '../calls/advance-calls';
 import type { Router } from '../http/router';
 import type { ServerContext } from '../server-context';
 import { deleteAccount } from './delete-account';
@@ -26,6 +27,7 @@ export function registerAccountRoutes(router: Router, context: ServerContext): v
   );
 
   router.addEndpoint(deleteAccountEndpoint, async ({ session }) => {
+    await withdrawFromOpenCall(context, session.profile);
     await deleteAccount(context, session.profile);
     return {};
   });

@@ -6,6 +6,7 @@ import {
 } from '@baby-tracker/domain';
 
 import { findOrCreateProfile } from '../accounts/profiles';
+import { withdrawFromOpenCall } from '../calls/advance-calls';
 import { HttpError } from '../http/http-error';
 import type { Router } from '../http/router';
 import type { ServerContext } from '../server-context';
@@ -57,6 +58,7 @@ export function registerAuthRoutes(router: Router, context: ServerContext): void
   });
 
   router.addEndpoint(signOutEndpoint, async ({ session }) => {
+    await withdrawFromOpenCall(context, session.profile);
     await revokeSession(context, session);
     return {};
   });

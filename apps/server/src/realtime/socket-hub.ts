@@ -1,27 +1,32 @@
 import { SOCKET_CLOSE_CODES, type Role, type ServerMessage } from '@baby-tracker/domain';
+import { eq, sql } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 
 import { startNotificationListener } from './notification-listener';
+import { socketMessages } from './tables';
 import type { Session } from '../auth/sessions';
-import type { Database } from '../database/database';
+import type { Database, Transaction } from '../database/database';
 
 const CHANNEL = 'socket_events';
 
 /** An authenticated WebSocket on this instance. */
 export interface SocketConnection {
+  id: string;
   session: Session;
   sendMessage: (message: ServerMessage) => void;
   closeSocket: (closeCode: number) => void;
 }
 
-/** An audience is an account ID or a role. An event must serialize to under 8,000 bytes. */
+/** An audience is a connection ID, an account ID or a role. An event must be under 8,000 bytes. */
 type HubEvent =
   | { kind: 'message'; audiences: string[]; message: ServerMessage }
+  | { kind: 'stored_message'; connectionId: string; messageId: number }
   | { kind: 'disconnect'; accountId: string; tokenHash?: string };
 
 /** Reaches sockets on every instance, through LISTEN/NOTIFY. */
 export class SocketHub {
   private readonly connectionsByAudience = new Map<string, Set<SocketConnection>>();
+  private readonly lastDeliveries = new WeakMap<SocketConnection, Promise<void>>();
   private queuedPayloads: string[] = [];
   private lastFlush = Promise.resolve();
 
@@ -44,7 +49,11 @@ export class SocketHub {
 
   /** Returns the function that removes `connection`. */
   addConnection(connection: SocketConnection): () => void {
-    const audiences = [connection.session.profile.id, connection.session.profile.role];
+    const audiences = [
+      connection.id,
+      connection.session.profile.id,
+      connection.session.profile.role,
+    ];
     for (const audience of audiences) {
       const connections = this.connectionsByAudience.get(audience) ?? new Set();
       this.connectionsByAudience.set(audience, connections.add(connection));
@@ -66,6 +75,26 @@ export class SocketHub {
 
   sendToRole(role: Role, message: ServerMessage): Promise<void> {
     return this.publishEvent({ kind: 'message', audiences: [role], message });
+  }
+
+  /**
+   * Sends when `transaction` commits, in commit order. The notification carries a row ID, so
+   * `message` can be larger than a notification.
+   */
+  async sendToConnection(
+    transaction: Transaction,
+    connectionId: string,
+    message: ServerMessage,
+  ): Promise<void> {
+    const [row] = await transaction
+      .insert(socketMessages)
+      .values({ connectionId, messageJson: JSON.stringify(message) })
+      .returning({ id: socketMessages.id });
+    if (row === undefined) {
+      throw new Error('The insert into socket_messages returned no row');
+    }
+    const event: HubEvent = { kind: 'stored_message', connectionId, messageId: row.id };
+    await transaction.execute(sql`SELECT pg_notify(${CHANNEL}, ${JSON.stringify(event)})`);
   }
 
   /** Closes the sockets of the session with `tokenHash`, or of the whole account without it. */
@@ -103,7 +132,37 @@ export class SocketHub {
     return [...(this.connectionsByAudience.get(audience) ?? [])];
   }
 
+  /** Closes the socket on failure, because its client would wait for the lost message forever. */
+  private async deliverStoredMessage(
+    connection: SocketConnection,
+    messageId: number,
+  ): Promise<void> {
+    try {
+      const [row] = await this.database
+        .delete(socketMessages)
+        .where(eq(socketMessages.id, messageId))
+        .returning();
+      if (row !== undefined) {
+        connection.sendMessage(JSON.parse(row.messageJson) as ServerMessage);
+      }
+    } catch (error) {
+      this.logger.warn({ err: error }, 'delivering a stored socket message failed');
+      connection.closeSocket(SOCKET_CLOSE_CODES.serviceRestart);
+    }
+  }
+
   private deliverEvent(event: HubEvent): void {
+    if (event.kind === 'stored_message') {
+      for (const connection of this.listConnections(event.connectionId)) {
+        // Each delivery waits for the previous one, since concurrent queries can finish in any order.
+        const lastDelivery = this.lastDeliveries.get(connection) ?? Promise.resolve();
+        this.lastDeliveries.set(
+          connection,
+          lastDelivery.then(() => this.deliverStoredMessage(connection, event.messageId)),
+        );
+      }
+      return;
+    }
     if (event.kind === 'message') {
       for (const connection of event.audiences.flatMap((audience) =>
         this.listConnections(audience),
@@ -119,7 +178,8 @@ export class SocketHub {
     }
   }
 
-  private closeAllConnections(): void {
+  /** Closes this instance's sockets with a code on which clients reconnect. */
+  closeAllConnections(): void {
     for (const connections of this.connectionsByAudience.values()) {
       connections.forEach((connection) =>
         connection.closeSocket(SOCKET_CLOSE_CODES.serviceRestart),

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   clientMessageSchema,
   parseJsonAs,
@@ -12,13 +14,39 @@ import type { WebSocket } from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
 
 import { authenticateToken } from '../auth/sessions';
+import { joinRoom, leaveRoom, relaySignal } from '../calls/call-rooms';
+import type { PresenceTracker } from '../calls/presence-tracker';
 import type { ServerContext } from '../server-context';
 import type { SocketConnection } from './socket-hub';
 
 export const MAX_MESSAGES_PER_WINDOW = 300;
 const MESSAGE_WINDOW_MS = 10 * SECOND_MS;
 
-function serveSocket(socket: WebSocket, context: ServerContext): void {
+async function dispatchMessage(
+  context: ServerContext,
+  connection: SocketConnection,
+  message: ClientMessage,
+): Promise<void> {
+  switch (message.type) {
+    case 'authenticate':
+      return;
+    case 'ping':
+      connection.sendMessage({ type: 'pong' });
+      return;
+    case 'join_call':
+      return joinRoom(context, connection, message);
+    case 'leave_call':
+      return leaveRoom(context, { callId: message.callId, connectionId: connection.id });
+    case 'signal':
+      return relaySignal(context, connection, message);
+  }
+}
+
+function serveSocket(
+  socket: WebSocket,
+  context: ServerContext,
+  presenceTracker: PresenceTracker,
+): void {
   let connection: SocketConnection | null = null;
   let messageQueue = Promise.resolve();
   let windowMessageCount = 0;
@@ -43,11 +71,13 @@ function serveSocket(socket: WebSocket, context: ServerContext): void {
       return;
     }
     connection = {
+      id: randomUUID(),
       session: authentication.session,
       sendMessage,
       closeSocket: (closeCode) => socket.close(closeCode),
     };
     socket.once('close', context.socketHub.addConnection(connection));
+    await presenceTracker.addConnection(connection);
     sendMessage({ type: 'authenticated' });
   }
 
@@ -60,8 +90,8 @@ function serveSocket(socket: WebSocket, context: ServerContext): void {
       socket.close(SOCKET_CLOSE_CODES.invalidMessage, 'Expected a JSON message of a known type');
     } else if (connection === null) {
       await authenticateSocket(message);
-    } else if (message.type === 'ping') {
-      sendMessage({ type: 'pong' });
+    } else {
+      await dispatchMessage(context, connection, message);
     }
   }
 
@@ -87,9 +117,21 @@ function serveSocket(socket: WebSocket, context: ServerContext): void {
   socket.once('close', () => {
     clearTimeout(idleTimer);
     clearInterval(windowTimer);
+    // A message that is still being handled could add a row after its removal.
+    void messageQueue.then(() => {
+      if (connection !== null) {
+        presenceTracker.markConnectionClosed(connection);
+      }
+    });
   });
 }
 
-export function registerSocketRoute(app: FastifyInstance, context: ServerContext): void {
-  app.get(SOCKET_PATH, { websocket: true }, (socket) => serveSocket(socket, context));
+export function registerSocketRoute(
+  app: FastifyInstance,
+  context: ServerContext,
+  presenceTracker: PresenceTracker,
+): void {
+  app.get(SOCKET_PATH, { websocket: true }, (socket) =>
+    serveSocket(socket, context, presenceTracker),
+  );
 }
