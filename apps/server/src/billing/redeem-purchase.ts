@@ -26,7 +26,7 @@ async function isExistingAccount(
   );
 }
 
-/** A purchase belongs to its buyer's account or, if that does not exist, to the first to claim it. */
+/** A purchase belongs to its buyer's account or, if that does not exist, to its first claimant. */
 async function bindSubscription(
   context: ServerContext,
   accountId: string,
@@ -44,7 +44,7 @@ async function bindSubscription(
       .onConflictDoUpdate({
         target: [entitlements.store, entitlements.purchaseId],
         set: values,
-        // The App Store keeps the purchase ID when its customer subscribes again from a new account.
+        // The App Store keeps the purchase ID when a customer resubscribes from a new account.
         setWhere: isBuyer ? undefined : eq(entitlements.accountId, accountId),
       })
       .returning();

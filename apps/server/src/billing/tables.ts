@@ -29,7 +29,7 @@ export const entitlements = pgTable(
     productId: text().notNull(),
     /** What the store reported at `verifiedAt`. */
     isActive: boolean().notNull(),
-    /** A change of plan replaced this purchase. The row stays, so no other account can restore it. */
+    /** A change of plan replaced this purchase. The row stays, so no account can restore it. */
     isReplaced: boolean().notNull().default(false),
     willRenew: boolean().notNull(),
     expiresAt: bigint({ mode: 'number' }).notNull(),

@@ -41,7 +41,7 @@ function createRefusalError(state: CallState | null): HttpError {
   }
 }
 
-/** Throws unless `consultantId` holds the call afterwards. Repeating a successful accept succeeds. */
+/** Throws unless `consultantId` holds the call afterwards. Idempotent. */
 export async function acceptCall(
   context: ServerContext,
   consultantId: string,

@@ -97,7 +97,7 @@ export class PresenceTracker {
     }
   }
 
-  /** Removes this instance's closed sockets, and all sockets of instances whose lease has expired. */
+  /** Removes this instance's closed sockets, and those of instances whose lease has expired. */
   async removeStaleConnections(): Promise<void> {
     const { context } = this;
     const closedConnections = [...this.closedConnections];

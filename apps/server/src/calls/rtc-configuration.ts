@@ -4,7 +4,7 @@ import { HOUR_MS, SECOND_MS, type CallCredentials } from '@baby-tracker/domain';
 
 import type { ServerContext } from '../server-context';
 
-/** Outlasts a long call, because a peer connection keeps its credentials to refresh its allocation. */
+/** Outlasts a long call, because a peer connection refreshes its allocation with them. */
 export const TURN_CREDENTIAL_LIFETIME_MS = 4 * HOUR_MS;
 
 type RtcConfiguration = CallCredentials['rtcConfiguration'];

@@ -154,7 +154,7 @@ export class SocketHub {
   private deliverEvent(event: HubEvent): void {
     if (event.kind === 'stored_message') {
       for (const connection of this.listConnections(event.connectionId)) {
-        // Each delivery waits for the previous one, since concurrent queries can finish in any order.
+        // Each delivery waits for the previous one, since concurrent queries finish in any order.
         const lastDelivery = this.lastDeliveries.get(connection) ?? Promise.resolve();
         this.lastDeliveries.set(
           connection,

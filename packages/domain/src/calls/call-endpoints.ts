@@ -25,7 +25,7 @@ export const getHelplineEndpoint = {
   request: emptySchema,
   response: v.object({
     isConsultantOnline: v.boolean(),
-    /** The parent's most recent request, in any status. An open request is always the most recent. */
+    /** The parent's latest request, in any status. An open request is always the latest. */
     latestCall: v.nullable(callSchema),
     serverTime: timestampSchema,
   }),
