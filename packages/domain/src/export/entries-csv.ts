@@ -17,7 +17,7 @@ import {
   type ValueColumn,
 } from './csv-columns';
 import { ENTRY_MAPPINGS, getCsvValues } from './entry-mappings';
-import { memoize } from './memoize';
+import { memoizeFunction } from './memoize-function';
 
 export interface EntriesCsvOptions {
   babyName: string;
@@ -58,7 +58,7 @@ function formatCell(value: string | number, { kind }: ValueColumn, units: UnitSy
 }
 
 /** "-05:00". */
-const formatUtcOffset = memoize(
+const formatUtcOffset = memoizeFunction(
   (offsetMs: number) =>
     `${offsetMs < 0 ? '-' : '+'}${new Date(Math.abs(offsetMs)).toISOString().slice(11, 16)}`,
 );

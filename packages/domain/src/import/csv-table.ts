@@ -48,7 +48,10 @@ function indexColumns(headerCells: string[]): Columns {
   const columns = new Map<string, Column>();
   headerCells.forEach((cell, index) => {
     const title = cell.trim();
-    const name = title.toLowerCase().replace(/[\s_]+/g, ' ');
+    const name = title
+      .normalize('NFKC')
+      .toLowerCase()
+      .replace(/[\s_]+/g, ' ');
     const [, baseName = name, unit = ''] = TITLE_WITH_UNIT_PATTERN.exec(name) ?? [];
     // A title that matches exactly wins over an earlier one that matches only without its unit.
     if (columns.get(name)?.unit !== unit) {

@@ -16,6 +16,7 @@ const MONTH_NAMES = [
   'dec',
 ];
 const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
+const TIME_SEPARATOR_PATTERN = /a?t\s*$/;
 const ORDINAL_SUFFIX_PATTERN = /(\d)(?:st|nd|rd|th)/;
 
 function buildDate(year: string, month: string, day: string): LocalDate | null {
@@ -38,6 +39,7 @@ export function parseDate(text: string, dateOrder: DateOrder): LocalDate | null 
     text
       .toLowerCase()
       .replace(WEEKDAY_PATTERN, '')
+      .replace(TIME_SEPARATOR_PATTERN, '')
       .replace(ORDINAL_SUFFIX_PATTERN, '$1')
       .match(/\d+|[a-z]+/g) ?? [];
   if (first === undefined || second === undefined || third === undefined || otherParts.length > 0) {

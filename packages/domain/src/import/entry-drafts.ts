@@ -1,5 +1,5 @@
 import { STOOL_COLORS } from '../diapers';
-import type { BottleContent, DiaperKind, Payload, Side } from '../records';
+import type { BottleContent, DiaperKind, Side } from '../records';
 import { SECOND_MS } from '../time';
 import { roundToDecimals } from '../units';
 import { createCellError, RowError } from './import-errors';
@@ -125,21 +125,6 @@ export function buildDiaperDraft(kindText: string, colorText: string, note: stri
   }
   const color = colorText === '' ? null : normalizeStoolColor(colorText);
   return { type: 'diaper', payload: { kind, color, note } };
-}
-
-/** Apps write 0 for a value that was not measured. */
-function discardZero(value: number | null): number | null {
-  return value === 0 ? null : value;
-}
-
-export function buildGrowthDraft(fields: Payload<'growth'>): EntryDraft {
-  const weightKg = discardZero(fields.weightKg);
-  const heightCm = discardZero(fields.heightCm);
-  const headCm = discardZero(fields.headCm);
-  if ((weightKg ?? heightCm ?? headCm) === null) {
-    throw new RowError('incomplete', 'This growth entry has no measurement.');
-  }
-  return { type: 'growth', payload: { ...fields, weightKg, heightCm, headCm } };
 }
 
 export function buildSleepDraft(durationSeconds: number | null, note: string): EntryDraft {

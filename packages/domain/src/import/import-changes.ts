@@ -1,5 +1,5 @@
 import { getCsvValues } from '../export/entry-mappings';
-import { memoize } from '../export/memoize';
+import { memoizeFunction } from '../export/memoize-function';
 import {
   getRecordScope,
   isParentRecordType,
@@ -25,7 +25,11 @@ export interface ImportTarget {
   babiesByChildName: ReadonlyMap<string | null, RecordKey>;
 }
 
-type ExistingEntry = EntryContent & { id: string; babyId: string | null };
+type ExistingEntry = EntryContent & {
+  id: string;
+  babyId: string | null;
+  deletedAt?: number | null;
+};
 
 function findScope(
   { type, childName }: ImportedEntry,
@@ -46,7 +50,7 @@ export function buildImportChanges(
   entries: readonly ImportedEntry[],
   target: ImportTarget,
 ): ImportChange[] {
-  const hashScopeId = memoize((scopeId: string) => hashText(scopeId));
+  const hashScopeId = memoizeFunction((scopeId: string) => hashText(scopeId));
   const repeatCounts = new Map<string, number>();
   const changesById = new Map<string, ImportChange>();
   for (const entry of entries) {
@@ -90,7 +94,7 @@ function getEventKey(babyId: string | null, entry: EntryContent): string {
 
 /**
  * Removes each change whose ID exists or whose event is already logged. One existing entry accounts
- * for one change. `existingEntries` must omit deleted entries, so that an undone import can return.
+ * for one change. Deleted entries do not count, so an undone import can be imported again.
  */
 export function excludeDuplicates(
   changes: readonly ImportChange[],
@@ -99,7 +103,7 @@ export function excludeDuplicates(
   const changeIds = new Set(changes.map(({ key }) => key.id));
   const existingIds = new Set<string>();
   const unmatchedCounts = new Map<string, number>();
-  for (const entry of existingEntries) {
+  for (const entry of existingEntries.filter(({ deletedAt = null }) => deletedAt === null)) {
     if (changeIds.has(entry.id)) {
       existingIds.add(entry.id);
     } else {

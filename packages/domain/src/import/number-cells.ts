@@ -33,12 +33,15 @@ const UNIT_SPELLINGS: Record<Dimension, UnitSpelling[]> = {
 
 const QUANTITY_PATTERN = /^([\d.,]+)\s*(\D*)$/;
 const POUNDS_AND_OUNCES_PATTERN = /^(\d+)\s*lbs?\.?\s*(\d+(?:[.,]\d+)?)\s*oz\.?$/i;
-const GROUPED_DIGITS_PATTERN = /^[1-9]\d{0,2}(?:,\d{3})+(?:\.\d+)?$/;
+const MINUTES_SUFFIX_PATTERN = /\s*min(?:ute)?s?\.?$/i;
 
-/** For milliliters, minutes and seconds, which no app records in thousandths: "1,331" is 1331. */
-function parseGroupedDecimal(text: string): number | null {
-  const isGrouped = text.includes(',') && GROUPED_DIGITS_PATTERN.test(text);
-  return parseDecimal(isGrouped ? text.replaceAll(',', '') : text);
+// No app records thousandths of a minute or a second, so "1,331" and "1.331" are both 1331.
+const GROUPED_DURATION_PATTERN = /^[1-9]\d{0,2}(?:[,.\s]\d{3})+$/;
+// "118.294" is a plausible amount that was converted from ounces, but "1.200" is not.
+const GROUPED_ML_PATTERN = /^[1-9](?:\d{0,2},|\.)\d{3}$/;
+
+function parseGroupedDecimal(text: string, groupedPattern: RegExp): number | null {
+  return parseDecimal(groupedPattern.test(text) ? text.replace(/\D/g, '') : text);
 }
 
 function parsePoundsAndOunces(text: string): number | null {
@@ -77,7 +80,10 @@ export function readQuantity(row: CsvRow, columnName: string, dimension: Dimensi
     );
   }
   const numberText = match[1] ?? '';
-  const value = spelling.unit === 'ml' ? parseGroupedDecimal(numberText) : parseDecimal(numberText);
+  const value =
+    spelling.unit === 'ml'
+      ? parseGroupedDecimal(numberText, GROUPED_ML_PATTERN)
+      : parseDecimal(numberText);
   if (value === null) {
     throw createCellError(text, `a ${dimension}`);
   }
@@ -94,7 +100,8 @@ export function readDuration(
   if (text === '') {
     return null;
   }
-  const value = parseGroupedDecimal(text);
+  const numberText = unit === 'minutes' ? text.replace(MINUTES_SUFFIX_PATTERN, '') : text;
+  const value = parseGroupedDecimal(numberText, GROUPED_DURATION_PATTERN);
   if (value === null) {
     throw createCellError(text, `a number of ${unit}`);
   }

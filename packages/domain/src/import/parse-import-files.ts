@@ -11,7 +11,7 @@ import type {
 import { createRowImporter } from './row-importer';
 import { MAX_IMPORT_BYTES, TOO_LARGE_REFUSAL } from './size-limit';
 import { readSourceFile, type SourceFile } from './source-file';
-import { memoize } from '../export/memoize';
+import { memoizeFunction } from '../export/memoize-function';
 
 const ROWS_PER_STEP = 500;
 
@@ -20,7 +20,7 @@ function createDateOrderResolver(
   sourceFiles: SourceFile[],
   chosenOrder: DateOrder | null,
 ): (sourceFile: SourceFile) => DateOrder | null {
-  const detectOrder = memoize(({ table, format }: SourceFile) =>
+  const detectOrder = memoizeFunction(({ table, format }: SourceFile) =>
     detectDateOrder(table, format.timeColumn),
   );
 
@@ -31,7 +31,7 @@ function createDateOrderResolver(
     return new Set(orders).size === 1 ? (orders[0] ?? null) : null;
   }
 
-  return memoize(
+  return memoizeFunction(
     (sourceFile) => detectOrder(sourceFile) ?? detectSharedOrder(sourceFile) ?? chosenOrder,
   );
 }

@@ -1,4 +1,4 @@
-import { memoize } from '../export/memoize';
+import { memoizeFunction } from '../export/memoize-function';
 import { getUtcMidnight, getZonedTime, MINUTE_MS, SECOND_MS, type LocalDate } from '../time';
 import { parseDate } from './date-text';
 import { createCellError, ImportAbortError } from './import-errors';
@@ -49,9 +49,9 @@ export function createTimeReader(
   timeZone: string,
   getDateOrder: () => DateOrder | null,
 ): TimeReader {
-  const findDate = memoize((dateText: string) => resolveDate(dateText, getDateOrder));
-  const findClockTime = memoize(parseClockTime);
-  const getMidnight = memoize(getUtcMidnight);
+  const findDate = memoizeFunction((dateText: string) => resolveDate(dateText, getDateOrder));
+  const findClockTime = memoizeFunction(parseClockTime);
+  const getMidnight = memoizeFunction(getUtcMidnight);
 
   function readTime(text: string, rowTimeZone?: string): RowDateTime {
     const { dateText, clockText } = splitDateTime(text);
@@ -81,8 +81,9 @@ export function createTimeReader(
     if (date === null) {
       throw createCellError(text, 'a date');
     }
-    const minuteOfDay = findClockTime(clockText)?.minuteOfDay ?? NOON_MINUTE;
-    const occurredAt = getZonedTime(date, minuteOfDay, timeZone);
+    const minuteOfDay = findClockTime(clockText)?.minuteOfDay ?? 0;
+    // Apps and spreadsheets write midnight for a date that has no time of day.
+    const occurredAt = getZonedTime(date, minuteOfDay === 0 ? NOON_MINUTE : minuteOfDay, timeZone);
     return { date, occurredAt, sourceTime: getMidnight(date), isZoneAssumed: false };
   }
 

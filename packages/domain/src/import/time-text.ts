@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '../time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
 
 interface ClockTime {
   minuteOfDay: number;
@@ -8,12 +8,22 @@ interface ClockTime {
 }
 
 const CLOCK_TIME_PATTERN =
-  /^[\st]?(\d{1,2}):([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?\s?m\.?)?\s*(z|utc|gmt)?(?:([+-])([01]\d):?([0-5]\d)?)?$/i;
+  /^\s?(\d{1,2}):([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?\s?m\.?)?\s*(z|utc|gmt)?(?:([+-])([01]\d):?([0-5]\d)?)?$/i;
 
-/** Splits before the two characters that precede the first colon. A date alone has `clockText` ''. */
-export function splitDateTime(text: string): { dateText: string; clockText: string } {
-  const colonIndex = text.indexOf(':');
-  const splitIndex = colonIndex < 2 ? text.length : colonIndex - 2;
+/** A spreadsheet cell without a date format shows the days since `SERIAL_DATE_EPOCH`. */
+const SERIAL_DATE_PATTERN = /^\d{5}(?:[.,]\d+)?$/;
+const SERIAL_DATE_EPOCH = Date.UTC(1899, 11, 30);
+
+function formatSerialDate(text: string): string {
+  const seconds = Math.round((Number(text.replace(',', '.')) * DAY_MS) / SECOND_MS);
+  return new Date(SERIAL_DATE_EPOCH + seconds * SECOND_MS).toISOString().slice(0, 19);
+}
+
+/** `dateText` keeps the separator that follows the date. A date alone has `clockText` ''. */
+export function splitDateTime(cell: string): { dateText: string; clockText: string } {
+  const text = SERIAL_DATE_PATTERN.test(cell) ? formatSerialDate(cell) : cell;
+  const hourIndex = text.indexOf(':') - 2;
+  const splitIndex = hourIndex < 0 ? text.length : hourIndex;
   return { dateText: text.slice(0, splitIndex), clockText: text.slice(splitIndex) };
 }
 

@@ -6,17 +6,16 @@ import {
   buildBottleDraft,
   buildDiaperDraft,
   buildFeedDraft,
-  buildGrowthDraft,
   buildMedicineDraft,
   buildPumpDraft,
   buildSleepDraft,
   buildTemperatureDraft,
   parseSide,
 } from '../entry-drafts';
+import { readGrowthRow } from '../growth-row';
 import { createUnsupportedTypeError, RowError } from '../import-errors';
-import type { EntryDraft, ImportFormat, RowContent } from '../import-format';
+import type { EntryDraft, ImportFormat } from '../import-format';
 import { readDuration, readQuantity } from '../number-cells';
-import type { TimeReader } from '../time-reader';
 
 type DraftReader = (row: CsvRow, note: string, occurredAt: number) => EntryDraft;
 
@@ -108,17 +107,13 @@ function selectDraftReader(table: CsvTable): DraftReader {
   return selectBottleOrSleepReader(table);
 }
 
-function readGrowthRow(row: CsvRow, timeReader: TimeReader): RowContent {
-  const start = timeReader.readDate(getCell(row, 'time'));
-  const draft = buildGrowthDraft({
-    date: start.date,
-    weightKg: readQuantity(row, 'weight', 'weight'),
-    heightCm: readQuantity(row, 'length', 'length'),
-    headCm: readQuantity(row, 'head size', 'length'),
-    note: getCell(row, 'note'),
-  });
-  return { start, drafts: [draft] };
-}
+const GROWTH_COLUMNS = {
+  date: 'time',
+  weight: 'weight',
+  height: 'length',
+  head: 'head size',
+  note: 'note',
+};
 
 /** Baby Tracker by Nighp writes one file for each child and type. Its pump file names no child. */
 export const BABY_TRACKER_FORMAT: ImportFormat = {
@@ -126,11 +121,11 @@ export const BABY_TRACKER_FORMAT: ImportFormat = {
   timeColumn: 'time',
   childColumn: 'baby',
   matchesHeader: (columns) =>
-    hasColumns(columns, ['time', 'note']) &&
-    ['baby', 'amount', 'total amount'].some((name) => columns.has(name)),
+    columns.has('time') &&
+    (columns.has('baby') || columns.has('total amount') || hasColumns(columns, ['amount', 'note'])),
   createRowReader: (timeReader, table) => {
     if (table.columns.has('weight')) {
-      return (row) => readGrowthRow(row, timeReader);
+      return (row) => readGrowthRow(row, GROWTH_COLUMNS, timeReader);
     }
     const readDraft = selectDraftReader(table);
     return (row) => {

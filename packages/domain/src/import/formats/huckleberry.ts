@@ -5,15 +5,15 @@ import {
   buildBottleDraft,
   buildDiaperDraft,
   buildFeedDraft,
-  buildGrowthDraft,
   buildMedicineDraft,
   buildPumpDraft,
   buildSleepDraft,
   buildTemperatureDraft,
   parseBottleContent,
 } from '../entry-drafts';
+import { readGrowthRow } from '../growth-row';
 import { createCellError, createUnsupportedTypeError } from '../import-errors';
-import type { EntryDraft, ImportFormat, RowContent } from '../import-format';
+import type { EntryDraft, ImportFormat } from '../import-format';
 import { readQuantity } from '../number-cells';
 import type { TimeReader } from '../time-reader';
 
@@ -132,17 +132,13 @@ function readDraft(row: CsvRow, occurredAt: number, timeReader: TimeReader): Ent
   }
 }
 
-function readGrowthRow(row: CsvRow, timeReader: TimeReader): RowContent {
-  const start = timeReader.readDate(getCell(row, 'start'));
-  const draft = buildGrowthDraft({
-    date: start.date,
-    weightKg: readQuantity(row, START_CONDITION, 'weight'),
-    heightCm: readQuantity(row, START_LOCATION, 'length'),
-    headCm: readQuantity(row, END_CONDITION, 'length'),
-    note: getCell(row, 'notes'),
-  });
-  return { start, drafts: [draft] };
-}
+const GROWTH_COLUMNS = {
+  date: 'start',
+  weight: START_CONDITION,
+  height: START_LOCATION,
+  head: END_CONDITION,
+  note: 'notes',
+};
 
 export const HUCKLEBERRY_FORMAT: ImportFormat = {
   appName: 'Huckleberry',
@@ -160,7 +156,7 @@ export const HUCKLEBERRY_FORMAT: ImportFormat = {
     ]),
   createRowReader: (timeReader) => (row) => {
     if (getCell(row, 'type').toLowerCase() === 'growth') {
-      return readGrowthRow(row, timeReader);
+      return readGrowthRow(row, GROWTH_COLUMNS, timeReader);
     }
     const start = timeReader.readTime(getCell(row, 'start'));
     return { start, drafts: [readDraft(row, start.occurredAt, timeReader)] };

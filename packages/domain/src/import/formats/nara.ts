@@ -7,7 +7,6 @@ import {
   buildBottleDraft,
   buildDiaperDraft,
   buildFeedDraft,
-  buildGrowthDraft,
   buildMedicineDraft,
   buildPumpDraft,
   buildSleepDraft,
@@ -15,6 +14,7 @@ import {
   parseBottleContent,
   parseSide,
 } from '../entry-drafts';
+import { readGrowthRow } from '../growth-row';
 import { createCellError, createUnsupportedTypeError, RowError } from '../import-errors';
 import type { EntryDraft, ImportFormat, RowContent } from '../import-format';
 import { readDuration, readQuantity } from '../number-cells';
@@ -149,17 +149,13 @@ function readDrafts(row: CsvRow, occurredAt: number): EntryDraft[] {
   }
 }
 
-function readGrowthRow(row: CsvRow, timeReader: TimeReader): RowContent {
-  const start = timeReader.readDate(getCell(row, START));
-  const draft = buildGrowthDraft({
-    date: start.date,
-    weightKg: readQuantity(row, '[growth] weight', 'weight'),
-    heightCm: readQuantity(row, '[growth] height', 'length'),
-    headCm: readQuantity(row, '[growth] head size', 'length'),
-    note: getCell(row, 'note'),
-  });
-  return { start, drafts: [draft] };
-}
+const GROWTH_COLUMNS = {
+  date: START,
+  weight: '[growth] weight',
+  height: '[growth] height',
+  head: '[growth] head size',
+  note: 'note',
+};
 
 function readProfileRow(row: CsvRow, timeReader: TimeReader): RowContent {
   const birthDateText = getCell(row, '[profile] birth date');
@@ -183,7 +179,7 @@ export const NARA_FORMAT: ImportFormat = {
       case 'profile':
         return readProfileRow(row, timeReader);
       case 'growth':
-        return readGrowthRow(row, timeReader);
+        return readGrowthRow(row, GROWTH_COLUMNS, timeReader);
       default: {
         const start = readStart(row, timeReader);
         return { start, drafts: readDrafts(row, start.occurredAt) };

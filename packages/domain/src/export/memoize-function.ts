@@ -1,5 +1,5 @@
 /** Caches every result of `calculate` for the lifetime of the returned function. */
-export function memoize<Key, Value>(calculate: (key: Key) => Value): (key: Key) => Value {
+export function memoizeFunction<Key, Value>(calculate: (key: Key) => Value): (key: Key) => Value {
   const valuesByKey = new Map<Key, Value>();
   return (key) => {
     let value = valuesByKey.get(key);

@@ -1,0 +1,159 @@
+import {
+  buildHuckleberryFile,
+  buildImportFile,
+  HUCKLEBERRY_HEADER,
+  IMPORT_OPTIONS,
+  parseValidFiles,
+} from '@baby-tracker/test/support/import-fixtures';
+import { expect, test } from 'vitest';
+
+import { parseImportFiles, parseImportFilesInSteps } from './parse-import-files';
+import { MAX_IMPORT_BYTES } from './size-limit';
+
+const BOTTLE_ROW = 'Feed,2027-01-15 14:05,,,Formula,Bottle,2.5oz,';
+const CSV_TEXT = `${HUCKLEBERRY_HEADER}\n${BOTTLE_ROW}\n`;
+
+function buildDiaperFile(...startTexts: string[]) {
+  return buildHuckleberryFile(...startTexts.map((startText) => `Diaper,"${startText}",,,,,Pee,`));
+}
+
+test.each([
+  ['semicolons and decimal commas', CSV_TEXT.replaceAll(',', ';').replace('.', ',')],
+  ['tabs', CSV_TEXT.replaceAll(',', '\t')],
+  ['uppercase letters', CSV_TEXT.toUpperCase()],
+  ['spaces around cells', CSV_TEXT.replaceAll(',', ' , ')],
+  ['CRLF line ends', CSV_TEXT.replaceAll('\n', '\r\n')],
+  ['CR line ends', CSV_TEXT.replaceAll('\n', '\r')],
+  ['a byte order mark', `\uFEFF${CSV_TEXT}`],
+  ['empty rows', CSV_TEXT.replaceAll('\n', '\n\n,,,,,,,\n')],
+  ['a title above the header', `Feeds; January\n\n${CSV_TEXT}`],
+  ['a repeated header', CSV_TEXT + HUCKLEBERRY_HEADER],
+])('parseImportFiles gives the same result for a file with %s', (_, csvText) => {
+  const expectedResult = parseValidFiles([buildHuckleberryFile(BOTTLE_ROW)]);
+
+  expect(parseValidFiles([buildImportFile([csvText])])).toEqual(expectedResult);
+});
+
+test.each([
+  '2027-01-15 14:05',
+  '2027-01-15T14:05:00',
+  '2027-01-15T19:05:00.000Z',
+  '2027/1/15, 14:05',
+  '1/15/27 2:05 PM',
+  '15/1/27 2:05\u202Fpm',
+  '15.01.2027 14:05',
+  '15-Jan-27 14:05',
+  'Friday, January 15th, 2027 at 2:05 p.m.',
+  '46402.5868055556',
+])('parseImportFiles reads the time %j', (startText) => {
+  const { entries } = parseValidFiles([buildDiaperFile(startText)]);
+
+  expect(entries).toMatchObject([{ occurredAt: Date.parse('2027-01-15T14:05-05:00') }]);
+});
+
+test('parseImportFiles reads 12 AM as midnight', () => {
+  const { entries } = parseValidFiles([buildDiaperFile('1/15/27 12:10 AM')]);
+
+  expect(entries).toMatchObject([{ occurredAt: Date.parse('2027-01-15T00:10-05:00') }]);
+});
+
+const AMBIGUOUS_TIME = '3/2/27, 08:00';
+const DAY_FIRST_TIME = Date.parse('2027-02-03T08:00-05:00');
+
+test('parseImportFiles asks for the date order when no date settles it', () => {
+  expect(parseImportFiles([buildDiaperFile(AMBIGUOUS_TIME)], IMPORT_OPTIONS)).toEqual({
+    status: 'needs_date_order',
+    dateText: '3/2/27',
+    datesByOrder: { day_first: '2027-02-03', month_first: '2027-03-02' },
+  });
+});
+
+test('parseImportFiles does not ask about a date that is the same in both orders', () => {
+  expect(parseImportFiles([buildDiaperFile('2/2/27 08:00')], IMPORT_OPTIONS).status).toBe(
+    'success',
+  );
+});
+
+test('parseImportFiles applies dateOrder to an ambiguous file', () => {
+  const { entries } = parseValidFiles([buildDiaperFile(AMBIGUOUS_TIME)], {
+    dateOrder: 'day_first',
+  });
+
+  expect(entries[0]?.occurredAt).toBe(DAY_FIRST_TIME);
+});
+
+test('parseImportFiles prefers the order that the file proves to dateOrder', () => {
+  const file = buildDiaperFile(AMBIGUOUS_TIME, '13/2/27 08:00');
+
+  expect(parseValidFiles([file], { dateOrder: 'month_first' }).entries[0]?.occurredAt).toBe(
+    DAY_FIRST_TIME,
+  );
+});
+
+test('parseImportFiles takes the date order from another file of the same app', () => {
+  const files = [buildDiaperFile(AMBIGUOUS_TIME), buildDiaperFile('13/2/27 08:00')];
+
+  expect(parseValidFiles(files).entries[0]?.occurredAt).toBe(DAY_FIRST_TIME);
+});
+
+test('parseImportFiles counts titles, blank lines and line breaks in cells in a line number', () => {
+  const file = buildImportFile([
+    'January',
+    HUCKLEBERRY_HEADER,
+    `${BOTTLE_ROW}"One`,
+    'Two"',
+    '',
+    'Bath,2027-01-15 18:00',
+  ]);
+
+  expect(parseValidFiles([file]).skippedRows).toMatchObject([
+    { fileName: 'export.csv', lineNumber: 6 },
+  ]);
+});
+
+test('parseImportFiles lists a row with more cells than the header instead of cutting it', () => {
+  const result = parseValidFiles([buildHuckleberryFile(`${BOTTLE_ROW}Slow, then fast`)]);
+
+  expect(result).toMatchObject({ entries: [], skippedRows: [{ cause: 'unreadable' }] });
+});
+
+test.each([
+  [
+    'another kind of CSV',
+    buildImportFile(['Date,Payee,Amount'], 'bank.csv'),
+    'unknown_format',
+    '“bank.csv”',
+  ],
+  ['an empty file', buildImportFile([]), 'empty', 'is empty'],
+  ['a header without rows', buildHuckleberryFile(), 'empty', 'no entries'],
+  [
+    'an unclosed quote',
+    buildHuckleberryFile(BOTTLE_ROW, `${BOTTLE_ROW}"Slow`, BOTTLE_ROW),
+    'damaged',
+    'line 3',
+  ],
+  [
+    'both date orders',
+    buildDiaperFile(AMBIGUOUS_TIME, '13/2/27 08:00', '2/14/27 08:00'),
+    'mixed_date_order',
+    'line 4',
+  ],
+  [
+    'text over the size limit',
+    buildImportFile(['x'.repeat(MAX_IMPORT_BYTES + 1)]),
+    'too_large',
+    '20 MB',
+  ],
+])('parseImportFiles refuses %s', (_, file, cause, messagePart) => {
+  expect(parseImportFiles([file], IMPORT_OPTIONS)).toEqual({
+    status: 'refused',
+    cause,
+    message: expect.stringContaining(messagePart),
+  });
+});
+
+test('parseImportFilesInSteps yields its progress between batches of rows', () => {
+  const file = buildHuckleberryFile(...Array<string>(2000).fill(BOTTLE_ROW));
+
+  expect([...parseImportFilesInSteps([file], IMPORT_OPTIONS)]).toEqual([0, 0.25, 0.5, 0.75, 1]);
+});
