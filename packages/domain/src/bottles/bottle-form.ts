@@ -25,11 +25,11 @@ export const FIRST_BOTTLE_AMOUNTS_ML: Record<VolumeUnit, number> = {
 
 const MAX_RECENT_AMOUNT_COUNT = 3;
 
-export const bottleFieldSchemas = {
+export const bottleFormSchema = v.object({
   amountMl: createRequiredQuantitySchema(BOTTLE_LIMITS_ML, 'an amount'),
   content: v.picklist(BOTTLE_CONTENTS),
   note: noteSchema,
-};
+});
 
 /** Returns, in ascending order, the newest of `amountsMl` (newest first) that differ in `unit`. */
 export function selectRecentAmounts(amountsMl: readonly number[], unit: Unit): number[] {

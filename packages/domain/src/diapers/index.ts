@@ -1,2 +1,3 @@
 export * from './diaper-counts';
 export * from './stool-colors';
+export * from './streak';

@@ -4,16 +4,19 @@ import type { EntryContent } from '../records';
 import { getElapsedSeconds, getLocalDate, type LocalDate } from '../time';
 import { MAX_FUTURE_ENTRY_MS } from '../units';
 
+const FUTURE_TIME_MESSAGE = 'Choose a time that is not in the future';
+
+export function findEntryTimeError(time: number, now: number): string | undefined {
+  return time > now + MAX_FUTURE_ENTRY_MS ? FUTURE_TIME_MESSAGE : undefined;
+}
+
 /** Validates a form's time field. The input null stands for "Now" and is read at save time. */
 export function createEntryTimeSchema(
   getNow: () => number,
 ): v.GenericSchema<number | null, number> {
   return v.pipe(
     v.nullable(v.number(), getNow),
-    v.check(
-      (time) => time <= getNow() + MAX_FUTURE_ENTRY_MS,
-      'Choose a time that is not in the future',
-    ),
+    v.check((time) => findEntryTimeError(time, getNow()) === undefined, FUTURE_TIME_MESSAGE),
   );
 }
 

@@ -2,6 +2,7 @@ import {
   buildBottle,
   buildDiaper,
   buildFeed,
+  buildGrowth,
   buildPumpSession,
   buildSleep,
 } from '@baby-tracker/test/support/build-entries';
@@ -98,6 +99,14 @@ describe('calculateDailyTotals', () => {
     const days = calculateDailyTotals(diapers, mondayToTuesday, 'America/New_York');
 
     expect(days.map(({ diaperCount }) => diaperCount)).toEqual([7, 0]);
+  });
+
+  test('counts a growth entry on its own date in another time zone', () => {
+    const growth = buildGrowth({ occurredAt: '2027-01-04T12:00-05:00', date: '2027-01-04' });
+
+    const days = calculateDailyTotals([growth], mondayToTuesday, 'Asia/Tokyo');
+
+    expect(days.map(({ entryCount }) => entryCount)).toEqual([1, 0]);
   });
 
   test('ignores an entry outside dateRange', () => {

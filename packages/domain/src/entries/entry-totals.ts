@@ -1,6 +1,6 @@
 import { countDiapers, type DiaperCounts } from '../diapers';
 import { filterByType, type BottleContent, type EntryContent } from '../records';
-import { groupByLocalDate, listDates, type DateRange, type LocalDate } from '../time';
+import { getZonedTime, groupByLocalDate, listDates, type DateRange, type LocalDate } from '../time';
 
 /** The figures that Today, History, Trends and the summaries show. Volumes are not rounded. */
 export interface EntryTotals extends DiaperCounts {
@@ -69,7 +69,13 @@ export function calculateDailyTotals(
   dateRange: DateRange,
   timeZone: string,
 ): DayTotals[] {
-  const entriesByDate = groupByLocalDate(entries, timeZone);
+  // A growth entry belongs to `payload.date`, even where its `occurredAt` falls on another day.
+  const localEntries = entries.map((entry) =>
+    entry.type === 'growth'
+      ? { ...entry, occurredAt: getZonedTime(entry.payload.date, 0, timeZone) }
+      : entry,
+  );
+  const entriesByDate = groupByLocalDate(localEntries, timeZone);
   return listDates(dateRange).map((date) => ({
     date,
     ...calculateTotals(entriesByDate.get(date) ?? []),

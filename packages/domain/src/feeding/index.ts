@@ -1,1 +1,3 @@
+export * from './feed-form';
+export * from './feed-timer';
 export * from './sides';

@@ -1,5 +1,5 @@
 import { formatDuration } from '../format';
-import type { Payload, Side } from '../records';
+import { SIDES, type Payload, type Side } from '../records';
 
 export const SIDE_LABELS: Record<Side, string> = { left: 'Left', right: 'Right' };
 
@@ -33,4 +33,10 @@ export function describeFeedSides({
   }
   const firstSide = getOppositeSide(lastSide);
   return `${SIDE_LABELS[firstSide]} ${durations[firstSide]}, then ${lastSide} ${durations[lastSide]}`;
+}
+
+/** Returns the side that was used if exactly one was, and otherwise null. */
+export function getOnlySide(seconds: Record<Side, number>): Side | null {
+  const [firstUsedSide = null, secondUsedSide] = SIDES.filter((side) => seconds[side] > 0);
+  return secondUsedSide === undefined ? firstUsedSide : null;
 }

@@ -98,6 +98,7 @@ const TIMER_PAYLOAD_SCHEMAS = {
     /** `leftMs` and `rightMs` hold completed segments. They exclude the running segment. */
     leftMs: createCountSchema(Number.MAX_SAFE_INTEGER),
     rightMs: createCountSchema(Number.MAX_SAFE_INTEGER),
+    firstSide: v.picklist(SIDES),
     side: v.picklist(SIDES),
     /** Null while the timer is paused. */
     segmentStartedAt: v.nullable(timestampSchema),

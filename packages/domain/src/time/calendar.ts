@@ -13,6 +13,11 @@ export function getLocalDate(time: number, timeZone: string): LocalDate {
   return getUtcDate(time + getUtcOffsetMs(time, timeZone));
 }
 
+/** Numbers the calendar day of `time` in `timeZone` from 1970-01-01. It is cheaper than a date. */
+export function getDayNumber(time: number, timeZone: string): number {
+  return Math.floor((time + getUtcOffsetMs(time, timeZone)) / DAY_MS);
+}
+
 /** Returns the wall-clock minutes since midnight, 0 to 1439. */
 export function getMinuteOfDay(time: number, timeZone: string): number {
   return Math.floor(((time + getUtcOffsetMs(time, timeZone)) % DAY_MS) / MINUTE_MS);
@@ -51,8 +56,7 @@ export function groupByLocalDate<Item extends { occurredAt: number }>(
 ): Map<LocalDate, Item[]> {
   const itemsByDayNumber = new Map<number, Item[]>();
   for (const item of items) {
-    const wallClockTime = item.occurredAt + getUtcOffsetMs(item.occurredAt, timeZone);
-    const dayNumber = Math.floor(wallClockTime / DAY_MS);
+    const dayNumber = getDayNumber(item.occurredAt, timeZone);
     const dayItems = itemsByDayNumber.get(dayNumber);
     if (dayItems === undefined) {
       itemsByDayNumber.set(dayNumber, [item]);

@@ -13,12 +13,17 @@ test('isLocalDate accepts a leap day', () => {
   expect(isLocalDate('2028-02-29')).toBe(true);
 });
 
-test.each(['2027-02-29', '2027-13-01', '2027-1-8', '2027-01', '2027-01-08T00:00', ''])(
-  'isLocalDate rejects "%s"',
-  (text) => {
-    expect(isLocalDate(text)).toBe(false);
-  },
-);
+test.each([
+  '2027-02-29',
+  '2027-13-01',
+  '2027-1-8',
+  '2027-01',
+  '+010000-01',
+  '2027-01-08T00:00',
+  '',
+])('isLocalDate rejects "%s"', (text) => {
+  expect(isLocalDate(text)).toBe(false);
+});
 
 test.each([
   ['2026-12-31', 1, '2027-01-01'],

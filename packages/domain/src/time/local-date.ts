@@ -18,7 +18,7 @@ export function getUtcMidnight(date: LocalDate): number {
 /** Returns false for a malformed date and for one that does not exist, such as 2027-02-30. */
 export function isLocalDate(text: string): boolean {
   const time = getUtcMidnight(text);
-  return !Number.isNaN(time) && getUtcDate(time) === text;
+  return /^\d{4}-\d{2}-\d{2}$/.test(text) && !Number.isNaN(time) && getUtcDate(time) === text;
 }
 
 export const localDateSchema = v.pipe(

@@ -11,7 +11,7 @@ import {
   type Unit,
 } from './units';
 
-/** The state of a form field that holds a volume, a length or a temperature. */
+/** The state of a form field that holds a volume, a length, a temperature or a duration. */
 export interface QuantityInput {
   text: string;
   unit: Unit;

@@ -10,7 +10,8 @@ export type VolumeUnit = 'ml' | 'oz';
 export type LengthUnit = 'cm' | 'in';
 export type WeightUnit = 'kg' | 'lb';
 export type TemperatureUnit = '°C' | '°F';
-export type Unit = VolumeUnit | LengthUnit | WeightUnit | TemperatureUnit;
+/** A duration is entered in minutes and stored in seconds. */
+export type Unit = VolumeUnit | LengthUnit | WeightUnit | TemperatureUnit | 'min';
 
 interface UnitDefinition {
   /** metric value = (value - zeroOffset) * metricFactor */
@@ -27,6 +28,7 @@ export const UNIT_DEFINITIONS: Record<Unit, UnitDefinition> = {
   in: { metricFactor: CM_PER_IN, zeroOffset: 0, displayDecimals: 2, storedDecimals: 2 },
   kg: { metricFactor: 1, zeroOffset: 0, displayDecimals: 3, storedDecimals: 3 },
   lb: { metricFactor: KG_PER_LB, zeroOffset: 0, displayDecimals: 2, storedDecimals: 3 },
+  min: { metricFactor: 60, zeroOffset: 0, displayDecimals: 0, storedDecimals: 0 },
   '°C': { metricFactor: 1, zeroOffset: 0, displayDecimals: 1, storedDecimals: 2 },
   '°F': { metricFactor: 5 / 9, zeroOffset: 32, displayDecimals: 1, storedDecimals: 2 },
 };
