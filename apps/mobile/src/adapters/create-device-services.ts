@@ -1,0 +1,26 @@
+import { randomUUID } from 'expo-crypto';
+import { Linking } from 'react-native';
+
+import { createDeviceClock } from './device-clock';
+import { DeviceDateTimePicker } from './device-date-time-picker';
+import { createDeviceNetworkStatus, createServerTransport } from './device-network';
+import { deviceSecureStorage } from './device-secure-storage';
+import { deviceSqlite } from './device-sqlite';
+import { createHttpAuthClient } from '../api/http-auth-client';
+import type { Services } from '../services/services';
+
+export function createDeviceServices(serverUrl: string): Services {
+  const server = createServerTransport(serverUrl);
+  const networkStatus = createDeviceNetworkStatus();
+  return {
+    authClient: createHttpAuthClient({ server, networkStatus }),
+    clock: createDeviceClock(),
+    createId: () => randomUUID().toLowerCase(),
+    DateTimePicker: DeviceDateTimePicker,
+    networkStatus,
+    openSystemSettings: () => Linking.openSettings(),
+    secureStorage: deviceSecureStorage,
+    server,
+    sqlite: deviceSqlite,
+  };
+}

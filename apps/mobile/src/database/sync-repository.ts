@@ -1,0 +1,151 @@
+import type { PushResult, SyncCursor, SyncRecord, SyncState } from '@baby-tracker/domain';
+import { eq, sql, type SQL } from 'drizzle-orm';
+
+import type { Executor } from './local-database';
+import { selectRecords, upsertRecords } from './record-rows';
+import type { StoreWriter } from './store-writer';
+import { records, syncCursors } from './tables';
+
+export interface UnsyncedCounts {
+  pendingCount: number;
+  rejectedCount: number;
+}
+
+/** SQLite uses the partial index `records_unsynced` only for a query that repeats its condition. */
+const IS_UNSYNCED = sql`sync_state <> 'synced'`;
+
+/**
+ * The server's conflict rule. An equal version is taken only if it differs, as when the server has
+ * cleaned its text or cleared its author, so the echo of this phone's own push changes nothing.
+ */
+const PULLED_RECORD_WINS = sql`
+  (-excluded.created_at, excluded.updated_at, excluded.updated_by_client_id,
+    (excluded.payload, excluded.created_by, 'synced') IS NOT (records.payload, records.created_by, records.sync_state))
+  > (-records.created_at, records.updated_at, records.updated_by_client_id, false)`;
+
+/** Matches the rows that were not edited after `sentRecords` were read. Every edit raises `updated_at`. */
+function buildUnchangedCondition(sentRecords: readonly SyncRecord[]): SQL {
+  const versions = JSON.stringify(
+    sentRecords.map(({ ownerId, id, updatedAt }) => [ownerId, id, updatedAt]),
+  );
+  return sql`rowid IN (
+    SELECT sent.rowid FROM json_each(${versions}) AS version CROSS JOIN records AS sent
+    ON sent.owner_id = value ->> 0 AND sent.id = value ->> 1 AND sent.updated_at = value ->> 2)`;
+}
+
+export async function countUnsyncedRecords(executor: Executor): Promise<UnsyncedCounts> {
+  const counts = new Map(
+    await executor.values<[SyncState, number]>(
+      sql`SELECT sync_state, count(*) FROM records WHERE ${IS_UNSYNCED} GROUP BY sync_state`,
+    ),
+  );
+  return { pendingCount: counts.get('pending') ?? 0, rejectedCount: counts.get('rejected') ?? 0 };
+}
+
+export function listPendingRecords(
+  executor: Executor,
+  ownerId: string,
+  limit: number,
+): Promise<SyncRecord[]> {
+  return selectRecords(
+    executor,
+    sql`WHERE ${IS_UNSYNCED} AND sync_state = 'pending' AND owner_id = ${ownerId} LIMIT ${limit}`,
+  );
+}
+
+export function listCursors(executor: Executor): Promise<SyncCursor[]> {
+  return executor.select().from(syncCursors);
+}
+
+async function saveCursor(transaction: Executor, cursor: SyncCursor): Promise<void> {
+  await transaction
+    .insert(syncCursors)
+    .values(cursor)
+    .onConflictDoUpdate({ target: syncCursors.ownerId, set: cursor });
+}
+
+/** Makes the next sync push every record of the log and pull it from the start. */
+export async function resetLog(
+  { transaction, changedTopics }: StoreWriter,
+  ownerId: string,
+  restoreGeneration: string,
+): Promise<SyncCursor> {
+  const cursor = { ownerId, restoreGeneration, syncVersion: 0 };
+  await transaction
+    .update(records)
+    .set({ syncState: 'pending' })
+    .where(eq(records.ownerId, ownerId));
+  await saveCursor(transaction, cursor);
+  changedTopics.add('sync-state');
+  return cursor;
+}
+
+export async function deleteLog(
+  { transaction, changedTopics }: StoreWriter,
+  ownerId: string,
+): Promise<void> {
+  await transaction.delete(records).where(eq(records.ownerId, ownerId));
+  await transaction.delete(syncCursors).where(eq(syncCursors.ownerId, ownerId));
+  changedTopics.add('records').add('sync-state');
+}
+
+/** The page and its cursor share the writer's transaction, so a crash loses neither alone. */
+export async function savePulledPage(
+  { transaction, changedTopics }: StoreWriter,
+  pulledRecords: readonly SyncRecord[],
+  cursor: SyncCursor,
+): Promise<void> {
+  const writtenCount = await upsertRecords(
+    transaction,
+    pulledRecords,
+    'synced',
+    PULLED_RECORD_WINS,
+  );
+  await saveCursor(transaction, cursor);
+  if (writtenCount > 0) {
+    changedTopics.add('records').add('sync-state');
+  }
+}
+
+/** Applies `results[index]` to `sentRecords[index]`. A record edited during the push stays pending. */
+export async function savePushResults(
+  { transaction, changedTopics }: StoreWriter,
+  sentRecords: readonly SyncRecord[],
+  results: readonly PushResult[],
+): Promise<void> {
+  /** Returns the IDs of the updated records. */
+  async function updateUnchanged(
+    status: PushResult['status'],
+    values: Partial<typeof records.$inferInsert>,
+  ): Promise<Set<string>> {
+    const matchingRecords = sentRecords.filter(
+      (_record, index) => results[index]?.status === status,
+    );
+    if (matchingRecords.length === 0) {
+      return new Set();
+    }
+    const rows = await transaction
+      .update(records)
+      .set(values)
+      .where(buildUnchangedCondition(matchingRecords))
+      .returning({ id: records.id });
+    return new Set(rows.map(({ id }) => id));
+  }
+
+  await updateUnchanged('accepted', { syncState: 'synced' });
+  await updateUnchanged('rejected', { syncState: 'rejected' });
+  await updateUnchanged('clock_skew', {
+    updatedAt: results.find((result) => result.status === 'clock_skew')?.serverTime,
+  });
+  const losingIds = await updateUnchanged('superseded', { syncState: 'synced' });
+  const winningRecords = results
+    .filter((result) => result.status === 'superseded')
+    .map(({ record }) => record)
+    .filter(({ id }) => losingIds.has(id));
+  await upsertRecords(transaction, winningRecords, 'synced');
+
+  changedTopics.add('sync-state');
+  if (results.some(({ status }) => status !== 'accepted')) {
+    changedTopics.add('records');
+  }
+}

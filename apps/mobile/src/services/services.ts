@@ -1,0 +1,33 @@
+import { createContext, use, type ComponentType } from 'react';
+
+import type { AuthClient } from './auth-client';
+import type { Clock } from './clock';
+import type { DateTimePickerProps } from './date-time-picker';
+import type { NetworkStatus, ServerTransport } from './network';
+import type { SecureStorage } from './secure-storage';
+import type { Sqlite } from './sqlite';
+
+/** Everything that has more than one implementation. An entry point hands it to `AppRoot`. */
+export interface Services {
+  authClient: AuthClient;
+  clock: Clock;
+  /** Returns a random lowercase UUID. */
+  createId: () => string;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  networkStatus: NetworkStatus;
+  /** Opens the app's page in the system settings. */
+  openSystemSettings: () => Promise<void>;
+  secureStorage: SecureStorage;
+  server: ServerTransport;
+  sqlite: Sqlite;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (services === null) {
+    throw new Error('useServices requires a ServicesContext ancestor');
+  }
+  return services;
+}
