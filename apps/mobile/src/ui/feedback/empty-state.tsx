@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Centered, Column } from '../layout/stacks';
+import { Text } from '../text';
+
+interface EmptyStateProps {
+  /** `MotherAndBaby`, or a `Halo` around a sticker or an icon. */
+  illustration: ReactNode;
+  title: string;
+  message?: string;
+  /** The action that fills the screen or solves the problem. */
+  children?: ReactNode;
+}
+
+/** Fills a screen that has nothing to show: empty, offline, failed or lacking a permission. */
+export function EmptyState({ illustration, title, message, children }: EmptyStateProps): ReactNode {
+  return (
+    <Centered gap={16} style={styles.container}>
+      {illustration}
+      <Column gap={8} style={styles.text}>
+        <Text variant="heading" role="heading" align="center">
+          {title}
+        </Text>
+        {message !== undefined && (
+          <Text color="textMuted" align="center">
+            {message}
+          </Text>
+        )}
+      </Column>
+      {children}
+    </Centered>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingVertical: 8 },
+  text: { width: '100%', maxWidth: 300 },
+});

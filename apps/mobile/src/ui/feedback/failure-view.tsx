@@ -1,0 +1,50 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { EmptyState } from './empty-state';
+import { Halo } from '../art/halo';
+import { Sticker } from '../art/sticker';
+import { Button } from '../controls/button';
+import type { PressHandler } from '../controls/touchable';
+import { useColors } from '../theme/theme';
+import { SCREEN_PADDING } from '../theme/tokens';
+
+interface FailureViewProps {
+  title: string;
+  message: string;
+  actionLabel: string;
+  onAction: PressHandler;
+}
+
+/** A whole screen that needs no navigator, for when the app cannot show anything else. */
+export function FailureView({
+  title,
+  message,
+  actionLabel,
+  onAction,
+}: FailureViewProps): ReactNode {
+  const { background } = useColors();
+
+  useEffect(() => SplashScreen.hide(), []);
+
+  return (
+    <ScrollView style={{ backgroundColor: background }} contentContainerStyle={styles.content}>
+      <EmptyState
+        illustration={
+          <Halo tone="sleep">
+            <Sticker name="cloud" size={104} />
+          </Halo>
+        }
+        title={title}
+        message={message}
+      >
+        <Button label={actionLabel} onPress={onAction} />
+      </EmptyState>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_PADDING, paddingVertical: 64 },
+});

@@ -1,0 +1,66 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { IconButton } from '../controls/button';
+import { Text } from '../text';
+import { Row } from './stacks';
+import { useCloseScreen } from './use-close-screen';
+import type { Tone } from '../theme/theme';
+import { TOUCH_TARGET } from '../theme/tokens';
+
+/** The large title of a tab, with its actions as children. */
+export function TabHeader({ title, children }: { title: string; children?: ReactNode }): ReactNode {
+  return (
+    <Row wraps justify="space-between" style={styles.header}>
+      <Text variant="title" role="heading">
+        {title}
+      </Text>
+      <Row>{children}</Row>
+    </Row>
+  );
+}
+
+interface StackHeaderProps {
+  title?: string;
+  tone?: Tone;
+  /** "minimize" is for a screen whose activity continues after it is closed. */
+  closeAction?: 'back' | 'minimize';
+  action?: ReactNode;
+}
+
+export function StackHeader({
+  title,
+  tone,
+  closeAction = 'back',
+  action,
+}: StackHeaderProps): ReactNode {
+  const closeScreen = useCloseScreen();
+  const isBack = closeAction === 'back';
+  return (
+    <Row style={styles.header}>
+      <Row style={styles.side}>
+        <IconButton
+          label={isBack ? 'Back' : 'Minimize'}
+          icon={isBack ? ChevronLeft : ChevronDown}
+          tone={tone}
+          onPress={closeScreen}
+        />
+      </Row>
+      {title !== undefined && (
+        <Text variant="heading" role="heading" align="center">
+          {title}
+        </Text>
+      )}
+      <Row justify="flex-end" style={styles.side}>
+        {action}
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: TOUCH_TARGET.minimum, alignContent: 'center' },
+  side: { flexGrow: 1, minWidth: 64 },
+});

@@ -1,0 +1,80 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { createContext, use, useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FormScrollView } from './form-scroll-view';
+import { ToastOutlet } from '../feedback/toast-outlet';
+import { useColors } from '../theme/theme';
+import { SCREEN_PADDING } from '../theme/tokens';
+
+/** True inside the tabs, where the tab bar already covers the bottom safe area. */
+export const HasTabBarContext = createContext(false);
+
+/** Holds a screen's main actions below its scrolling content, and above the keyboard. */
+export function Footer({ children }: { children: ReactNode }): ReactNode {
+  return Boolean(children) && <View style={styles.footer}>{children}</View>;
+}
+
+interface ScreenProps {
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Spans the full width below everything else. */
+  bottomBar?: ReactNode;
+  /** Set to false when `children` is a list that scrolls and pads itself. */
+  isScrollable?: boolean;
+  children?: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  bottomBar,
+  isScrollable = true,
+  children,
+}: ScreenProps): ReactNode {
+  const { background } = useColors();
+  const insets = useSafeAreaInsets();
+  const bottomInset = use(HasTabBarContext) ? 0 : insets.bottom;
+
+  useEffect(() => SplashScreen.hide(), []);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={[styles.fill, { backgroundColor: background }]}
+    >
+      <View
+        style={[
+          styles.fill,
+          {
+            paddingTop: insets.top,
+            paddingBottom: bottomInset,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
+      >
+        {Boolean(header) && <View style={styles.header}>{header}</View>}
+        <View style={styles.fill}>
+          {isScrollable ? (
+            <FormScrollView style={styles.fill}>{children}</FormScrollView>
+          ) : (
+            children
+          )}
+          <ToastOutlet />
+        </View>
+        <Footer>{footer}</Footer>
+        {bottomBar}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { gap: 12, paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: 10 },
+  footer: { gap: 8, paddingHorizontal: SCREEN_PADDING, paddingTop: 4, paddingBottom: 12 },
+});
