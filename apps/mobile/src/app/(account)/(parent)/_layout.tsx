@@ -1,0 +1,4 @@
+export {
+  PARENT_LAYOUT_SETTINGS as unstable_settings,
+  ParentLayout as default,
+} from '../../../features/navigation/parent-layout';

@@ -1,0 +1,1 @@
+export { BreastfeedScreen as default } from '../../../features/breastfeeding/breastfeed-screen';

@@ -1,0 +1,1 @@
+export { BabySwitcherSheet as default } from '../../../../features/babies/baby-switcher';

@@ -1,0 +1,1 @@
+export { BottleSheet as default } from '../../../../features/bottles/bottle-sheet';

@@ -1,0 +1,1 @@
+export { DiaperSheet as default } from '../../../../features/diapers/diaper-sheet';

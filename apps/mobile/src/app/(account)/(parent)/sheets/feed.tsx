@@ -1,0 +1,1 @@
+export { FeedSheet as default } from '../../../../features/breastfeeding/feed-sheet';

@@ -1,0 +1,121 @@
+import { describeFeedSides, SIDES, type Baby } from '@baby-tracker/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+
+import { SideButton } from './side-button';
+import { TimerReadout } from './timer-readout';
+import { useFeedTimer, useFeedTimerActions } from './use-feed-timer';
+import { useNextSide } from './use-next-side';
+import { useCurrentMinute } from '../../services/use-clock';
+import { FeedIcon } from '../../ui/art/activity-icons';
+import { Button } from '../../ui/controls/button';
+import { StackHeader } from '../../ui/layout/headers';
+import { ListGroup, ListRow } from '../../ui/layout/list';
+import { Screen } from '../../ui/layout/screen';
+import { Centered, Row } from '../../ui/layout/stacks';
+import { Text } from '../../ui/text';
+import { useIsCompact } from '../../ui/theme/theme';
+import { useBabies } from '../babies/babies-provider';
+import { ENTRY_KINDS } from '../entries/entry-kinds';
+import { useLatestEntry } from '../entries/use-entries';
+import { useFormatter } from '../forms/use-formatter';
+import { useCloseAfterTimer } from '../timers/use-close-after-timer';
+import { useTimerActions } from '../timers/use-timers';
+
+function PreviousFeed({ baby }: { baby: Baby }): ReactNode {
+  const { formatRelativeTime } = useFormatter();
+  const now = useCurrentMinute();
+  const feed = useLatestEntry(['feed'], baby);
+  return (
+    feed && (
+      <ListGroup>
+        <ListRow
+          icon={FeedIcon}
+          tone="feed"
+          title={`Previous feed, ${formatRelativeTime(feed.occurredAt, now)}`}
+          detail={describeFeedSides(feed.payload)}
+        />
+      </ListGroup>
+    )
+  );
+}
+
+/** The timer of the baby in the `babyId` parameter, or of the active baby without it. */
+export function BreastfeedScreen(): ReactNode {
+  const { babyId } = useLocalSearchParams<{ babyId?: string }>();
+  const { babies, activeBaby } = useBabies();
+  const baby = babies.find(({ id }) => id === babyId) ?? activeBaby;
+  const timer = useFeedTimer(baby);
+  const nextSide = useNextSide(baby);
+  const isCompact = useIsCompact();
+  const { startFeed, toggleSide, stopFeed } = useFeedTimerActions();
+  const { discardTimer } = useTimerActions();
+  useCloseAfterTimer(Boolean(timer));
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title="Breastfeed"
+          tone="feed"
+          closeAction="minimize"
+          action={
+            <Button
+              label="Manual"
+              variant="plain"
+              tone="feed"
+              onPress={() => router.replace(ENTRY_KINDS.feed.formPath)}
+            />
+          }
+        />
+      }
+      footer={
+        <Row wraps>
+          <Button
+            label="Discard"
+            variant="tinted"
+            isDisabled={!timer}
+            onPress={() => timer && discardTimer(timer)}
+          />
+          <Button
+            grows
+            label="Stop and save"
+            icon={Check}
+            isDisabled={!timer}
+            onPress={() => timer && stopFeed(timer)}
+          />
+        </Row>
+      }
+    >
+      <Centered gap={8}>
+        {timer ? (
+          <TimerReadout timer={timer} babyName={baby.payload.name} />
+        ) : (
+          <>
+            <Text variant="label" color="feed" align="center">
+              {nextSide
+                ? `Offer ${baby.payload.name} the ${nextSide} side`
+                : `Offer ${baby.payload.name} either side`}
+            </Text>
+            <Text variant={isCompact ? 'timerCompact' : 'timer'} color="textMuted">
+              00:00
+            </Text>
+          </>
+        )}
+      </Centered>
+      {!(isCompact && timer) && <PreviousFeed baby={baby} />}
+      <Row gap={16} align="flex-start" style={{ marginTop: isCompact ? 0 : 16 }}>
+        {SIDES.map((side) => (
+          <SideButton
+            key={side}
+            side={side}
+            timerState={timer?.payload}
+            isSuggested={side === nextSide}
+            onPress={() => (timer ? toggleSide(timer, side) : startFeed(baby, side))}
+          />
+        ))}
+      </Row>
+    </Screen>
+  );
+}

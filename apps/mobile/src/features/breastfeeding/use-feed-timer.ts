@@ -1,0 +1,75 @@
+import {
+  buildUpdateChange,
+  exceedsSideLimit,
+  startFeedTimer,
+  stopFeedTimer,
+  toggleFeedTimerSide,
+  type RecordContent,
+  type RecordKey,
+  type Side,
+  type Timer,
+} from '@baby-tracker/domain';
+import { router } from 'expo-router';
+
+import { findRecord } from '../../database/record-queries';
+import { useServices } from '../../services/services';
+import { playTapHaptic } from '../../ui/haptics';
+import { useWrites } from '../account/use-writes';
+import { openEntryForm } from '../entries/entry-kinds';
+import { useActiveTimers, useTimerActions } from '../timers/use-timers';
+
+export type FeedTimer = Timer<'feed_timer'>;
+type FeedTimerUpdate = (timer: FeedTimer, now: number) => RecordContent<'feed_timer'>;
+
+/** Returns the baby's feed timer, or null if none is running or paused. */
+export function useFeedTimer(baby: RecordKey): FeedTimer | null | undefined {
+  const timers = useActiveTimers('feed_timer');
+  return timers && (timers.find(({ babyId }) => babyId === baby.id) ?? null);
+}
+
+export function openFeedTimer({ babyId }: Pick<FeedTimer, 'babyId'>): void {
+  router.navigate({ pathname: '/breastfeed', params: { babyId } });
+}
+
+interface FeedTimerActions {
+  startFeed: (baby: RecordKey, side: Side) => Promise<void>;
+  updateFeedTimer: (timer: FeedTimer, update: FeedTimerUpdate) => Promise<void>;
+  toggleSide: (timer: FeedTimer, side: Side) => Promise<void>;
+  /** Resolves to whether the feed was saved. A side over the limit opens the form instead. */
+  stopFeed: (timer: FeedTimer) => Promise<boolean>;
+}
+
+export function useFeedTimerActions(): FeedTimerActions {
+  const { clock } = useServices();
+  const { runWrite } = useWrites();
+  const { startTimer, finishTimer } = useTimerActions();
+
+  async function updateFeedTimer(timer: FeedTimer, update: FeedTimerUpdate): Promise<void> {
+    const now = clock.getNow();
+    playTapHaptic();
+    // The stored timer is read again, because a quick second tap can come before the next render.
+    await runWrite(async (writer) => {
+      const storedTimer = await findRecord(writer.transaction, 'feed_timer', timer);
+      if (storedTimer !== null) {
+        const { occurredAt, payload } = update(storedTimer, now);
+        await writer.applyChanges([buildUpdateChange(timer, { occurredAt, payload })]);
+      }
+    });
+  }
+
+  return {
+    startFeed: (baby, side) =>
+      startTimer(baby, (entryId, now) => startFeedTimer(entryId, side, now)),
+    updateFeedTimer,
+    toggleSide: (timer, side) =>
+      updateFeedTimer(timer, (storedTimer, now) => toggleFeedTimerSide(storedTimer, side, now)),
+    async stopFeed(timer) {
+      const feed = stopFeedTimer(timer, clock.getNow());
+      if (exceedsSideLimit(feed.payload)) {
+        openEntryForm('feed', timer);
+        return false;
+      }
+      return finishTimer(timer, feed);
+    },
+  };
+}

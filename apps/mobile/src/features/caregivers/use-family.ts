@@ -1,0 +1,62 @@
+import {
+  familySchema,
+  getFamilyEndpoint,
+  type Family,
+  type Sharing,
+  type SyncRecord,
+} from '@baby-tracker/domain';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import type { ApiError } from '../../api/api-client';
+import type { LocalValue } from '../../database/local-value';
+import { useAccount } from '../account/use-account';
+import { useLocalValue } from '../account/use-local-value';
+import { getServerQueryKey, useServerQuery } from '../account/use-server-query';
+
+/** The last family that the server sent, which names authors while offline. */
+const CACHED_FAMILY: LocalValue<Family> = {
+  key: 'family',
+  schema: familySchema,
+  defaultValue: { caregivers: [], inviters: [] },
+};
+
+export function getPersonName({ displayName, email }: Sharing): string {
+  return displayName || email.slice(0, email.indexOf('@'));
+}
+
+export function useFamily(): UseQueryResult<Family, ApiError> {
+  const { store } = useAccount();
+  const query = useServerQuery(getFamilyEndpoint, {}, { refetchOn: ['account_changed'] });
+  const family = query.data;
+
+  useEffect(() => {
+    if (family !== undefined) {
+      // The cache only supplies names, so a failed write needs no message.
+      store.setValue(CACHED_FAMILY, family).catch(() => undefined);
+    }
+  }, [family, store]);
+
+  return query;
+}
+
+/** Returns the handler for a changed family. It syncs first, which adds or clears the shared log. */
+export function useFamilyUpdate(): (family: Family) => Promise<void> {
+  const queryClient = useQueryClient();
+  const { sync } = useAccount();
+  return async (family) => {
+    await sync.requestSync();
+    queryClient.setQueryData(getServerQueryKey(getFamilyEndpoint), family);
+  };
+}
+
+/** Returns who logged `record`, or null if that was this account or is not known. */
+export function useAuthorName({ createdBy }: Pick<SyncRecord, 'createdBy'>): string | null {
+  const { profile } = useAccount();
+  const [{ caregivers, inviters }] = useLocalValue(CACHED_FAMILY);
+  if (createdBy === null || createdBy === profile.id) {
+    return null;
+  }
+  const author = [...caregivers, ...inviters].find(({ accountId }) => accountId === createdBy);
+  return author === undefined ? 'a caregiver' : getPersonName(author);
+}

@@ -1,0 +1,65 @@
+import { DAY_MS, HOUR_MS } from '@baby-tracker/domain';
+import { pressButton, pressControl, renderApp } from '@baby-tracker/test/screens/render-app';
+import { buildDiaper, TEST_NOW } from '@baby-tracker/test/support/build-entries';
+import { screen } from '@testing-library/react-native';
+
+async function logWetDiaper() {
+  await pressButton('Diaper');
+  await pressControl('radio', 'Wet');
+}
+
+test('acceptance 8: diapers logged offline appear at once and sync after reconnecting', async () => {
+  const app = await renderApp({ contents: [buildDiaper({ occurredAt: TEST_NOW - DAY_MS })] });
+  await app.setAirplaneMode(true);
+
+  await logWetDiaper();
+  for (const kind of ['Dirty', 'Both']) {
+    await pressButton('Add another');
+    await pressControl('radio', kind);
+  }
+  expect(screen.getByText('3 today · 2 wet, 2 dirty')).toBeOnTheScreen();
+  expect(screen.getByText('2-day streak')).toBeOnTheScreen();
+  expect(app.server.listRecords('diaper')).toHaveLength(1);
+
+  await app.setAirplaneMode(false);
+  expect(app.server.listRecords('diaper')).toHaveLength(4);
+});
+
+test('another kind corrects the same diaper and says so', async () => {
+  const { server } = await renderApp();
+  await logWetDiaper();
+
+  await pressControl('radio', 'Dirty');
+
+  expect(server.listRecords('diaper')).toMatchObject([{ payload: { kind: 'dirty' } }]);
+  expect(screen.getByText('Changed to Dirty')).toBeOnTheScreen();
+});
+
+test('a color is added to the saved diaper', async () => {
+  const { server } = await renderApp();
+  await logWetDiaper();
+
+  await pressButton('Add a color or note');
+  await pressControl('radio', 'Green');
+  await pressButton('Save changes');
+
+  expect(server.listRecords('diaper')).toMatchObject([{ payload: { color: 'green' } }]);
+});
+
+test('Undo removes a diaper even after a correction', async () => {
+  const { server } = await renderApp();
+  await logWetDiaper();
+  await pressControl('radio', 'Both');
+
+  await pressButton('Undo');
+
+  expect(server.listRecords('diaper')).toEqual([]);
+});
+
+test('the count on Today returns to 0 at midnight', async () => {
+  const app = await renderApp({ contents: Array.from({ length: 7 }, () => buildDiaper()) });
+
+  await app.advanceClock(10 * HOUR_MS);
+
+  expect(screen.getByRole('button', { name: /^Diapers: 0 today/ })).toBeOnTheScreen();
+});

@@ -1,0 +1,44 @@
+import type { WeightInput } from '@baby-tracker/domain';
+import type { ReactNode } from 'react';
+
+import { Field } from '../../ui/fields/field';
+import type { FieldBinding } from '../../ui/fields/form-field';
+import { TextField } from '../../ui/fields/text-field';
+import { Column, Row } from '../../ui/layout/stacks';
+
+/** One field for kilograms, or two for pounds and ounces. */
+export function WeightField({
+  label,
+  value,
+  onChange,
+  error,
+}: FieldBinding<WeightInput> & { label: string }): ReactNode {
+  const isMetric = value.unit === 'kg';
+  return (
+    <Field error={isMetric ? undefined : error}>
+      <Row align="flex-end">
+        <Column flex={2}>
+          <TextField
+            label={label}
+            suffix={value.unit}
+            inputMode="decimal"
+            value={value.text}
+            error={isMetric ? error : undefined}
+            onChange={(text) => onChange({ ...value, text, storedKg: null })}
+          />
+        </Column>
+        {!isMetric && (
+          <Column flex={1} style={{ minWidth: 112 }}>
+            <TextField
+              label="Ounces"
+              suffix="oz"
+              inputMode="decimal"
+              value={value.ouncesText}
+              onChange={(ouncesText) => onChange({ ...value, ouncesText, storedKg: null })}
+            />
+          </Column>
+        )}
+      </Row>
+    </Field>
+  );
+}

@@ -1,0 +1,22 @@
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { AppStack } from '../../ui/layout/app-stack';
+import { BabiesProvider, useStoredBabies } from '../babies/babies-provider';
+import { FeedTimerPrompts } from '../breastfeeding/feed-timer-prompts';
+
+export const PARENT_LAYOUT_SETTINGS = { anchor: '(tabs)' };
+
+/** Every screen below this layout has an active baby. */
+export function ParentLayout(): ReactNode {
+  const babies = useStoredBabies();
+  if (babies === undefined) {
+    return null;
+  }
+  return (
+    <BabiesProvider babies={babies} fallback={<Redirect href="/onboarding" />}>
+      <AppStack />
+      <FeedTimerPrompts />
+    </BabiesProvider>
+  );
+}

@@ -1,0 +1,28 @@
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { FirstBabyScreen } from './first-baby-screen';
+import { RestoreScreen } from './restore-screen';
+import { listBabies } from '../../database/record-queries';
+import { LAST_SYNCED_AT } from '../../sync/sync-logs';
+import { useAccount } from '../account/use-account';
+import { useLocalQuery } from '../account/use-local-query';
+import { useLocalValue } from '../account/use-local-value';
+
+/** Decides what a parent without a baby on this phone sees. */
+export function OnboardingScreen(): ReactNode {
+  const { store, sync } = useAccount();
+  const hasSynced = useLocalValue(LAST_SYNCED_AT)[0] !== null;
+  const isPulling = useStore(sync.status, ({ pullProgress }) => pullProgress !== null);
+  // The two facts are read together, so a count from before the sync never leads to Add Baby.
+  const state = useLocalQuery(['onboarding', hasSynced], async () => ({
+    hasSynced,
+    hasBaby: (await listBabies(store.reader)).length > 0,
+  }));
+
+  if (state?.hasBaby && (state.hasSynced || !isPulling)) {
+    return <Redirect href="/" />;
+  }
+  return state?.hasSynced ? <FirstBabyScreen /> : <RestoreScreen />;
+}

@@ -1,0 +1,73 @@
+import { readdirSync } from 'node:fs';
+
+import { deleteAccountEndpoint, listLogsEndpoint } from '@baby-tracker/domain';
+import { Refusal } from '@baby-tracker/test/screens/fake-server';
+import { pressButton, renderApp, runAndFlush } from '@baby-tracker/test/screens/render-app';
+import { screen } from '@testing-library/react-native';
+
+async function logBottle() {
+  await pressButton('Bottle');
+  await pressButton('Save bottle');
+}
+
+async function refuseSync({ server, profile }, statusCode, code) {
+  server.handleEndpoint(listLogsEndpoint, () => Promise.reject(new Refusal(statusCode, code)));
+  await runAndFlush(() => server.sendMessage({ type: 'records_changed', ownerId: profile.id }));
+}
+
+function listDatabaseFiles({ services }) {
+  return readdirSync(services.sqlite.directory).filter((fileName) => fileName.endsWith('.db'));
+}
+
+test('logging goes on after the session expires', async () => {
+  await refuseSync(await renderApp(), 401, 'unauthorized');
+
+  await logBottle();
+
+  expect(screen.getByText('Bottle · 60 ml · Breast milk')).toBeOnTheScreen();
+  expect(screen.getByText(/Sign in again to back up/)).toBeOnTheScreen();
+});
+
+test('an account deleted on another phone is cleared from this one', async () => {
+  const app = await renderApp();
+
+  await refuseSync(app, 410, 'account_deleted');
+
+  expect(listDatabaseFiles(app)).toEqual([]);
+  expect(screen.getByRole('button', { name: 'Send me a code' })).toBeOnTheScreen();
+});
+
+test('signing out with everything synced removes the database', async () => {
+  const app = await renderApp();
+  await pressButton('Settings');
+
+  await pressButton(/^Sign out/);
+
+  expect(listDatabaseFiles(app)).toEqual([]);
+});
+
+test('signing out with an unsynced entry names the count and keeps the database', async () => {
+  const app = await renderApp();
+  await app.setAirplaneMode(true);
+  await logBottle();
+  await pressButton('Settings');
+
+  await pressButton(/^Sign out/);
+  expect(screen.getByText('1 change isn’t backed up')).toBeOnTheScreen();
+  await pressButton('Sign out anyway');
+
+  expect(listDatabaseFiles(app)).toHaveLength(1);
+});
+
+test('deleting the account removes the database', async () => {
+  const app = await renderApp({
+    prepareFakes: ({ server }) => server.handleEndpoint(deleteAccountEndpoint, () => ({})),
+  });
+  await pressButton('Settings');
+  await pressButton('Delete account');
+
+  await pressButton('Delete my account');
+  await pressButton('Delete for good');
+
+  expect(listDatabaseFiles(app)).toEqual([]);
+});

@@ -1,0 +1,86 @@
+import { calculateTotals, ENTRY_TYPES } from '@baby-tracker/domain';
+import { router } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import Settings from 'lucide-react-native/icons/settings';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+
+import { DayTimeline } from './day-timeline';
+import { LiveBanners } from './live-banners';
+import { QuickButtons } from './quick-buttons';
+import { useToday } from '../../services/use-clock';
+import { MotherAndBaby } from '../../ui/art/mother-and-baby';
+import { Button, IconButton } from '../../ui/controls/button';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { StatGrid } from '../../ui/layout/card';
+import { Screen } from '../../ui/layout/screen';
+import { Row } from '../../ui/layout/stacks';
+import { useIsCompact } from '../../ui/theme/theme';
+import { ConnectionNotice } from '../account/connection-notice';
+import { useBabies } from '../babies/babies-provider';
+import { BabySwitcherButton } from '../babies/baby-switcher';
+import { FeedCard } from '../breastfeeding/feed-card';
+import { InvitationNotice } from '../caregivers/invitation-notice';
+import { DiaperCard } from '../diapers/diaper-card';
+import { useEntriesByDate, useLatestEntry } from '../entries/use-entries';
+
+function DaySummary(): ReactNode {
+  const today = useToday();
+  const isCompact = useIsCompact();
+  const latestEntry = useLatestEntry(ENTRY_TYPES);
+  const entries = useEntriesByDate(ENTRY_TYPES, { firstDate: today, lastDate: today });
+  if (latestEntry === undefined || entries === undefined) {
+    return null;
+  }
+  if (latestEntry === null) {
+    return (
+      <EmptyState
+        illustration={!isCompact && <MotherAndBaby size={170} />}
+        title="No entries yet — tap a button to log the first one."
+      >
+        <Button
+          label="Import from another app"
+          icon={Download}
+          variant="tinted"
+          size="minimum"
+          onPress={() => router.navigate('/import')}
+        />
+      </EmptyState>
+    );
+  }
+  const totals = calculateTotals(entries);
+  return (
+    <>
+      <StatGrid>
+        <DiaperCard counts={totals} />
+      </StatGrid>
+      <DayTimeline totals={totals} />
+    </>
+  );
+}
+
+export function TodayScreen(): ReactNode {
+  const { activeBaby } = useBabies();
+  return (
+    <Screen
+      header={
+        <Row>
+          <BabySwitcherButton />
+          <IconButton label="Share" icon={Share} onPress={() => router.navigate('/share')} />
+          <IconButton
+            label="Settings"
+            icon={Settings}
+            onPress={() => router.navigate('/settings')}
+          />
+        </Row>
+      }
+      bottomBar={<QuickButtons />}
+    >
+      <FeedCard key={activeBaby.id} baby={activeBaby} />
+      <LiveBanners feedCardBabyId={activeBaby.id} />
+      <ConnectionNotice />
+      <InvitationNotice />
+      <DaySummary />
+    </Screen>
+  );
+}
