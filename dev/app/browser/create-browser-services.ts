@@ -1,0 +1,30 @@
+import { createDeviceClock } from '@baby-tracker/mobile/src/adapters/device-clock';
+import {
+  createDeviceNetworkStatus,
+  createServerTransport,
+} from '@baby-tracker/mobile/src/adapters/device-network';
+import { deviceSqlite } from '@baby-tracker/mobile/src/adapters/device-sqlite';
+import type { Services } from '@baby-tracker/mobile/src/services/services';
+
+import { BrowserDateTimePicker } from './browser-date-time-picker';
+import { browserSecureStorage } from './browser-secure-storage';
+
+/** The services that `createDevServices` does not supply itself. */
+export type PlatformServices = Omit<Services, 'authClient' | 'billingClient' | 'pumpTransport'>;
+
+/** The device adapters that also run in a browser, and browser versions of the others. */
+export function createBrowserServices(serverUrl: string): PlatformServices {
+  return {
+    clock: createDeviceClock(),
+    createId: () => crypto.randomUUID(),
+    DateTimePicker: BrowserDateTimePicker,
+    networkStatus: createDeviceNetworkStatus(),
+    openSystemSettings() {
+      alert('On a phone, this opens the system settings. Here, use the dev panel.');
+      return Promise.resolve();
+    },
+    secureStorage: browserSecureStorage,
+    server: createServerTransport(serverUrl),
+    sqlite: deviceSqlite,
+  };
+}

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+
+import { PhoneSection } from './phone-section';
+import { SampleDataSection } from './sample-data-section';
+import { SignInSection } from './sign-in-section';
+
+export function DevPanel(): ReactNode {
+  return (
+    <>
+      <SignInSection />
+      <SampleDataSection />
+      <PhoneSection />
+    </>
+  );
+}
