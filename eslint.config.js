@@ -76,6 +76,8 @@ export default defineConfig(
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
       curly: 'error',
+      // Playwright requires a fixture's first parameter to be an object pattern.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'no-nested-ternary': 'error',
       'import/default': 'off',
       'import/export': 'off',

@@ -1,9 +1,9 @@
 import type { Family, Profile } from '@baby-tracker/domain';
 import { eq, sql } from 'drizzle-orm';
 
+import { caregivers } from './tables';
 import { profiles } from '../accounts/tables';
 import type { Database } from '../database/database';
-import { caregivers } from './tables';
 
 const sharingColumns = {
   id: caregivers.id,

@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+
+import { fakeAuthClient } from '@baby-tracker/dev/app/fakes/fake-auth-client';
+import { formatPickerText, parsePickerText } from '@baby-tracker/dev/app/fakes/picker-text';
+import { NORMAL_CONDITIONS, simulatePhone } from '@baby-tracker/dev/app/fakes/simulated-phone';
+import type { Profile, RegionSettings } from '@baby-tracker/domain';
+import { TextInput } from 'react-native';
+import { createStore } from 'zustand/vanilla';
+
+import { createFakeServer } from './fake-server';
+import { TEST_NOW } from '../support/build-entries';
+import { createNodeSqlite } from '../support/node-sqlite';
+
+function FakeDateTimePicker(props) {
+  return (
+    <TextInput
+      aria-label={props.label}
+      value={formatPickerText(props)}
+      onChangeText={(text) => props.onChange(parsePickerText(text, props.timeZone))}
+    />
+  );
+}
+
+function createMemoryStorage() {
+  const items = new Map();
+  return {
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+  };
+}
+
+/** Returns the `services` of a screen test, and the `fakes` through which the test operates them. */
+export function createTestServices(profile: Profile, region: RegionSettings) {
+  const phone = createStore(() => ({ ...NORMAL_CONDITIONS, frozenTime: TEST_NOW }));
+  const phoneServices = simulatePhone(
+    {
+      clock: { getNow: Date.now, getRegionSettings: () => region },
+      networkStatus: { isOnline: () => true, subscribe: () => () => undefined },
+      sqlite: createNodeSqlite(),
+    },
+    phone,
+  );
+  const { getNow } = phoneServices.clock;
+  const fakes = {
+    phone,
+    server: createFakeServer(profile, getNow),
+  };
+  const services = {
+    ...phoneServices,
+    authClient: fakeAuthClient,
+    createId: () => randomUUID(),
+    DateTimePicker: FakeDateTimePicker,
+    openSystemSettings: jest.fn(async () => undefined),
+    secureStorage: createMemoryStorage(),
+    server: fakes.server.transport,
+  };
+  return { services, fakes };
+}
