@@ -1,1 +1,3 @@
 export * from './entries-csv';
+export * from './summary';
+export { renderSummaryText } from './summary-text';

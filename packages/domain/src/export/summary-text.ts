@@ -1,0 +1,68 @@
+import { joinDetails } from '../format';
+import type { Summary } from './summary';
+import type { SummaryCell, SummaryRow } from './summary-days';
+import { describeMeasurement, type GrowthRow } from './summary-growth';
+import type { SummaryList } from './summary-lists';
+
+export const NOT_RECORDED = 'not recorded';
+
+/** Joins the lines that are present. */
+function joinLines(lines: readonly (string | false | null)[]): string {
+  return lines.filter(Boolean).join('\n');
+}
+
+export function hasRecordedCell({ cells }: SummaryRow): boolean {
+  return cells.some(({ values }) => values !== null);
+}
+
+function renderCell({ group, values, hasMissingVolume }: SummaryCell): string {
+  const figures = values?.map(
+    (value, index) => `${group.columns[index]?.label.toLowerCase()} ${value}`,
+  );
+  const suffix = hasMissingVolume ? ' or more (a volume is missing)' : '';
+  return `${group.label}: ${figures?.join(', ') ?? NOT_RECORDED}${suffix}`;
+}
+
+function renderRow(row: SummaryRow): string {
+  return hasRecordedCell(row)
+    ? joinLines([row.label, ...row.cells.map(renderCell)])
+    : `${row.label}: ${NOT_RECORDED}`;
+}
+
+function renderGrowthRow({ dateText, weight, changeFromBirth, height, head }: GrowthRow): string {
+  return joinLines([
+    weight &&
+      `Weight on ${dateText}: ${joinDetails([describeMeasurement(weight), changeFromBirth?.label])}`,
+    height && `Height on ${dateText}: ${describeMeasurement(height)}`,
+    head && `Head on ${dateText}: ${describeMeasurement(head)}`,
+  ]);
+}
+
+function renderGrowth({ birthWeightText, rows }: NonNullable<Summary['growth']>): string {
+  return joinLines([
+    rows.length === 0 ? `Growth: ${NOT_RECORDED} on these dates` : 'Growth',
+    ...rows.map(renderGrowthRow),
+    birthWeightText && `Birth weight: ${birthWeightText}`,
+  ]);
+}
+
+function renderList({ title, items, omittedCount }: SummaryList): string {
+  return joinLines([
+    title,
+    ...items.map(({ label, detail }) => `${label} (${detail})`),
+    omittedCount > 0 && `and ${omittedCount} earlier`,
+  ]);
+}
+
+/** Plain text in short lines, which needs no monospaced font. */
+export function renderSummaryText(summary: Summary): string {
+  const { babyName, ageText, birthDateText, dateRangeText, averageRow, growth } = summary;
+  const paragraphs = [
+    joinLines([joinDetails([babyName, ageText, `born ${birthDateText}`]), dateRangeText]),
+    growth && renderGrowth(growth),
+    hasRecordedCell(averageRow) && renderRow(averageRow),
+    ...summary.lists.map(renderList),
+    ...summary.dayRows.map(renderRow),
+  ];
+  return paragraphs.filter(Boolean).join('\n\n');
+}
