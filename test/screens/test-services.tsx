@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { fakeAuthClient } from '@baby-tracker/dev/app/fakes/fake-auth-client';
+import { createFakeFiles } from '@baby-tracker/dev/app/fakes/fake-files';
 import { formatPickerText, parsePickerText } from '@baby-tracker/dev/app/fakes/picker-text';
 import { NORMAL_CONDITIONS, simulatePhone } from '@baby-tracker/dev/app/fakes/simulated-phone';
 import type { Profile, RegionSettings } from '@baby-tracker/domain';
@@ -42,6 +43,7 @@ export function createTestServices(profile: Profile, region: RegionSettings) {
   );
   const { getNow } = phoneServices.clock;
   const fakes = {
+    files: createFakeFiles(),
     phone,
     server: createFakeServer(profile, getNow),
   };
@@ -50,6 +52,7 @@ export function createTestServices(profile: Profile, region: RegionSettings) {
     authClient: fakeAuthClient,
     createId: () => randomUUID(),
     DateTimePicker: FakeDateTimePicker,
+    files: fakes.files,
     openSystemSettings: jest.fn(async () => undefined),
     secureStorage: createMemoryStorage(),
     server: fakes.server.transport,

@@ -7,6 +7,7 @@ import { deviceSqlite } from '@baby-tracker/mobile/src/adapters/device-sqlite';
 import type { Services } from '@baby-tracker/mobile/src/services/services';
 
 import { BrowserDateTimePicker } from './browser-date-time-picker';
+import { browserFiles } from './browser-files';
 import { browserSecureStorage } from './browser-secure-storage';
 
 /** The services that `createDevServices` does not supply itself. */
@@ -18,6 +19,7 @@ export function createBrowserServices(serverUrl: string): PlatformServices {
     clock: createDeviceClock(),
     createId: () => crypto.randomUUID(),
     DateTimePicker: BrowserDateTimePicker,
+    files: browserFiles,
     networkStatus: createDeviceNetworkStatus(),
     openSystemSettings() {
       alert('On a phone, this opens the system settings. Here, use the dev panel.');

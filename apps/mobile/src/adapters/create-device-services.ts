@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 
 import { createDeviceClock } from './device-clock';
 import { DeviceDateTimePicker } from './device-date-time-picker';
+import { deviceFiles } from './device-files';
 import { createDeviceNetworkStatus, createServerTransport } from './device-network';
 import { deviceSecureStorage } from './device-secure-storage';
 import { deviceSqlite } from './device-sqlite';
@@ -17,6 +18,7 @@ export function createDeviceServices(serverUrl: string): Services {
     clock: createDeviceClock(),
     createId: () => randomUUID().toLowerCase(),
     DateTimePicker: DeviceDateTimePicker,
+    files: deviceFiles,
     networkStatus,
     openSystemSettings: () => Linking.openSettings(),
     secureStorage: deviceSecureStorage,

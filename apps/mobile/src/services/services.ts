@@ -3,6 +3,7 @@ import { createContext, use, type ComponentType } from 'react';
 import type { AuthClient } from './auth-client';
 import type { Clock } from './clock';
 import type { DateTimePickerProps } from './date-time-picker';
+import type { Files } from './files';
 import type { NetworkStatus, ServerTransport } from './network';
 import type { SecureStorage } from './secure-storage';
 import type { Sqlite } from './sqlite';
@@ -14,6 +15,7 @@ export interface Services {
   /** Returns a random lowercase UUID. */
   createId: () => string;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  files: Files;
   networkStatus: NetworkStatus;
   /** Opens the app's page in the system settings. */
   openSystemSettings: () => Promise<void>;
