@@ -28,6 +28,8 @@ interface EntryEditorOptions<Type extends EntryType> {
   timer?: Timer | null;
   /** Until a time is chosen, a new entry of this length is taken to have just ended. */
   durationSeconds?: number;
+  /** Replaces the chosen time, in a form whose own fields determine the start time. */
+  deriveStartTime?: (now: number) => number;
 }
 
 /** The state that every entry form has beside its own fields: the entry's identity, baby and time. */
@@ -54,6 +56,7 @@ export function useEntryEditor<Type extends EntryType>({
   entry,
   timer,
   durationSeconds = 0,
+  deriveStartTime,
 }: EntryEditorOptions<Type>): EntryEditor<Type> {
   const { clock, createId } = useServices();
   const { profile } = useAccount();
@@ -71,7 +74,7 @@ export function useEntryEditor<Type extends EntryType>({
   const [timeError, setTimeError] = useState<string>();
 
   function getStartTime(now: number): number {
-    return chosenTime ?? now - durationSeconds * SECOND_MS;
+    return deriveStartTime?.(now) ?? chosenTime ?? now - durationSeconds * SECOND_MS;
   }
 
   function setStartTime(time: number): void {
