@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import {
+  createDevCallClient,
+  DEFAULT_CALL_CONDITIONS,
+} from '@baby-tracker/dev/app/call/dev-call-client';
 import { fakeAuthClient } from '@baby-tracker/dev/app/fakes/fake-auth-client';
 import { createFakeFiles } from '@baby-tracker/dev/app/fakes/fake-files';
 import { formatPickerText, parsePickerText } from '@baby-tracker/dev/app/fakes/picker-text';
@@ -43,13 +47,18 @@ export function createTestServices(profile: Profile, region: RegionSettings) {
   );
   const { getNow } = phoneServices.clock;
   const fakes = {
+<<<<<<< Updated upstream
     files: createFakeFiles(),
+=======
+    call: createStore(() => DEFAULT_CALL_CONDITIONS),
+>>>>>>> Stashed changes
     phone,
     server: createFakeServer(profile, getNow),
   };
   const services = {
     ...phoneServices,
     authClient: fakeAuthClient,
+    callClient: createDevCallClient(fakes.call),
     createId: () => randomUUID(),
     DateTimePicker: FakeDateTimePicker,
     files: fakes.files,

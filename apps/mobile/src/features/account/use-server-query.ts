@@ -45,7 +45,7 @@ export function invalidateServerQueries(queryClient: QueryClient, messageType: M
 export function useServerQuery<Definition extends Endpoint>(
   endpoint: Definition,
   input: EndpointInput<Definition>,
-  { refetchOn = [] }: { refetchOn?: MessageType[] } = {},
+  { refetchOn = [], gcTime }: { refetchOn?: MessageType[]; gcTime?: number } = {},
 ): UseQueryResult<EndpointResponse<Definition>, ApiError> {
   const { api } = useAccount();
   const { networkStatus } = useServices();
@@ -56,6 +56,7 @@ export function useServerQuery<Definition extends Endpoint>(
       failure.status === 'unreachable' &&
       networkStatus.isOnline() &&
       failureCount < MAX_RETRY_COUNT,
+    gcTime,
     meta: { refetchOn: ['authenticated', ...refetchOn] },
   });
 }
