@@ -47,11 +47,8 @@ export function createTestServices(profile: Profile, region: RegionSettings) {
   );
   const { getNow } = phoneServices.clock;
   const fakes = {
-<<<<<<< Updated upstream
     files: createFakeFiles(),
-=======
     call: createStore(() => DEFAULT_CALL_CONDITIONS),
->>>>>>> Stashed changes
     phone,
     server: createFakeServer(profile, getNow),
   };
