@@ -6,6 +6,8 @@ import { Platform } from 'react-native';
 
 import { DEFAULT_SERVER_PORT } from '../dev-accounts';
 import type { PlatformServices } from './browser/create-browser-services';
+import { callConditions } from './call/call-conditions';
+import { createDevCallClient } from './call/dev-call-client';
 import { createDevStore } from './dev-stores';
 import { fakeAuthClient } from './fakes/fake-auth-client';
 import { NORMAL_CONDITIONS, simulatePhone } from './fakes/simulated-phone';
@@ -54,5 +56,6 @@ export async function createDevServices(): Promise<Services> {
   return {
     ...services,
     authClient: createSwitchableAuthClient(createHttpAuthClient(services)),
+    callClient: createDevCallClient(callConditions, services.callClient),
   };
 }

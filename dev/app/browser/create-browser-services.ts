@@ -6,6 +6,7 @@ import {
 import { deviceSqlite } from '@baby-tracker/mobile/src/adapters/device-sqlite';
 import type { Services } from '@baby-tracker/mobile/src/services/services';
 
+import { createBrowserCallClient } from './browser-call-client';
 import { BrowserDateTimePicker } from './browser-date-time-picker';
 import { browserFiles } from './browser-files';
 import { browserSecureStorage } from './browser-secure-storage';
@@ -16,6 +17,7 @@ export type PlatformServices = Omit<Services, 'authClient' | 'billingClient' | '
 /** The device adapters that also run in a browser, and browser versions of the others. */
 export function createBrowserServices(serverUrl: string): PlatformServices {
   return {
+    callClient: createBrowserCallClient(),
     clock: createDeviceClock(),
     createId: () => crypto.randomUUID(),
     DateTimePicker: BrowserDateTimePicker,

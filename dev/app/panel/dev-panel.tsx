@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { CallSection } from './call-section';
 import { PhoneSection } from './phone-section';
 import { SampleDataSection } from './sample-data-section';
 import { SignInSection } from './sign-in-section';
@@ -10,6 +11,7 @@ export function DevPanel(): ReactNode {
       <SignInSection />
       <SampleDataSection />
       <PhoneSection />
+      <CallSection />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Linking } from 'react-native';
 
+import { createDeviceCallClient } from './device-call-client';
 import { createDeviceClock } from './device-clock';
 import { DeviceDateTimePicker } from './device-date-time-picker';
 import { deviceFiles } from './device-files';
@@ -15,6 +16,7 @@ export function createDeviceServices(serverUrl: string): Services {
   const networkStatus = createDeviceNetworkStatus();
   return {
     authClient: createHttpAuthClient({ server, networkStatus }),
+    callClient: createDeviceCallClient(),
     clock: createDeviceClock(),
     createId: () => randomUUID().toLowerCase(),
     DateTimePicker: DeviceDateTimePicker,

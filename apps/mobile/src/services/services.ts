@@ -1,6 +1,7 @@
 import { createContext, use, type ComponentType } from 'react';
 
 import type { AuthClient } from './auth-client';
+import type { CallClient } from './call-client';
 import type { Clock } from './clock';
 import type { DateTimePickerProps } from './date-time-picker';
 import type { Files } from './files';
@@ -11,6 +12,7 @@ import type { Sqlite } from './sqlite';
 /** Everything that has more than one implementation. An entry point hands it to `AppRoot`. */
 export interface Services {
   authClient: AuthClient;
+  callClient: CallClient;
   clock: Clock;
   /** Returns a random lowercase UUID. */
   createId: () => string;
