@@ -2,10 +2,12 @@ import { useId, type ReactNode } from 'react';
 import { Circle, ClipPath, Defs, Ellipse, G, Path } from 'react-native-svg';
 
 import { Artwork } from './artwork';
-import { useColors } from '../theme/theme';
+import { useAppColorScheme } from '../theme/theme';
+
+const DISC_COLORS = { light: '#FCE2D6', dark: '#85594B' };
 
 export function MotherAndBaby({ size }: { size: number }): ReactNode {
-  const colors = useColors();
+  const discColor = DISC_COLORS[useAppColorScheme()];
   const clipId = useId();
   return (
     <Artwork width={size} height={size} viewBox="0 0 300 300">
@@ -14,7 +16,7 @@ export function MotherAndBaby({ size }: { size: number }): ReactNode {
           <Circle cx={150} cy={150} r={138} />
         </ClipPath>
       </Defs>
-      <Circle cx={150} cy={150} r={138} fill={colors.feed.tint} />
+      <Circle cx={150} cy={150} r={138} fill={discColor} />
       <Circle cx={228} cy={78} r={26} fill="#F6CF73" />
       <G clipPath={`url(#${clipId})`}>
         <Path d="M120 134c-44-14-36-84 16-84 30 0 46 24 44 50z" fill="#45284A" />
