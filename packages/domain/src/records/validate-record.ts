@@ -58,7 +58,11 @@ function preserveUnknownFields(
 ): RecordValidation {
   const unknownFields = Object.entries(record.payload).filter(([key]) => !(key in knownFields));
   if (unknownFields.length === 0) {
-    return { status: 'valid', record: { ...record, payload: knownFields } };
+    // The fields keep their order, so the phone recognizes its own record when it pulls it back.
+    return {
+      status: 'valid',
+      record: { ...record, payload: { ...record.payload, ...knownFields } },
+    };
   }
   if (exceedsDepth(record.payload, MAX_PAYLOAD_DEPTH)) {
     return { status: 'invalid', reason: `payload nests deeper than ${MAX_PAYLOAD_DEPTH} levels` };
