@@ -13,5 +13,4 @@ export const FAKE_SIGN_IN: SignIn = {
     role: 'parent',
     displayName: '',
   },
-  isNewAccount: false,
 };

@@ -9,7 +9,7 @@ import { DEV_CONSULTANT, FAKE_SIGN_IN } from '../dev-accounts';
 export async function seedDevAccounts(databaseUrl: string): Promise<void> {
   const database = createDatabase(databaseUrl, console.error);
   await findOrCreateProfile(database, { ...DEV_CONSULTANT, role: 'consultant' });
-  const { profile } = await findOrCreateProfile(database, FAKE_SIGN_IN.profile);
+  const profile = await findOrCreateProfile(database, FAKE_SIGN_IN.profile);
   const session = {
     tokenHash: hashToken(FAKE_SIGN_IN.token),
     accountId: profile.id,

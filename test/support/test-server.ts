@@ -76,7 +76,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
 
   /** Creates a signed-in account without sending mail. */
   async function createAccount(values: Partial<Profile> = {}): Promise<TestAccount> {
-    const { profile } = await findOrCreateProfile(database, {
+    const profile = await findOrCreateProfile(database, {
       email: createUniqueEmail(),
       ...values,
     });

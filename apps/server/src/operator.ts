@@ -29,7 +29,7 @@ async function runCommand(
   switch (command[0]) {
     case 'add-consultant': {
       const [, email, displayName] = command;
-      const { profile } = await findOrCreateProfile(database, {
+      const profile = await findOrCreateProfile(database, {
         email,
         displayName,
         role: 'consultant',

@@ -8,7 +8,7 @@ import { syncCounters } from '../sync/tables';
 export function findOrCreateProfile(
   database: Database,
   values: typeof profiles.$inferInsert,
-): Promise<{ profile: Profile; isNewAccount: boolean }> {
+): Promise<Profile> {
   return database.transaction(async (transaction) => {
     const [profile] = await transaction
       .insert(profiles)
@@ -18,10 +18,7 @@ export function findOrCreateProfile(
     if (profile === undefined) {
       throw new Error('The upsert into profiles returned no row');
     }
-    const counterInsert = await transaction
-      .insert(syncCounters)
-      .values({ ownerId: profile.id })
-      .onConflictDoNothing();
-    return { profile, isNewAccount: counterInsert.rowCount === 1 };
+    await transaction.insert(syncCounters).values({ ownerId: profile.id }).onConflictDoNothing();
+    return profile;
   });
 }

@@ -49,7 +49,7 @@ test('the mailed code signs a new address in as a parent', async () => {
 
   const { body } = await verifyCode(email, code);
 
-  expect(body).toMatchObject({ isNewAccount: true, profile: { email, role: 'parent' } });
+  expect(body).toMatchObject({ profile: { email, role: 'parent' } });
 });
 
 test('an address in another letter case with outer spaces reaches the same account', async () => {
@@ -58,7 +58,7 @@ test('an address in another letter case with outer spaces reaches the same accou
 
   const { body } = await verifyCode(` ${account.email.toUpperCase()} `, code);
 
-  expect(body).toMatchObject({ isNewAccount: false, profile: { id: account.id } });
+  expect(body).toMatchObject({ profile: { id: account.id } });
 });
 
 test('spaces in a pasted code are ignored', async () => {

@@ -50,11 +50,11 @@ export function registerAuthRoutes(router: Router, context: ServerContext): void
     if (codeCheck === 'invalid') {
       throw new HttpError(400, 'invalid_code', INVALID_CODE_MESSAGE);
     }
-    const { profile, isNewAccount } = await findOrCreateProfile(context.database, {
+    const profile = await findOrCreateProfile(context.database, {
       email: input.email,
     });
     const token = await createSession(context.database, profile.id, context.clock.getNow());
-    return { token, profile, isNewAccount };
+    return { token, profile };
   });
 
   router.addEndpoint(signOutEndpoint, async ({ session }) => {

@@ -26,7 +26,6 @@ export const requestCodeEndpoint = {
 const signInSchema = v.object({
   token: v.string(),
   profile: profileSchema,
-  isNewAccount: v.boolean(),
 });
 export type SignIn = v.InferOutput<typeof signInSchema>;
 

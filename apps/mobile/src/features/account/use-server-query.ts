@@ -68,6 +68,7 @@ export function useServerMutation<Definition extends Endpoint>(
 ): UseMutationResult<EndpointResponse<Definition>, ApiError, EndpointInput<Definition>> {
   const { api } = useAccount();
   return useMutation({
+    mutationKey: [endpoint.path],
     mutationFn: async (input: EndpointInput<Definition>) =>
       getDataOrThrow(await api.sendRequest(endpoint, input)),
     onSuccess,

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
-import { getPersonName, useFamily } from './use-family';
+import { findOpenInvitation, getPersonName, useFamily } from './use-family';
 import { Notice } from '../../ui/feedback/notice';
 
 export function InvitationNotice(): ReactNode {
-  const invitation = useFamily().data?.inviters.find(({ isAccepted }) => !isAccepted);
+  const invitation = findOpenInvitation(useFamily().data);
   return (
     invitation && (
       <Notice

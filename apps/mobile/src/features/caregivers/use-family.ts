@@ -11,6 +11,7 @@ import { useEffect } from 'react';
 import type { ApiError } from '../../api/api-client';
 import type { LocalValue } from '../../database/local-value';
 import { useAccount } from '../account/use-account';
+import { getLocalQueryKey } from '../account/use-local-query';
 import { useLocalValue } from '../account/use-local-value';
 import { getServerQueryKey, useServerQuery } from '../account/use-server-query';
 
@@ -23,6 +24,10 @@ const CACHED_FAMILY: LocalValue<Family> = {
 
 export function getPersonName({ displayName, email }: Sharing): string {
   return displayName || email.slice(0, email.indexOf('@'));
+}
+
+export function findOpenInvitation(family: Family | undefined): Sharing | undefined {
+  return family?.inviters.find(({ isAccepted }) => !isAccepted);
 }
 
 export function useFamily(): UseQueryResult<Family, ApiError> {
@@ -46,6 +51,7 @@ export function useFamilyUpdate(): (family: Family) => Promise<void> {
   const { sync } = useAccount();
   return async (family) => {
     await sync.requestSync();
+    await queryClient.refetchQueries({ queryKey: getLocalQueryKey([]) });
     queryClient.setQueryData(getServerQueryKey(getFamilyEndpoint), family);
   };
 }

@@ -14,13 +14,7 @@ export function FirstBabyScreen(): ReactNode {
   const { form, saveBaby } = useBabyForm();
   return (
     <Screen
-      header={
-        <OnboardingHeader>
-          <Text variant="title" role="heading">
-            Add your baby
-          </Text>
-        </OnboardingHeader>
-      }
+      header={<OnboardingHeader title="Add your baby" />}
       footer={<Button label="Start logging" onPress={form.handleSubmit(saveBaby)} />}
     >
       <HeroCard tone="growth">

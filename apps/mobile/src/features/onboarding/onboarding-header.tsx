@@ -3,16 +3,13 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 
 import { IconButton } from '../../ui/controls/button';
-import { Row } from '../../ui/layout/stacks';
+import { TabHeader } from '../../ui/layout/headers';
 
 /** Keeps signing out and deleting the account within reach before there is a baby. */
-export function OnboardingHeader({ children }: { children?: ReactNode }): ReactNode {
+export function OnboardingHeader({ title }: { title: string }): ReactNode {
   return (
-    <Row>
-      <Row flex={1} gap={12}>
-        {children}
-      </Row>
+    <TabHeader title={title}>
       <IconButton label="Settings" icon={Settings} onPress={() => router.navigate('/account')} />
-    </Row>
+    </TabHeader>
   );
 }

@@ -38,7 +38,7 @@ export function RestoreScreen(): ReactNode {
   }
   return (
     <Screen
-      header={<OnboardingHeader />}
+      header={<OnboardingHeader title="Almost there" />}
       footer={
         isExpired ? (
           <Button label="Sign in again" onPress={() => router.navigate('/sign-in')} />

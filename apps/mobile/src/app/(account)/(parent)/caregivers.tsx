@@ -1,0 +1,1 @@
+export { CaregiversScreen as default } from '../../../features/caregivers/caregivers-screen';

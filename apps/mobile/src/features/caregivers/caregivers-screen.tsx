@@ -1,0 +1,87 @@
+import type { Family } from '@baby-tracker/domain';
+import { router } from 'expo-router';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import type { ReactNode } from 'react';
+
+import { Button } from '../../ui/controls/button';
+import { Notice } from '../../ui/feedback/notice';
+import { Skeleton } from '../../ui/feedback/skeleton';
+import { StackHeader } from '../../ui/layout/headers';
+import { ListGroup, Section } from '../../ui/layout/list';
+import { Screen } from '../../ui/layout/screen';
+import { useAccount } from '../account/use-account';
+import { InvitationButtons, InvitationCard } from './invitation';
+import { SharingCard } from './sharing-card';
+import { CaregiverRow, InviterRow } from './sharing-rows';
+import { SharingTerms } from './sharing-terms';
+import { findOpenInvitation, useFamily } from './use-family';
+
+function People({ caregivers, inviters }: Family): ReactNode {
+  const { profile } = useAccount();
+  const joinedLogs = inviters.filter(({ isAccepted }) => isAccepted);
+  return (
+    <>
+      {profile.displayName === '' && caregivers.length + joinedLogs.length > 0 && (
+        <Notice
+          message="Your name shows on the entries you log."
+          action={{ label: 'Add it', onPress: () => router.navigate('/sheets/display-name') }}
+        />
+      )}
+      {caregivers.length > 0 && (
+        <Section title="In your log">
+          <ListGroup>
+            {caregivers.map((sharing) => (
+              <CaregiverRow key={sharing.id} sharing={sharing} />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+      {joinedLogs.length > 0 && (
+        <Section title="Shared with you">
+          <ListGroup>
+            {joinedLogs.map((sharing) => (
+              <InviterRow key={sharing.id} sharing={sharing} />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+    </>
+  );
+}
+
+export function CaregiversScreen(): ReactNode {
+  const { data: family, error, isPending, refetch } = useFamily();
+  const invitation = findOpenInvitation(family);
+  return (
+    <Screen
+      header={<StackHeader title="Caregivers" />}
+      footer={
+        <Button
+          label="Invite a caregiver"
+          icon={UserRoundPlus}
+          variant={invitation ? 'tinted' : 'filled'}
+          onPress={() => router.navigate('/sheets/invite')}
+        />
+      }
+    >
+      {invitation ? (
+        <InvitationCard invitation={invitation}>
+          <InvitationButtons invitation={invitation} />
+        </InvitationCard>
+      ) : (
+        <SharingCard
+          title="Log the day together"
+          detail="A partner, grandparent or nanny sees every entry as it happens."
+        />
+      )}
+      {isPending && <Skeleton height={66} />}
+      {error && (
+        <Notice message={error.message} action={{ label: 'Retry', onPress: () => refetch() }} />
+      )}
+      {family && <People {...family} />}
+      <Section title="What they see">
+        <SharingTerms />
+      </Section>
+    </Screen>
+  );
+}
