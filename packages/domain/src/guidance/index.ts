@@ -1,4 +1,5 @@
 export * from './doctor-advice';
 export * from './guidance-sources';
 export * from './intake-guidance';
+export * from './latest-weight';
 export * from './warning-signs';

@@ -32,6 +32,7 @@ import { EditorSheet } from '../entries/editor-sheet';
 import { DeleteEntryButton } from '../entries/entry-form';
 import { useRouteRecord } from '../entries/use-entries';
 import { useEntryEditor } from '../entries/use-entry-editor';
+import { StoolColorAdvice } from '../guidance/stool-color-advice';
 
 const detailsSchema = v.omit(PAYLOAD_SCHEMAS.diaper, ['kind']);
 
@@ -121,7 +122,15 @@ function DiaperForm({
       {showsDetails && (
         <>
           <FormField control={form.control} name="color">
-            {(field) => <StoolColorField {...field} />}
+            {(field) => (
+              <StoolColorField {...field}>
+                <StoolColorAdvice
+                  color={field.value}
+                  birthDate={editor.baby.payload.birthDate}
+                  date={date}
+                />
+              </StoolColorField>
+            )}
           </FormField>
           <FormField control={form.control} name="note">
             {(field) => <NoteField {...field} />}

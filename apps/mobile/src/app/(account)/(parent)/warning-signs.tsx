@@ -1,0 +1,1 @@
+export { WarningSignsScreen as default } from '../../../features/guidance/warning-signs-screen';

@@ -1,0 +1,147 @@
+import {
+  calculateTotals,
+  DAY_MS,
+  describeLatestWeight,
+  getIntakeGuidance,
+  MINUTE_MS,
+  type Baby,
+  type GrowthEntry,
+  type IntakeGuidance,
+} from '@baby-tracker/domain';
+import { router } from 'expo-router';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { SourceLink } from './source-links';
+import { useCurrentMinute, useToday } from '../../services/use-clock';
+import { Button } from '../../ui/controls/button';
+import { IconBadge } from '../../ui/icon';
+import { Card } from '../../ui/layout/card';
+import { Column, Row } from '../../ui/layout/stacks';
+import { Text } from '../../ui/text';
+import { useToneColors } from '../../ui/theme/theme';
+import { RADIUS, TYPOGRAPHY, type Activity } from '../../ui/theme/tokens';
+import { useBabies } from '../babies/babies-provider';
+import { ENTRY_KINDS } from '../entries/entry-kinds';
+import { useEntries } from '../entries/use-entries';
+import { useFormatter } from '../forms/use-formatter';
+
+const MIN_TILE_WIDTH = 76;
+
+interface CountTileProps {
+  label: string;
+  tone: Activity;
+  count: number;
+  guideText: string;
+}
+
+/** It looks the same above and below the guide, because a log supports no verdict. */
+function CountTile({ label, tone, count, guideText }: CountTileProps): ReactNode {
+  const { tint } = useToneColors(tone);
+  const { fontScale } = useWindowDimensions();
+  const countText = count === 0 ? 'Not recorded' : String(count);
+  return (
+    <Column
+      accessible
+      role="group"
+      aria-label={`${label}: ${countText}. Guide: ${guideText}`}
+      align="center"
+      style={[styles.tile, { backgroundColor: tint, flexBasis: MIN_TILE_WIDTH * fontScale }]}
+    >
+      <Text variant="captionStrong" color={tone}>
+        {label}
+      </Text>
+      <Column justify="center" style={styles.count}>
+        <Text variant={count === 0 ? 'captionStrong' : 'title'} align="center">
+          {countText}
+        </Text>
+      </Column>
+      <Text variant="caption" color="textMuted" align="center">
+        Guide: {guideText}
+      </Text>
+    </Column>
+  );
+}
+
+function WeightRow({ baby, entries }: { baby: Baby; entries: GrowthEntry[] }): ReactNode {
+  const { changeLabel, weightLabel } = describeLatestWeight(baby.payload, entries, useFormatter());
+  return (
+    <Row gap={12}>
+      <IconBadge glyph={ENTRY_KINDS.growth.icon} tone="growth" size={36} />
+      <Column flex={1}>
+        <Text variant="labelSmall">{changeLabel}</Text>
+        {weightLabel !== null && (
+          <Text variant="caption" color="textMuted">
+            {weightLabel}
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+function IntakeSummary({ baby, guidance }: { baby: Baby; guidance: IntakeGuidance }): ReactNode {
+  const endTime = useCurrentMinute() + MINUTE_MS;
+  const entries = useEntries({
+    types: ['feed', 'bottle', 'diaper'],
+    startTime: endTime - DAY_MS,
+    endTime,
+  });
+  const growthEntries = useEntries({ types: ['growth'] });
+  if (entries === undefined || growthEntries === undefined) {
+    return null;
+  }
+  const { feedCount, wetCount, dirtyCount } = calculateTotals(entries);
+  const { dayOfLife, usualFeedCount, minWetCount, minDirtyCount, note, source } = guidance;
+  return (
+    <Card style={styles.card}>
+      <Column gap={2}>
+        <Text variant="label" role="heading">
+          Is {baby.payload.name} getting enough?
+        </Text>
+        <Text variant="caption" color="textMuted">
+          Last 24 hours, with the guide for day {dayOfLife}
+        </Text>
+      </Column>
+      <Row wraps align="stretch">
+        <CountTile
+          label="Feeds"
+          tone="feed"
+          count={feedCount}
+          guideText={`${usualFeedCount.min}–${usualFeedCount.max}`}
+        />
+        <CountTile label="Wet" tone="diaper" count={wetCount} guideText={`${minWetCount}+`} />
+        <CountTile label="Dirty" tone="diaper" count={dirtyCount} guideText={`${minDirtyCount}+`} />
+      </Row>
+      <WeightRow baby={baby} entries={growthEntries} />
+      <Column>
+        <Text variant="caption" color="textMuted">
+          The guide is for healthy, full-term babies. {note}
+        </Text>
+        <Row wraps justify="space-between">
+          <Button
+            variant="plain"
+            label="Warning signs"
+            icon={Stethoscope}
+            onPress={() => router.navigate('/warning-signs')}
+          />
+          <SourceLink source={source} />
+        </Row>
+      </Column>
+    </Card>
+  );
+}
+
+/** Shown only in the active baby's first six weeks. */
+export function IntakeCard(): ReactNode {
+  const { activeBaby } = useBabies();
+  const guidance = getIntakeGuidance(activeBaby.payload.birthDate, useToday());
+  return guidance && <IntakeSummary key={activeBaby.id} baby={activeBaby} guidance={guidance} />;
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: 6 },
+  tile: { flexGrow: 1, paddingVertical: 10, borderRadius: RADIUS.control },
+  count: { flexGrow: 1, minHeight: TYPOGRAPHY.title.lineHeight, paddingHorizontal: 6 },
+});
