@@ -11,13 +11,17 @@ function createRequiredTextSchema(maxLength: number): v.GenericSchema<string> {
   return v.pipe(v.string(), v.nonEmpty(), v.maxLength(maxLength));
 }
 
+/** The app passes links to the system's link handler, so no other scheme is accepted. */
+export function isHttpsUrl(url: string): boolean {
+  return /^https:\/\/[^\s/]\S*$/.test(url);
+}
+
 const slugSchema = v.pipe(v.string(), v.maxLength(80), v.slug());
 
 const sourceSchema = v.object({
   title: createRequiredTextSchema(200),
   publisher: createRequiredTextSchema(120),
-  /** The app passes this to the system's link handler, so no other scheme is accepted. */
-  url: v.pipe(v.string(), v.maxLength(500), v.regex(/^https:\/\/[^\s/]\S*$/)),
+  url: v.pipe(v.string(), v.maxLength(500), v.check(isHttpsUrl)),
 });
 export type Source = v.InferOutput<typeof sourceSchema>;
 
