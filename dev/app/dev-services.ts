@@ -18,6 +18,7 @@ export const devSettings = createDevStore('settings', {
   serverPort: Number(process.env.EXPO_PUBLIC_SERVER_PORT ?? DEFAULT_SERVER_PORT),
   usesFakeAuth: false,
   showsPanel: true,
+  hasBundledArticles: true,
 });
 
 /** The dev server runs on the machine that serves the bundle. */
@@ -56,6 +57,7 @@ export async function createDevServices(): Promise<Services> {
   return {
     ...services,
     authClient: createSwitchableAuthClient(createHttpAuthClient(services)),
+    bundledArticles: devSettings.getState().hasBundledArticles ? services.bundledArticles : [],
     callClient: createDevCallClient(callConditions, services.callClient),
   };
 }

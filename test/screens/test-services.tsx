@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { ARTICLES } from '@baby-tracker/articles';
 import {
   createDevCallClient,
   DEFAULT_CALL_CONDITIONS,
@@ -55,6 +56,7 @@ export function createTestServices(profile: Profile, region: RegionSettings) {
   const services = {
     ...phoneServices,
     authClient: fakeAuthClient,
+    bundledArticles: ARTICLES,
     callClient: createDevCallClient(fakes.call),
     createId: () => randomUUID(),
     DateTimePicker: FakeDateTimePicker,

@@ -1,3 +1,4 @@
+import { ARTICLES } from '@baby-tracker/articles';
 import { createDeviceClock } from '@baby-tracker/mobile/src/adapters/device-clock';
 import {
   createDeviceNetworkStatus,
@@ -17,6 +18,7 @@ export type PlatformServices = Omit<Services, 'authClient' | 'billingClient' | '
 /** The device adapters that also run in a browser, and browser versions of the others. */
 export function createBrowserServices(serverUrl: string): PlatformServices {
   return {
+    bundledArticles: ARTICLES,
     callClient: createBrowserCallClient(),
     clock: createDeviceClock(),
     createId: () => crypto.randomUUID(),

@@ -1,3 +1,4 @@
+import { ARTICLES } from '@baby-tracker/articles';
 import { randomUUID } from 'expo-crypto';
 import { Linking } from 'react-native';
 
@@ -16,6 +17,7 @@ export function createDeviceServices(serverUrl: string): Services {
   const networkStatus = createDeviceNetworkStatus();
   return {
     authClient: createHttpAuthClient({ server, networkStatus }),
+    bundledArticles: ARTICLES,
     callClient: createDeviceCallClient(),
     clock: createDeviceClock(),
     createId: () => randomUUID().toLowerCase(),

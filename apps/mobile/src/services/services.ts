@@ -1,3 +1,4 @@
+import type { Article } from '@baby-tracker/domain';
 import { createContext, use, type ComponentType } from 'react';
 
 import type { AuthClient } from './auth-client';
@@ -12,6 +13,7 @@ import type { Sqlite } from './sqlite';
 /** Everything that has more than one implementation. An entry point hands it to `AppRoot`. */
 export interface Services {
   authClient: AuthClient;
+  bundledArticles: readonly Article[];
   callClient: CallClient;
   clock: Clock;
   /** Returns a random lowercase UUID. */

@@ -23,6 +23,7 @@ import { FeedCard } from '../breastfeeding/feed-card';
 import { InvitationNotice } from '../caregivers/invitation-notice';
 import { DiaperCard } from '../diapers/diaper-card';
 import { useEntriesByDate, useLatestEntry } from '../entries/use-entries';
+import { IntakeCard } from '../guidance/intake-card';
 
 function DaySummary(): ReactNode {
   const today = useToday();
@@ -81,6 +82,7 @@ export function TodayScreen(): ReactNode {
       <ConnectionNotice />
       <InvitationNotice />
       <DaySummary />
+      <IntakeCard />
     </Screen>
   );
 }

@@ -84,6 +84,7 @@ export const TYPOGRAPHY = {
   title: { fontFamily: 'Fraunces_500Medium', fontSize: 28, lineHeight: 34, letterSpacing: -0.3 },
   heading: { fontFamily: 'Fraunces_500Medium', fontSize: 21, lineHeight: 26 },
   body: { fontFamily: 'Figtree_400Regular', fontSize: 16, lineHeight: 23 },
+  reading: { fontFamily: 'Figtree_400Regular', fontSize: 17, lineHeight: 26 },
   button: { fontFamily: 'Figtree_600SemiBold', fontSize: 17, lineHeight: 22 },
   label: { fontFamily: 'Figtree_600SemiBold', fontSize: 16, lineHeight: 20 },
   labelSmall: { fontFamily: 'Figtree_600SemiBold', fontSize: 14, lineHeight: 18 },
