@@ -1,6 +1,6 @@
 import type { Entry, Payload } from '../records';
 import { countDaysBetween, type LocalDate } from '../time';
-import type { GrowthIndicator } from './indicators';
+import { GROWTH_INDICATORS, type GrowthIndicator } from './indicators';
 
 export interface GrowthMeasurement {
   indicator: GrowthIndicator;
@@ -17,8 +17,19 @@ const PAYLOAD_FIELDS = {
   head_circumference: 'headCm',
 } as const;
 
+/** Returns the first of weight, length and head circumference that `payload` has. */
+export function findPrimaryMeasurement(payload: Payload<'growth'>): GrowthMeasurement | null {
+  for (const indicator of GROWTH_INDICATORS) {
+    const value = payload[PAYLOAD_FIELDS[indicator]];
+    if (value !== null) {
+      return { indicator, date: payload.date, value };
+    }
+  }
+  return null;
+}
+
 /** Entries of one date can share `occurredAt` (local noon), so `createdAt` breaks the tie. */
-function compareEntries(first: GrowthEntry, second: GrowthEntry): number {
+export function compareGrowthEntries(first: GrowthEntry, second: GrowthEntry): number {
   return (
     countDaysBetween(second.payload.date, first.payload.date) ||
     first.occurredAt - second.occurredAt ||
@@ -38,7 +49,7 @@ export function listGrowthMeasurements(
   const { birthDate, birthWeightKg } = baby;
   const measurements = entries
     .filter(({ payload }) => payload.date >= birthDate)
-    .sort(compareEntries)
+    .sort(compareGrowthEntries)
     .flatMap(({ payload }) => {
       const value = payload[PAYLOAD_FIELDS[indicator]];
       return value === null ? [] : [{ indicator, date: payload.date, value }];

@@ -5,6 +5,7 @@ import {
   DISPLAY_UNITS,
   roundToDecimals,
   UNIT_DEFINITIONS,
+  type UnitSystem,
 } from '../units';
 import type { TrendMetric, TrendPartId } from './trend-metrics';
 import type { TrendDay, TrendDayCount, TrendSeries, TrendValue } from './trend-series';
@@ -15,6 +16,7 @@ const QUANTITIES: Record<TrendMetric, Quantity> = {
   pumpVolume: { kind: 'volume' },
   pumpSessions: { kind: 'count', noun: 'session' },
   feeds: { kind: 'count', noun: 'feed' },
+  feedIntervalMinutes: { kind: 'duration' },
   nursingMinutes: { kind: 'duration' },
   bottleVolume: { kind: 'volume' },
   diapers: { kind: 'count', noun: 'diaper' },
@@ -95,6 +97,34 @@ function formatParts(
         `${formatAmount(metric, amount, formatter)} ${TREND_PART_LABELS[id].toLowerCase()}`,
     ),
   );
+}
+
+interface TrendChartUnit {
+  /** "ml", "oz", "min", "hours" or, for a count, its noun. */
+  label: string;
+  decimalCount: number;
+  convertAmount: (amount: number) => number;
+}
+
+/** Returns the unit of a chart's axis and of the figures below its bars. */
+export function getTrendChartUnit(metric: TrendMetric, units: UnitSystem): TrendChartUnit {
+  const quantity = QUANTITIES[metric];
+  switch (quantity.kind) {
+    case 'volume': {
+      const unit = DISPLAY_UNITS[units].volume;
+      return {
+        label: unit,
+        decimalCount: UNIT_DEFINITIONS[unit].displayDecimals,
+        convertAmount: (volumeMl) => convertFromMetric(volumeMl, unit),
+      };
+    }
+    case 'duration':
+      return metric === 'sleepMinutes'
+        ? { label: 'hours', decimalCount: 1, convertAmount: (minutes) => minutes / 60 }
+        : { label: 'min', decimalCount: 0, convertAmount: (minutes) => minutes };
+    case 'count':
+      return { label: `${quantity.noun}s`, decimalCount: 0, convertAmount: (count) => count };
+  }
 }
 
 export function describeTrendDay(

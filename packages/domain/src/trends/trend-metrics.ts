@@ -1,4 +1,4 @@
-import type { EntryTotals } from '../entries';
+import type { DayTotals, EntryTotals } from '../entries';
 import { roundToDecimals, UNIT_DEFINITIONS } from '../units';
 
 /** Volumes are in milliliters. */
@@ -6,6 +6,7 @@ export type TrendMetric =
   | 'pumpVolume'
   | 'pumpSessions'
   | 'feeds'
+  | 'feedIntervalMinutes'
   | 'nursingMinutes'
   | 'bottleVolume'
   | 'diapers'
@@ -13,13 +14,18 @@ export type TrendMetric =
 
 export type TrendPartId = 'left' | 'right' | 'unsplit' | 'breast' | 'bottle' | 'wet' | 'dirty';
 
+export interface TrendTotals extends DayTotals {
+  /** From the start of the day's first feed to the start of its last. */
+  feedSpanMinutes: number;
+}
+
 interface MetricDefinition {
   /**
    * Whether the day has an entry of the metric's activity. A day with only diapers says nothing
    * about feeds, whereas a day with only breastfeeds has a bottle volume of 0.
    */
   isRecorded: (totals: EntryTotals) => boolean;
-  getTotal: (totals: EntryTotals) => number;
+  getTotal: (totals: TrendTotals) => number;
   parts: readonly { id: TrendPartId; getAmount: (totals: EntryTotals) => number }[];
 }
 
@@ -59,6 +65,11 @@ export const METRIC_DEFINITIONS: Record<TrendMetric, MetricDefinition> = {
       { id: 'breast', getAmount: (totals) => totals.breastfeedCount },
       { id: 'bottle', getAmount: (totals) => totals.bottleCount },
     ],
+  },
+  feedIntervalMinutes: {
+    isRecorded: (totals) => totals.feedCount > 1,
+    getTotal: (totals) => totals.feedSpanMinutes / (totals.feedCount - 1),
+    parts: [],
   },
   nursingMinutes: {
     isRecorded: hasFeeds,

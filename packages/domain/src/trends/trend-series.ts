@@ -1,7 +1,18 @@
-import { calculateDailyTotals, sumBy, type DayTotals } from '../entries';
+import { calculateDailyTotals, sumBy } from '../entries';
 import type { EntryContent } from '../records';
-import { getTrailingDateRange, type DateRange, type LocalDate } from '../time';
-import { METRIC_DEFINITIONS, type TrendMetric, type TrendPartId } from './trend-metrics';
+import {
+  getTrailingDateRange,
+  groupByLocalDate,
+  MINUTE_MS,
+  type DateRange,
+  type LocalDate,
+} from '../time';
+import {
+  METRIC_DEFINITIONS,
+  type TrendMetric,
+  type TrendPartId,
+  type TrendTotals,
+} from './trend-metrics';
 
 export const TREND_DAY_COUNTS = [7, 30] as const;
 export type TrendDayCount = (typeof TREND_DAY_COUNTS)[number];
@@ -45,12 +56,18 @@ export function getTrendQueryRange({ today, dayCount }: TrendPeriod): DateRange 
   return getTrailingDateRange(today, 2 * dayCount);
 }
 
-function hasMissingVolume(metric: TrendMetric, day: DayTotals): boolean {
+/** A bottle volume or nursing time of 0 on every day only means that she feeds the other way. */
+export function hasTrendData({ metric, days }: TrendSeries): boolean {
+  const isZeroImplied = metric === 'bottleVolume' || metric === 'nursingMinutes';
+  return days.some(({ value }) => value !== null && (value.total > 0 || !isZeroImplied));
+}
+
+function hasMissingVolume(metric: TrendMetric, day: TrendTotals): boolean {
   return metric === 'pumpVolume' && day.missingVolumeCount > 0;
 }
 
 /** Returns the mean of the recorded days among `days`, or null if there is none. */
-function calculateMeanValue(metric: TrendMetric, days: readonly DayTotals[]): TrendValue | null {
+function calculateMeanValue(metric: TrendMetric, days: readonly TrendTotals[]): TrendValue | null {
   const { isRecorded, getTotal, parts } = METRIC_DEFINITIONS[metric];
   const recordedDays = days.filter(isRecorded);
   if (recordedDays.length === 0) {
@@ -67,10 +84,10 @@ function calculateMeanValue(metric: TrendMetric, days: readonly DayTotals[]): Tr
 
 function buildSeries(
   metric: TrendMetric,
-  dailyTotals: readonly DayTotals[],
+  dailyTotals: readonly TrendTotals[],
   { today, dayCount }: TrendPeriod,
 ): TrendSeries {
-  function isComplete(day: DayTotals): boolean {
+  function isComplete(day: TrendTotals): boolean {
     return day.date !== today && !hasMissingVolume(metric, day);
   }
 
@@ -93,17 +110,32 @@ function buildSeries(
   };
 }
 
+function calculateTrendTotals(
+  entries: readonly EntryContent[],
+  dateRange: DateRange,
+  timeZone: string,
+): TrendTotals[] {
+  const feeds = entries.filter(({ type }) => type === 'feed' || type === 'bottle');
+  const feedsByDate = groupByLocalDate(feeds, timeZone);
+  return calculateDailyTotals(entries, dateRange, timeZone).map((totals) => {
+    const feedTimes = feedsByDate.get(totals.date)?.map(({ occurredAt }) => occurredAt);
+    const feedSpanMs = feedTimes ? Math.max(...feedTimes) - Math.min(...feedTimes) : 0;
+    return { ...totals, feedSpanMinutes: feedSpanMs / MINUTE_MS };
+  });
+}
+
 /** `entries` must cover `getTrendQueryRange(period)`. Entries of other dates are ignored. */
 export function calculateTrends(
   entries: readonly EntryContent[],
   period: TrendPeriod,
   timeZone: string,
 ): Trends {
-  const dailyTotals = calculateDailyTotals(entries, getTrendQueryRange(period), timeZone);
+  const dailyTotals = calculateTrendTotals(entries, getTrendQueryRange(period), timeZone);
   return {
     pumpVolume: buildSeries('pumpVolume', dailyTotals, period),
     pumpSessions: buildSeries('pumpSessions', dailyTotals, period),
     feeds: buildSeries('feeds', dailyTotals, period),
+    feedIntervalMinutes: buildSeries('feedIntervalMinutes', dailyTotals, period),
     nursingMinutes: buildSeries('nursingMinutes', dailyTotals, period),
     bottleVolume: buildSeries('bottleVolume', dailyTotals, period),
     diapers: buildSeries('diapers', dailyTotals, period),

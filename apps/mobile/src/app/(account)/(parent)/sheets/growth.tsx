@@ -1,0 +1,1 @@
+export { GrowthSheet as default } from '../../../../features/growth/growth-sheet';

@@ -1,0 +1,99 @@
+import {
+  compareGrowthEntries,
+  GROWTH_INDICATOR_LABELS,
+  GROWTH_INDICATORS,
+  WHO_CREDIT,
+  type GrowthIndicator,
+} from '@baby-tracker/domain';
+import { FlashList } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { GrowthChartCard } from './growth-chart-card';
+import { MeasurementRow } from './measurement-row';
+import { Button } from '../../ui/controls/button';
+import { SegmentedControl } from '../../ui/controls/segmented-control';
+import { StackHeader } from '../../ui/layout/headers';
+import { ListGroup } from '../../ui/layout/list';
+import { Screen } from '../../ui/layout/screen';
+import { Column } from '../../ui/layout/stacks';
+import { Text } from '../../ui/text';
+import { SCREEN_PADDING } from '../../ui/theme/tokens';
+import { useBabies } from '../babies/babies-provider';
+import { openEntryForm } from '../entries/entry-kinds';
+import { useEntries } from '../entries/use-entries';
+
+const INDICATOR_OPTIONS = GROWTH_INDICATORS.map((value) => ({
+  value,
+  label: GROWTH_INDICATOR_LABELS[value],
+}));
+
+export function GrowthScreen(): ReactNode {
+  const { babies, activeBaby } = useBabies();
+  const { name, birthDate, sex } = activeBaby.payload;
+  const [indicator, setIndicator] = useState<GrowthIndicator>('weight');
+  const storedEntries = useEntries({ types: ['growth'] });
+  const entries = useMemo(
+    () => storedEntries && [...storedEntries].sort(compareGrowthEntries).reverse(),
+    [storedEntries],
+  );
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <>
+          <StackHeader title="Growth" tone="growth" />
+          <SegmentedControl
+            label="Chart"
+            options={INDICATOR_OPTIONS}
+            value={indicator}
+            onChange={setIndicator}
+          />
+        </>
+      }
+      footer={
+        <Button label="Add measurement" icon={Plus} onPress={() => openEntryForm('growth')} />
+      }
+    >
+      {entries && (
+        <FlashList
+          data={entries}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item, index }) => (
+            <ListGroup isStart={index === 0} isEnd={index === entries.length - 1}>
+              <MeasurementRow entry={item} birthDate={birthDate} />
+            </ListGroup>
+          )}
+          ListHeaderComponent={
+            <Column gap={12} style={styles.header}>
+              {babies.length > 1 && (
+                <Text variant="labelSmall" color="textMuted">
+                  For {name}
+                </Text>
+              )}
+              <GrowthChartCard baby={activeBaby} indicator={indicator} entries={entries} />
+            </Column>
+          }
+          ListFooterComponent={
+            sex === null ? null : (
+              <Text variant="caption" color="textMuted" align="center" style={styles.credit}>
+                {WHO_CREDIT}
+              </Text>
+            )
+          }
+          maintainVisibleContentPosition={{ disabled: true }}
+          showsVerticalScrollIndicator={false}
+          tabIndex={0}
+          contentContainerStyle={styles.content}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 12 },
+  header: { paddingTop: 2, paddingBottom: 12 },
+  credit: { paddingTop: 12 },
+});

@@ -1,0 +1,101 @@
+import {
+  describeTrendDay,
+  hasTrendData,
+  joinDetails,
+  type TrendDay,
+  type TrendPeriod,
+  type TrendSeries,
+} from '@baby-tracker/domain';
+import type { ReactNode } from 'react';
+
+import { buildBarStacks, buildFigureRows, buildLegendItems, getDayMarker } from './bar-chart-model';
+import { buildDayAxis, isWeek } from './day-axis';
+import { TrendCard } from './trend-card';
+import { TrendHeadline } from './trend-headline';
+import { BarPlot, buildBarAxis } from '../../ui/charts/bar-plot';
+import { ColumnChart, type ColumnDescription } from '../../ui/charts/column-chart';
+import { Legend } from '../../ui/charts/legend';
+import type { Glyph } from '../../ui/icon';
+import { useColors } from '../../ui/theme/theme';
+import type { Activity } from '../../ui/theme/tokens';
+import { useFormatter } from '../forms/use-formatter';
+
+const CHART_HEIGHT = 116;
+
+interface BarTrendCardProps {
+  label: string;
+  icon: Glyph;
+  tone: Activity;
+  period: TrendPeriod;
+  series: TrendSeries;
+  /** Shown as figures beside those of `series`, without bars. */
+  secondarySeries?: TrendSeries;
+}
+
+/** Renders nothing for a series without data. */
+export function BarTrendCard({
+  period,
+  series,
+  secondarySeries,
+  ...cardProps
+}: BarTrendCardProps): ReactNode {
+  const formatter = useFormatter();
+  const colors = useColors();
+  if (!hasTrendData(series)) {
+    return null;
+  }
+  const { label, tone } = cardProps;
+  const stacks = buildBarStacks(series, { tone, colors, units: formatter.units });
+  const axes = {
+    xAxis: buildDayAxis(period, formatter),
+    yAxis: buildBarAxis(stacks, formatter.formatNumber),
+  };
+  const figureSeries = secondarySeries ? [series, secondarySeries] : [series];
+
+  function describeDay(day: TrendDay): ColumnDescription {
+    const { title, detail } = describeTrendDay(series.metric, day, formatter);
+    const secondaryDay = secondarySeries?.days.find(
+      ({ date, value }) => date === day.date && value !== null,
+    );
+    const secondaryText =
+      secondarySeries &&
+      secondaryDay &&
+      describeTrendDay(secondarySeries.metric, secondaryDay, formatter).title;
+    return {
+      name: formatter.formatRelativeDate(day.date, period.today),
+      title,
+      detail: joinDetails([secondaryText, detail]),
+    };
+  }
+
+  return (
+    <TrendCard
+      {...cardProps}
+      headline={<TrendHeadline series={series} secondarySeries={secondarySeries} />}
+      days={series.days}
+      describeDay={describeDay}
+    >
+      <ColumnChart
+        {...axes}
+        label={`${label} chart, last ${period.dayCount} days`}
+        tone={tone}
+        height={CHART_HEIGHT}
+        columns={series.days}
+        describeColumn={describeDay}
+        figureRows={
+          isWeek(period)
+            ? figureSeries.flatMap((item) => buildFigureRows(item, tone, formatter))
+            : []
+        }
+      >
+        <BarPlot
+          {...axes}
+          stacks={stacks}
+          markers={series.days.map((day) => getDayMarker(day)?.marker ?? null)}
+          outlineColor={colors[tone].strong}
+        />
+      </ColumnChart>
+      <Legend items={buildLegendItems(series, colors)} />
+    </TrendCard>
+  );
+}

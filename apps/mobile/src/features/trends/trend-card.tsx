@@ -1,0 +1,80 @@
+import ChartColumns from 'lucide-react-native/icons/chart-no-axes-column';
+import List from 'lucide-react-native/icons/list';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ColumnReadout, type ColumnDescription } from '../../ui/charts/column-chart';
+import { Touchable } from '../../ui/controls/touchable';
+import { Icon, type Glyph } from '../../ui/icon';
+import { Card, CardLabel } from '../../ui/layout/card';
+import { Row } from '../../ui/layout/stacks';
+import { Text } from '../../ui/text';
+import { useColors } from '../../ui/theme/theme';
+import { TOUCH_TARGET, type Activity } from '../../ui/theme/tokens';
+
+interface DailyFiguresProps<Day> {
+  days: Day[];
+  describeDay: (day: Day) => ColumnDescription;
+}
+
+/** Newest first. */
+function DailyFigures<Day>({ days, describeDay }: DailyFiguresProps<Day>): ReactNode {
+  const { border } = useColors();
+  const descriptions = days.map(describeDay).reverse();
+  return (
+    <View role="list">
+      {descriptions.map((day) => (
+        <View key={day.name} role="listitem" style={[styles.day, { borderColor: border }]}>
+          <ColumnReadout {...day} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface TrendCardProps<Day> extends DailyFiguresProps<Day> {
+  label: string;
+  icon: Glyph;
+  tone: Activity;
+  headline: ReactNode;
+  /** The chart and its legend. */
+  children: ReactNode;
+}
+
+/** A card that switches between its chart and the same days as a list. */
+export function TrendCard<Day>({
+  label,
+  icon,
+  tone,
+  headline,
+  children,
+  ...figuresProps
+}: TrendCardProps<Day>): ReactNode {
+  const [showsFigures, setShowsFigures] = useState(false);
+  const toggleLabel = showsFigures ? 'Chart' : 'Daily figures';
+  return (
+    <Card gap={8}>
+      <Row wraps justify="space-between" style={styles.header}>
+        <CardLabel icon={icon} tone={tone} label={label} />
+        <Touchable
+          label={`${toggleLabel}: ${label}`}
+          onPress={() => setShowsFigures(!showsFigures)}
+          style={styles.toggle}
+        >
+          <Icon glyph={showsFigures ? ChartColumns : List} size={15} color="textMuted" />
+          <Text variant="caption" color="textMuted">
+            {toggleLabel}
+          </Text>
+        </Touchable>
+      </Row>
+      {headline}
+      {showsFigures ? <DailyFigures {...figuresProps} /> : children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: TOUCH_TARGET.minimum },
+  header: { marginVertical: -14, rowGap: 0 },
+  day: { paddingVertical: 10, borderTopWidth: 1 },
+});

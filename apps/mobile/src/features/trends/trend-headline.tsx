@@ -1,0 +1,78 @@
+import {
+  describeTrendAverage,
+  describeTrendChange,
+  describeTrendDay,
+  joinDetails,
+  type TrendSeries,
+} from '@baby-tracker/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Column, Row } from '../../ui/layout/stacks';
+import { Text } from '../../ui/text';
+import { useFormatter } from '../forms/use-formatter';
+
+function Caption({ text }: { text: string | null }): ReactNode {
+  return (
+    Boolean(text) && (
+      <Text variant="caption" color="textMuted">
+        {text}
+      </Text>
+    )
+  );
+}
+
+function Figure({ title, suffix }: { title: string; suffix: string }): ReactNode {
+  return (
+    <Text variant="title">
+      {title}
+      <Caption text={` ${suffix}`} />
+    </Text>
+  );
+}
+
+interface TrendHeadlineProps {
+  series: TrendSeries;
+  /** Names what the figure measures, where it is not a daily total: "between feeds". */
+  suffix?: string;
+  /** A second average, shown before the parts of the first. */
+  secondarySeries?: TrendSeries;
+}
+
+/** The average and its change. Until a day is complete, today's figure stands in. */
+export function TrendHeadline({ series, suffix, secondarySeries }: TrendHeadlineProps): ReactNode {
+  const formatter = useFormatter();
+  const average = describeTrendAverage(series, formatter);
+  if (average === null) {
+    const today = series.days.find(
+      ({ isToday, value, hasMissingVolume }) => isToday && value !== null && !hasMissingVolume,
+    );
+    return (
+      <Column accessible gap={2}>
+        {today && (
+          <Figure
+            title={describeTrendDay(series.metric, today, formatter).title}
+            suffix={`${suffix ?? 'so far'} today`}
+          />
+        )}
+        <Caption text="Your average starts after one complete day." />
+      </Column>
+    );
+  }
+  const secondaryAverage = secondarySeries && describeTrendAverage(secondarySeries, formatter);
+  return (
+    <Column accessible gap={2}>
+      <Row wraps justify="space-between" align="baseline" style={styles.figureRow}>
+        <Figure title={average.title} suffix={suffix ?? 'a day'} />
+        <Caption text={describeTrendChange(series, formatter)} />
+      </Row>
+      <Caption
+        text={joinDetails([secondaryAverage && `${secondaryAverage.title} a day`, average.detail])}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  figureRow: { rowGap: 2 },
+});

@@ -1,0 +1,145 @@
+import { hasTrendData, TREND_DAY_COUNTS, type TrendDayCount } from '@baby-tracker/domain';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, useState, type ReactNode } from 'react';
+
+import { BarTrendCard } from './bar-trend-card';
+import { isWeek } from './day-axis';
+import { RhythmCard } from './rhythm-card';
+import { useTrends, type TrendsData } from './use-trends';
+import { Halo } from '../../ui/art/halo';
+import { Sticker } from '../../ui/art/sticker';
+import { Button } from '../../ui/controls/button';
+import { SegmentedControl } from '../../ui/controls/segmented-control';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { TabHeader } from '../../ui/layout/headers';
+import { Screen } from '../../ui/layout/screen';
+import { Column } from '../../ui/layout/stacks';
+import { Text } from '../../ui/text';
+import { useIsCompact } from '../../ui/theme/theme';
+import { useBabies } from '../babies/babies-provider';
+import { ENTRY_KINDS } from '../entries/entry-kinds';
+import { GrowthLink } from '../growth/growth-card';
+
+const PERIOD_OPTIONS = TREND_DAY_COUNTS.map((value) => ({ value, label: `${value} days` }));
+
+function EmptyTrends({ dayCount }: { dayCount: TrendDayCount }): ReactNode {
+  const isCompact = useIsCompact();
+  return (
+    <EmptyState
+      illustration={
+        <Halo tone="pump" size={isCompact ? 116 : 180}>
+          <Sticker name="whale" size={isCompact ? 72 : 104} />
+        </Halo>
+      }
+      title={`Nothing to chart in the last ${dayCount} days.`}
+      message="Your patterns appear here from the first entry you log."
+    >
+      <Button label="Log an entry" icon={Plus} onPress={() => router.navigate('/')} />
+    </EmptyState>
+  );
+}
+
+/** Memoized, because a change of focus renders the screen again and must not redraw its canvases. */
+const TrendCards = memo(function TrendCards({ period, trends, rhythm }: TrendsData): ReactNode {
+  if (!Object.values(trends).some(hasTrendData)) {
+    return <EmptyTrends dayCount={period.dayCount} />;
+  }
+  const { pump_session: pump, feed, bottle, diaper, sleep } = ENTRY_KINDS;
+  return (
+    <>
+      <BarTrendCard
+        label="Pumping"
+        icon={pump.icon}
+        tone="pump"
+        period={period}
+        series={trends.pumpVolume}
+        secondarySeries={trends.pumpSessions}
+      />
+      {/* A week shows the session counts below the volume bars, where a month has no room. */}
+      {!isWeek(period) && (
+        <BarTrendCard
+          label="Pump sessions"
+          icon={pump.icon}
+          tone="pump"
+          period={period}
+          series={trends.pumpSessions}
+        />
+      )}
+      <RhythmCard period={period} trends={trends} rhythm={rhythm} />
+      <BarTrendCard
+        label="Feeds"
+        icon={feed.icon}
+        tone="feed"
+        period={period}
+        series={trends.feeds}
+      />
+      <BarTrendCard
+        label="Nursing"
+        icon={feed.icon}
+        tone="feed"
+        period={period}
+        series={trends.nursingMinutes}
+      />
+      <BarTrendCard
+        label="Bottles"
+        icon={bottle.icon}
+        tone="bottle"
+        period={period}
+        series={trends.bottleVolume}
+      />
+      <BarTrendCard
+        label="Diapers"
+        icon={diaper.icon}
+        tone="diaper"
+        period={period}
+        series={trends.diapers}
+      />
+      <BarTrendCard
+        label="Sleep"
+        icon={sleep.icon}
+        tone="sleep"
+        period={period}
+        series={trends.sleepMinutes}
+      />
+      <Text variant="caption" color="textMuted" align="center">
+        Today’s bar is dashed because the day isn’t over. Averages leave out today, days not
+        recorded and days with a volume missing.
+      </Text>
+    </>
+  );
+});
+
+export function TrendsScreen(): ReactNode {
+  const { babies, activeBaby } = useBabies();
+  const [dayCount, setDayCount] = useState<TrendDayCount>(7);
+  const data = useTrends(dayCount);
+  return (
+    <Screen
+      header={
+        <TabHeader title="Trends">
+          <Column style={{ minWidth: 148 }}>
+            <SegmentedControl
+              label="Period"
+              options={PERIOD_OPTIONS}
+              value={dayCount}
+              onChange={setDayCount}
+            />
+          </Column>
+        </TabHeader>
+      }
+    >
+      {babies.length > 1 && (
+        <Text variant="labelSmall" color="textMuted">
+          For {activeBaby.payload.name}
+        </Text>
+      )}
+      {data && (
+        <>
+          <TrendCards {...data} />
+          <GrowthLink />
+        </>
+      )}
+    </Screen>
+  );
+}
