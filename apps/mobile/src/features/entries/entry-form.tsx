@@ -44,6 +44,7 @@ interface EntryFormProps<Type extends EntryType, Values extends FieldValues, Out
   form: UseFormReturn<Values, unknown, Output>;
   buildPayload: (output: Output, occurredAt: number) => Payload<Type>;
   saveLabel: string;
+  onSaved?: () => void;
 }
 
 /** An entry form with a Save button: it validates, saves, offers Undo and guards unsaved edits. */
@@ -51,6 +52,7 @@ export function EntryForm<Type extends EntryType, Values extends FieldValues, Ou
   form,
   buildPayload,
   saveLabel,
+  onSaved,
   ...sheetProps
 }: EntryFormProps<Type, Values, Output>): ReactNode {
   const { editor } = sheetProps;
@@ -71,6 +73,7 @@ export function EntryForm<Type extends EntryType, Values extends FieldValues, Ou
         undoChanges,
       );
       closeAfterSave();
+      onSaved?.();
     }
   });
 
