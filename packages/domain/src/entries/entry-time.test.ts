@@ -6,30 +6,20 @@ import {
   buildSleep,
   TEST_NOW,
 } from '@baby-tracker/test/support/build-entries';
-import * as v from 'valibot';
 import { describe, expect, test } from 'vitest';
 
 import { MINUTE_MS } from '../time';
-import { createEntryTimeSchema, getEntryDate, getEntryDurationSeconds } from './entry-time';
+import { findEntryTimeError, getEntryDate, getEntryDurationSeconds } from './entry-time';
 
-describe('createEntryTimeSchema', () => {
-  const schema = createEntryTimeSchema(() => TEST_NOW);
+describe('findEntryTimeError', () => {
   const latestTime = TEST_NOW + 5 * MINUTE_MS;
 
-  test('reads "Now" from the clock at save time', () => {
-    let now = TEST_NOW;
-    const openFormSchema = createEntryTimeSchema(() => now);
-    now += 10 * MINUTE_MS;
-
-    expect(v.parse(openFormSchema, null)).toBe(now);
-  });
-
   test('accepts a time 5 minutes ahead', () => {
-    expect(v.parse(schema, latestTime)).toBe(latestTime);
+    expect(findEntryTimeError(latestTime, TEST_NOW)).toBeUndefined();
   });
 
   test('rejects a time more than 5 minutes ahead', () => {
-    expect(() => v.parse(schema, latestTime + 1)).toThrow(
+    expect(findEntryTimeError(latestTime + 1, TEST_NOW)).toBe(
       'Choose a time that is not in the future',
     );
   });

@@ -1,23 +1,9 @@
-import * as v from 'valibot';
-
 import type { EntryContent } from '../records';
 import { getElapsedSeconds, getLocalDate, type LocalDate } from '../time';
 import { MAX_FUTURE_ENTRY_MS } from '../units';
 
-const FUTURE_TIME_MESSAGE = 'Choose a time that is not in the future';
-
 export function findEntryTimeError(time: number, now: number): string | undefined {
-  return time > now + MAX_FUTURE_ENTRY_MS ? FUTURE_TIME_MESSAGE : undefined;
-}
-
-/** Validates a form's time field. The input null stands for "Now" and is read at save time. */
-export function createEntryTimeSchema(
-  getNow: () => number,
-): v.GenericSchema<number | null, number> {
-  return v.pipe(
-    v.nullable(v.number(), getNow),
-    v.check((time) => findEntryTimeError(time, getNow()) === undefined, FUTURE_TIME_MESSAGE),
-  );
+  return time > now + MAX_FUTURE_ENTRY_MS ? 'Choose a time that is not in the future' : undefined;
 }
 
 /** Returns the day to which an entry belongs. A growth date is the same in every time zone. */

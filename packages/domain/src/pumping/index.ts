@@ -3,6 +3,7 @@ export * from './pump-form';
 export * from './pump-frame';
 export * from './pump-machine';
 export * from './pump-profile';
+export { isPumpSessionRunning, startPumpTimer, stopPumpTimer } from './pump-session';
 export {
   getPumpConnectionState,
   getRunningPumpSession,

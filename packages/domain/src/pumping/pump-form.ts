@@ -1,50 +1,35 @@
 import * as v from 'valibot';
 
-import { createEntryTimeSchema } from '../entries';
-import {
-  buildUpdateChange,
-  type EntryContent,
-  type Payload,
-  type RecordChange,
-  type RecordKey,
-} from '../records';
+import { BLANK_SESSION_PAYLOAD } from './pump-session';
+import { getEntryDurationSeconds } from '../entries';
+import type { Formatter } from '../format';
+import type { EntryContent, Payload } from '../records';
 import { noteSchema } from '../text';
-import { MINUTE_MS } from '../time';
+import { SECOND_MS } from '../time';
 import {
   createFieldSchema,
   createOptionalQuantitySchema,
   createQuantityInput,
+  DISPLAY_UNITS,
   editQuantityText,
+  getQuantityValue,
   isWithinLimits,
   MAX_FUTURE_ENTRY_MS,
-  parseDecimal,
   PUMP_SIDE_LIMITS_ML,
   PUMP_TOTAL_LIMITS_ML,
   roundToDecimals,
   UNIT_DEFINITIONS,
   type Limits,
   type QuantityInput,
-  type VolumeUnit,
 } from '../units';
 
-const VOLUME_MODES = ['sides', 'total'] as const;
-const DURATION_LIMITS_MINUTES: Limits = { min: 1, max: 180 };
-
-export interface PumpDurationInput {
-  /** Minutes. */
-  text: string;
-  /** The exact duration that `text` shows rounded. It is null once `text` is edited. */
-  storedMs: number | null;
-  /** True for a stored session without an end: one that is running, or an imported one. */
-  isOptional: boolean;
-}
+export const PUMP_DURATION_LIMITS_SECONDS: Limits = { min: 60, max: 180 * 60 };
+const FIRST_DURATION_SECONDS = 15 * 60;
 
 export interface PumpFormValues {
-  /** The start. Null stands for a session that ends at save time. */
-  occurredAt: number | null;
-  duration: PumpDurationInput;
+  durationSeconds: QuantityInput;
   /** The fields of the other mode keep their text, but are neither validated nor saved. */
-  volumeMode: (typeof VOLUME_MODES)[number];
+  volumeMode: 'sides' | 'total';
   leftMl: QuantityInput;
   rightMl: QuantityInput;
   totalMl: QuantityInput;
@@ -54,48 +39,41 @@ export interface PumpFormValues {
 type PumpSession = EntryContent<'pump_session'>;
 type PumpVolumes = Pick<Payload<'pump_session'>, 'leftMl' | 'rightMl' | 'totalMl'>;
 
-function createDurationInput(session: PumpSession | null): PumpDurationInput {
-  if (session === null) {
-    return { text: '', storedMs: null, isOptional: false };
-  }
-  if (session.payload.endedAt === null) {
-    return { text: '', storedMs: null, isOptional: true };
-  }
-  const storedMs = session.payload.endedAt - session.occurredAt;
-  return { text: String(Math.round(storedMs / MINUTE_MS)), storedMs, isOptional: false };
+export interface PumpFormOutput extends PumpVolumes {
+  /** Null if the duration of a stored session was not edited. */
+  durationSeconds: number | null;
+  note: string;
 }
 
-export function editPumpDurationText(input: PumpDurationInput, text: string): PumpDurationInput {
-  return { ...input, text, storedMs: null };
+function getVolumeMode(sessions: readonly PumpSession[]): PumpFormValues['volumeMode'] {
+  const volumes = sessions.find(({ payload }) => payload.totalMl !== null)?.payload;
+  return volumes?.leftMl === null && volumes.rightMl === null ? 'total' : 'sides';
 }
 
-function getDurationMs({ text, storedMs }: PumpDurationInput): number | null {
-  const minutes = parseDecimal(text);
-  return storedMs ?? (minutes === null ? null : Math.round(minutes * MINUTE_MS));
+function suggestDurationSeconds(sessions: readonly PumpSession[]): number {
+  const latestSeconds = sessions
+    .map((session) => getEntryDurationSeconds(session) ?? 0)
+    .find((seconds) => isWithinLimits(seconds, PUMP_DURATION_LIMITS_SECONDS));
+  return Math.round((latestSeconds ?? FIRST_DURATION_SECONDS) / 60) * 60;
 }
 
-function findDurationError({ text, storedMs, isOptional }: PumpDurationInput): string | null {
-  if (storedMs !== null || (isOptional && text.trim() === '')) {
-    return null;
-  }
-  const minutes = parseDecimal(text);
-  return minutes !== null && isWithinLimits(minutes, DURATION_LIMITS_MINUTES)
-    ? null
-    : `Enter ${DURATION_LIMITS_MINUTES.min} to ${DURATION_LIMITS_MINUTES.max} minutes`;
-}
-
-/** Returns the form's initial values. `session` is null for a new entry. */
+/**
+ * Returns the form's initial values. `session` is null for a new entry, which takes its duration
+ * and its volume mode, but no volume, from `recentSessions` (newest first).
+ */
 export function createPumpFormValues(
   session: PumpSession | null,
-  unit: VolumeUnit,
-  decimalSeparator: string,
+  recentSessions: readonly PumpSession[],
+  { units, decimalSeparator }: Pick<Formatter, 'units' | 'decimalSeparator'>,
 ): PumpFormValues {
-  const { leftMl = null, rightMl = null, totalMl = null, note = '' } = session?.payload ?? {};
-  const hasOnlyTotal = totalMl !== null && leftMl === null && rightMl === null;
+  const { leftMl, rightMl, totalMl, note } = session?.payload ?? BLANK_SESSION_PAYLOAD;
+  const unit = DISPLAY_UNITS[units].volume;
+  const durationSeconds = session
+    ? getEntryDurationSeconds(session)
+    : suggestDurationSeconds(recentSessions);
   return {
-    occurredAt: session?.occurredAt ?? null,
-    duration: createDurationInput(session),
-    volumeMode: hasOnlyTotal ? 'total' : 'sides',
+    durationSeconds: createQuantityInput(durationSeconds, 'min', decimalSeparator),
+    volumeMode: getVolumeMode(session ? [session, ...recentSessions] : recentSessions),
     leftMl: createQuantityInput(leftMl, unit, decimalSeparator),
     rightMl: createQuantityInput(rightMl, unit, decimalSeparator),
     totalMl: createQuantityInput(totalMl, unit, decimalSeparator),
@@ -129,63 +107,73 @@ export function getPumpFormTotalMl(values: PumpFormValues): number | null {
   return result.success ? calculateTotalMl(result.output) : null;
 }
 
-/** Validates the form, and outputs the content of a manual session. */
+interface DurationRules {
+  /** The initial text for a stored session, and null for a new one. It is always valid. */
+  storedDurationText: string | null;
+  /** Null for a session that ends at save time. */
+  startTime: number | null;
+  getNow: () => number;
+}
+
+function findDurationError(
+  input: QuantityInput,
+  { storedDurationText, startTime, getNow }: DurationRules,
+): string | null {
+  if (input.text === storedDurationText) {
+    return null;
+  }
+  const seconds = getQuantityValue(input);
+  if (seconds === null || !isWithinLimits(seconds, PUMP_DURATION_LIMITS_SECONDS)) {
+    const { min, max } = PUMP_DURATION_LIMITS_SECONDS;
+    return `Enter ${min / 60} to ${max / 60} minutes`;
+  }
+  return startTime !== null && startTime + seconds * SECOND_MS > getNow() + MAX_FUTURE_ENTRY_MS
+    ? 'This would end in the future. Choose an earlier start or fewer minutes'
+    : null;
+}
+
 export function createPumpFormSchema(
-  getNow: () => number,
-): v.GenericSchema<PumpFormValues, PumpSession> {
+  rules: DurationRules,
+): v.GenericSchema<PumpFormValues, PumpFormOutput> {
   return v.pipe(
     v.custom<PumpFormValues>((input) => typeof input === 'object'),
     v.transform(clearHiddenVolumes),
     v.object({
       ...volumeFieldsSchema.entries,
-      volumeMode: v.picklist(VOLUME_MODES),
-      occurredAt: v.nullable(createEntryTimeSchema(getNow)),
-      duration: createFieldSchema(findDurationError, getDurationMs),
-      note: noteSchema,
-    }),
-    v.forward(
-      v.check(
-        ({ occurredAt, duration }) =>
-          occurredAt === null || occurredAt + (duration ?? 0) <= getNow() + MAX_FUTURE_ENTRY_MS,
-        'This would end in the future. Choose an earlier start or fewer minutes',
+      volumeMode: v.picklist(['sides', 'total']),
+      durationSeconds: createFieldSchema(
+        (input: QuantityInput) => findDurationError(input, rules),
+        (input) => (input.text === rules.storedDurationText ? null : getQuantityValue(input)),
       ),
-      ['duration'],
-    ),
-    v.transform((fields): PumpSession => {
-      const occurredAt = fields.occurredAt ?? getNow() - (fields.duration ?? 0);
-      const totalMl = calculateTotalMl(fields);
-      return {
-        type: 'pump_session',
-        occurredAt,
-        payload: {
-          leftMl: fields.leftMl,
-          rightMl: fields.rightMl,
-          totalMl,
-          volumeMissing: totalMl === null,
-          endedAt: fields.duration === null ? null : occurredAt + fields.duration,
-          source: 'manual',
-          deviceId: null,
-          note: fields.note,
-        },
-      };
+      note: noteSchema,
     }),
   );
 }
 
+function getStoredDurationMs({ occurredAt, payload }: PumpSession): number | null {
+  return payload.endedAt === null ? null : payload.endedAt - occurredAt;
+}
+
 /**
- * Saves `formOutput` to `session`, the record as it was when the form opened. It keeps the source,
- * and writes only edited times, because the pump can change them while the form is open.
+ * `storedSession` is null for a new entry. Pass the record as it is at save time, because a paired
+ * pump can end it while the form is open.
  */
-export function buildPumpSessionUpdate(
-  session: RecordKey & PumpSession,
-  formOutput: PumpSession,
-): RecordChange {
-  const { occurredAt } = formOutput;
-  const { endedAt, leftMl, rightMl, totalMl, volumeMissing, note } = formOutput.payload;
-  const payload = { leftMl, rightMl, totalMl, volumeMissing, note };
-  const isEndEdited = endedAt !== null && endedAt !== session.payload.endedAt;
-  return buildUpdateChange(session, {
-    occurredAt: occurredAt === session.occurredAt ? undefined : occurredAt,
-    payload: isEndEdited ? { ...payload, endedAt } : payload,
-  });
+export function buildPumpPayload(
+  output: PumpFormOutput,
+  occurredAt: number,
+  storedSession: PumpSession | null,
+): Payload<'pump_session'> {
+  const { durationSeconds, leftMl, rightMl, note } = output;
+  const storedDurationMs = storedSession && getStoredDurationMs(storedSession);
+  const durationMs = durationSeconds === null ? storedDurationMs : durationSeconds * SECOND_MS;
+  const totalMl = calculateTotalMl(output);
+  return {
+    ...(storedSession?.payload ?? BLANK_SESSION_PAYLOAD),
+    endedAt: durationMs === null ? null : occurredAt + durationMs,
+    leftMl,
+    rightMl,
+    totalMl,
+    volumeMissing: totalMl === null,
+    note,
+  };
 }

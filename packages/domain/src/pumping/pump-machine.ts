@@ -24,6 +24,8 @@ export type PumpEvent =
   | { type: 'frame_received'; frame: PumpFrame }
   /** The parent stopped the running session in the app. */
   | { type: 'session_stopped' }
+  /** The parent stopped a timer, or a session that this state does not track. */
+  | { type: 'volume_prompt_requested'; sessionId: string }
   | { type: 'volume_prompt_closed'; sessionId: string }
   | { type: 'link_loss_notice_closed' };
 
@@ -79,6 +81,8 @@ function applyEvent(state: PumpState, event: PumpEvent, context: PumpContext): P
     }
     case 'session_stopped':
       return stopRunningSession(state, context);
+    case 'volume_prompt_requested':
+      return { state: { ...state, volumePromptSessionId: event.sessionId }, changes: [] };
     case 'volume_prompt_closed': {
       // Another session can end while the prompt is open. Its prompt stays due.
       const isCurrent = state.volumePromptSessionId === event.sessionId;

@@ -1,5 +1,6 @@
 import { buildCreateChange, type RecordChange } from '../records';
 import { DAY_MS, SECOND_MS } from '../time';
+import { BLANK_SESSION_PAYLOAD } from './pump-session';
 import { getLastFrameTime, type OpenSession, type PumpState } from './pump-state';
 import { findEarlyOffTs, type ReceivedFrame } from './session-matching';
 import {
@@ -43,16 +44,7 @@ function buildSessionChange(
     {
       type: 'pump_session',
       occurredAt: session.startedAt,
-      payload: {
-        endedAt,
-        source: 'device',
-        deviceId: session.deviceId,
-        leftMl: null,
-        rightMl: null,
-        totalMl: null,
-        volumeMissing: true,
-        note: '',
-      },
+      payload: { ...BLANK_SESSION_PAYLOAD, endedAt, source: 'device', deviceId: session.deviceId },
     },
   );
 }
