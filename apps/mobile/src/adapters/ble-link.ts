@@ -1,4 +1,5 @@
 import {
+  PUMP_BYTE_FRAME,
   PUMP_EVENT_CHARACTERISTIC_UUID,
   PUMP_REQUESTED_MTU,
   PUMP_SERVICE_UUID,
@@ -6,6 +7,9 @@ import {
 import type { BleError, BleManager, Characteristic, Subscription } from 'react-native-ble-plx';
 
 import type { PumpLinkListener } from '../services/pump-transport';
+
+const DEFAULT_MTU = 23;
+const NOTIFICATION_HEADER_LENGTH = 3;
 
 export type BleLinkManager = Pick<
   BleManager,
@@ -23,9 +27,17 @@ function decodeBase64(text: string): Uint8Array {
   return Uint8Array.from(atob(text), (character) => character.charCodeAt(0));
 }
 
+/** Less than the requested MTU is usable: a pump sends byte frames where JSON does not fit. */
+async function negotiateMtu(manager: BleLinkManager, deviceId: string): Promise<void> {
+  const { mtu } = await manager
+    .requestMTUForDevice(deviceId, PUMP_REQUESTED_MTU)
+    .catch(() => ({ mtu: DEFAULT_MTU }));
+  if (mtu - NOTIFICATION_HEADER_LENGTH < PUMP_BYTE_FRAME.length) {
+    throw new Error(`MTU ${mtu} of device ${deviceId} cannot carry a byte frame`);
+  }
+}
+
 async function discoverProfile(manager: BleLinkManager, deviceId: string): Promise<void> {
-  // Any resulting MTU is usable: the profile requires byte frames where JSON frames do not fit.
-  await manager.requestMTUForDevice(deviceId, PUMP_REQUESTED_MTU).catch(() => undefined);
   await manager.discoverAllServicesAndCharacteristicsForDevice(deviceId);
   const characteristics = await manager.characteristicsForDevice(deviceId, PUMP_SERVICE_UUID);
   if (!characteristics.some(({ uuid }) => uuid === PUMP_EVENT_CHARACTERISTIC_UUID)) {
@@ -77,6 +89,7 @@ export function openBleLink(
       // There is no `timeout` option, because iOS relaunches the app only for a pending attempt.
       await manager.connectToDevice(deviceId, {});
     }
+    await negotiateMtu(manager, deviceId);
     await discoverProfile(manager, deviceId);
   }
 

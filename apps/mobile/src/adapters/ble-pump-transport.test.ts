@@ -6,7 +6,7 @@ import { describe, expect, test, vi } from 'vitest';
 
 import { createBlePumpTransport, type PumpBleManager } from './ble-pump-transport';
 
-const DEVICE = { id: 'AA:BB', name: null, localName: 'Pump 42' } as Device;
+const DEVICE = { id: 'AA:BB', name: null, localName: 'Pump 42', mtu: 185 } as Device;
 const CHARACTERISTIC = { uuid: PUMP_EVENT_CHARACTERISTIC_UUID, value: 'sQD/' } as Characteristic;
 const BLE_ERROR = new Error('Operation failed') as BleError;
 
@@ -167,6 +167,18 @@ describe('openLink', () => {
     await openLink();
 
     expect(linkListener.onConnected).toHaveBeenCalledOnce();
+  });
+
+  test.each([
+    [23, 'onConnected'],
+    [14, 'onDisconnected'],
+  ])('with a negotiated MTU of %i calls %s', async (mtu, expectedCallbackName) => {
+    const { manager, linkListener, openLink } = createFixture();
+    manager.requestMTUForDevice.mockResolvedValue({ ...DEVICE, mtu } as Device);
+
+    await openLink();
+
+    expect(linkListener[expectedCallbackName]).toHaveBeenCalledOnce();
   });
 
   test('subscribes on a restored connection without connecting again', async () => {
