@@ -11,6 +11,7 @@ import { createDevCallClient } from './call/dev-call-client';
 import { createDevStore } from './dev-stores';
 import { fakeAuthClient } from './fakes/fake-auth-client';
 import { NORMAL_CONDITIONS, simulatePhone } from './fakes/simulated-phone';
+import { createDevPump } from './pump/dev-pump';
 
 export const phoneConditions = createDevStore('phone', NORMAL_CONDITIONS);
 
@@ -57,6 +58,7 @@ export async function createDevServices(): Promise<Services> {
   return {
     ...services,
     authClient: createSwitchableAuthClient(createHttpAuthClient(services)),
+    pumpTransport: createDevPump(services.clock, phoneConditions),
     bundledArticles: devSettings.getState().hasBundledArticles ? services.bundledArticles : [],
     callClient: createDevCallClient(callConditions, services.callClient),
   };

@@ -9,7 +9,9 @@ import { fakeAuthClient } from '@baby-tracker/dev/app/fakes/fake-auth-client';
 import { createFakeFiles } from '@baby-tracker/dev/app/fakes/fake-files';
 import { formatPickerText, parsePickerText } from '@baby-tracker/dev/app/fakes/picker-text';
 import { NORMAL_CONDITIONS, simulatePhone } from '@baby-tracker/dev/app/fakes/simulated-phone';
-import type { Profile, RegionSettings } from '@baby-tracker/domain';
+import { createPumpSimulator } from '@baby-tracker/dev/app/pump/pump-simulator';
+import { INITIAL_PUMP_SIMULATOR_STATE } from '@baby-tracker/dev/app/pump/pump-simulator-state';
+import { standardPumpFrameDecoder, type Profile, type RegionSettings } from '@baby-tracker/domain';
 import { TextInput } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
@@ -47,10 +49,13 @@ export function createTestServices(profile: Profile, region: RegionSettings) {
     phone,
   );
   const { getNow } = phoneServices.clock;
+  const pumpConditions = createStore(() => INITIAL_PUMP_SIMULATOR_STATE);
   const fakes = {
     files: createFakeFiles(),
     call: createStore(() => DEFAULT_CALL_CONDITIONS),
     phone,
+    pump: createPumpSimulator(pumpConditions, getNow),
+    pumpConditions,
     server: createFakeServer(profile, getNow),
   };
   const services = {
@@ -62,6 +67,8 @@ export function createTestServices(profile: Profile, region: RegionSettings) {
     DateTimePicker: FakeDateTimePicker,
     files: fakes.files,
     openSystemSettings: jest.fn(async () => undefined),
+    pumpFrameDecoder: standardPumpFrameDecoder,
+    pumpTransport: fakes.pump,
     secureStorage: createMemoryStorage(),
     server: fakes.server.transport,
   };

@@ -1,4 +1,5 @@
 import { ARTICLES } from '@baby-tracker/articles';
+import { standardPumpFrameDecoder } from '@baby-tracker/domain';
 import { createDeviceClock } from '@baby-tracker/mobile/src/adapters/device-clock';
 import {
   createDeviceNetworkStatus,
@@ -29,6 +30,7 @@ export function createBrowserServices(serverUrl: string): PlatformServices {
       alert('On a phone, this opens the system settings. Here, use the dev panel.');
       return Promise.resolve();
     },
+    pumpFrameDecoder: standardPumpFrameDecoder,
     secureStorage: browserSecureStorage,
     server: createServerTransport(serverUrl),
     sqlite: deviceSqlite,

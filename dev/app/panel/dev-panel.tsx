@@ -4,6 +4,7 @@ import { CallSection } from './call-section';
 import { PhoneSection } from './phone-section';
 import { SampleDataSection } from './sample-data-section';
 import { SignInSection } from './sign-in-section';
+import { PumpSection } from '../pump/pump-section';
 
 export function DevPanel(): ReactNode {
   return (
@@ -11,6 +12,7 @@ export function DevPanel(): ReactNode {
       <SignInSection />
       <SampleDataSection />
       <PhoneSection />
+      <PumpSection />
       <CallSection />
     </>
   );

@@ -1,8 +1,10 @@
 import { ARTICLES } from '@baby-tracker/articles';
+import { standardPumpFrameDecoder } from '@baby-tracker/domain';
 import { randomUUID } from 'expo-crypto';
 import { Linking } from 'react-native';
 
 import { createDeviceCallClient } from './device-call-client';
+import { createDevicePumpTransport } from './ble-device-transport';
 import { createDeviceClock } from './device-clock';
 import { DeviceDateTimePicker } from './device-date-time-picker';
 import { deviceFiles } from './device-files';
@@ -25,6 +27,8 @@ export function createDeviceServices(serverUrl: string): Services {
     files: deviceFiles,
     networkStatus,
     openSystemSettings: () => Linking.openSettings(),
+    pumpFrameDecoder: standardPumpFrameDecoder,
+    pumpTransport: createDevicePumpTransport(),
     secureStorage: deviceSecureStorage,
     server,
     sqlite: deviceSqlite,

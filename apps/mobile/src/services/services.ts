@@ -1,4 +1,5 @@
 import type { Article } from '@baby-tracker/domain';
+import type { PumpFrameDecoder } from '@baby-tracker/domain';
 import { createContext, use, type ComponentType } from 'react';
 
 import type { AuthClient } from './auth-client';
@@ -7,6 +8,7 @@ import type { Clock } from './clock';
 import type { DateTimePickerProps } from './date-time-picker';
 import type { Files } from './files';
 import type { NetworkStatus, ServerTransport } from './network';
+import type { PumpTransport } from './pump-transport';
 import type { SecureStorage } from './secure-storage';
 import type { Sqlite } from './sqlite';
 
@@ -23,6 +25,8 @@ export interface Services {
   networkStatus: NetworkStatus;
   /** Opens the app's page in the system settings. */
   openSystemSettings: () => Promise<void>;
+  pumpFrameDecoder: PumpFrameDecoder;
+  pumpTransport: PumpTransport;
   secureStorage: SecureStorage;
   server: ServerTransport;
   sqlite: Sqlite;
