@@ -1,0 +1,1 @@
+export { PumpScreen as default } from '../../../features/pumping/pump-screen';

@@ -1,0 +1,1 @@
+export { PumpSessionSheet as default } from '../../../../features/pumping/pump-session-sheet';

@@ -1,0 +1,1 @@
+export { VolumeSheet as default } from '../../../../features/pumping/volume-sheet';

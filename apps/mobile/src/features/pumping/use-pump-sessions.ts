@@ -1,0 +1,42 @@
+import {
+  calculateTotals,
+  isPumpSessionRunning,
+  type Entry,
+  type EntryTotals,
+} from '@baby-tracker/domain';
+
+import { findRecord } from '../../database/record-queries';
+import { useToday } from '../../services/use-clock';
+import { useAccount } from '../account/use-account';
+import { useLocalQuery } from '../account/use-local-query';
+import { useEntries, useEntriesByDate } from '../entries/use-entries';
+
+const RECENT_SESSION_COUNT = 20;
+
+export type PumpSession = Entry<'pump_session'>;
+
+/** Newest first. */
+export function useRecentPumpSessions(): PumpSession[] | undefined {
+  return useEntries({ types: ['pump_session'], limit: RECENT_SESSION_COUNT });
+}
+
+/** Returns the latest session that has ended, or null if there is none. */
+export function useLastPumpSession(): PumpSession | null | undefined {
+  const sessions = useRecentPumpSessions();
+  return sessions && (sessions.find((session) => !isPumpSessionRunning(session)) ?? null);
+}
+
+/** Follows the stored session with the ID `id`. Returns null if it is missing or deleted. */
+export function usePumpSession(id: string | null): PumpSession | null | undefined {
+  const { store } = useAccount();
+  return useLocalQuery(['pump-session', id], async () =>
+    id === null ? null : findRecord(store.reader, 'pump_session', { ownerId: store.accountId, id }),
+  );
+}
+
+/** Excludes a running session, whose volume is not due yet. */
+export function useTodayPumpTotals(): EntryTotals | undefined {
+  const today = useToday();
+  const sessions = useEntriesByDate(['pump_session'], { firstDate: today, lastDate: today });
+  return sessions && calculateTotals(sessions.filter((session) => !isPumpSessionRunning(session)));
+}
