@@ -45,6 +45,7 @@ export const ENTRY_KINDS: Record<EntryType, EntryKind> = {
     icon: PumpIcon,
     tone: 'pump',
     formPath: '/sheets/pump-session',
+    timerPath: '/pump',
   },
   diaper: {
     label: 'Diaper',

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { AppStack } from '../../ui/layout/app-stack';
 import { AccountProvider } from '../account/account-provider';
+import { PumpProvider } from '../pumping/pump-provider';
 import { useSession } from '../session/session-store';
 
 export function AccountLayout(): ReactNode {
@@ -12,7 +13,9 @@ export function AccountLayout(): ReactNode {
   }
   return (
     <AccountProvider key={session.profile.id} session={session}>
-      <AppStack />
+      <PumpProvider>
+        <AppStack />
+      </PumpProvider>
     </AccountProvider>
   );
 }

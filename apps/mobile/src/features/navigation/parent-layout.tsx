@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { AppStack } from '../../ui/layout/app-stack';
 import { BabiesProvider, useStoredBabies } from '../babies/babies-provider';
 import { FeedTimerPrompts } from '../breastfeeding/feed-timer-prompts';
+import { PumpPrompts } from '../pumping/pump-prompts';
 
 export const PARENT_LAYOUT_SETTINGS = { anchor: '(tabs)' };
 
@@ -17,6 +18,7 @@ export function ParentLayout(): ReactNode {
     <BabiesProvider babies={babies} fallback={<Redirect href="/onboarding" />}>
       <AppStack />
       <FeedTimerPrompts />
+      <PumpPrompts />
     </BabiesProvider>
   );
 }

@@ -23,6 +23,7 @@ import { FeedCard } from '../breastfeeding/feed-card';
 import { InvitationNotice } from '../caregivers/invitation-notice';
 import { DiaperCard } from '../diapers/diaper-card';
 import { useEntriesByDate, useLatestEntry } from '../entries/use-entries';
+import { PumpCard } from '../pumping/pump-card';
 import { IntakeCard } from '../guidance/intake-card';
 
 function DaySummary(): ReactNode {
@@ -53,6 +54,7 @@ function DaySummary(): ReactNode {
   return (
     <>
       <StatGrid>
+        <PumpCard />
         <DiaperCard counts={totals} />
       </StatGrid>
       <DayTimeline totals={totals} />
