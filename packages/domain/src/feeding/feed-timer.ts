@@ -45,6 +45,23 @@ export function toggleFeedTimerSide(
   };
 }
 
+/** Pauses or resumes the timer on its side. A timer that is already in that state keeps its time. */
+export function setFeedTimerPaused(
+  timer: FeedTimerContent,
+  isPaused: boolean,
+  now: number,
+): FeedTimerContent {
+  const pausedState = pauseFeedTimer(timer.payload, now);
+  return { ...timer, payload: { ...pausedState, segmentStartedAt: isPaused ? null : now } };
+}
+
+/** Continues the feed on the other side. A paused timer stays paused. */
+export function switchFeedTimerSide(timer: FeedTimerContent, now: number): FeedTimerContent {
+  const switchedTimer = toggleFeedTimerSide(timer, getOppositeSide(timer.payload.side), now);
+  return setFeedTimerPaused(switchedTimer, getRunningSide(timer.payload) === null, now);
+}
+
+/** Corrects a timer that was run on the wrong side: the time already measured changes sides too. */
 export function swapFeedTimerSides(timer: FeedTimerContent): FeedTimerContent {
   const { leftMs, rightMs, side, firstSide } = timer.payload;
   return {
