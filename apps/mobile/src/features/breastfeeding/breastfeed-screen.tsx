@@ -1,6 +1,7 @@
 import { describeFeedSides, SIDES, type Baby } from '@baby-tracker/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
 import { SideButton } from './side-button';
@@ -10,16 +11,17 @@ import { useNextSide } from './use-next-side';
 import { useCurrentMinute } from '../../services/use-clock';
 import { FeedIcon } from '../../ui/art/activity-icons';
 import { Button } from '../../ui/controls/button';
-import { StackHeader } from '../../ui/layout/headers';
+import { Chip } from '../../ui/controls/chip';
 import { ListGroup, ListRow } from '../../ui/layout/list';
 import { Screen } from '../../ui/layout/screen';
 import { Centered, Row } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
 import { useIsCompact } from '../../ui/theme/theme';
 import { useBabies } from '../babies/babies-provider';
-import { ENTRY_KINDS } from '../entries/entry-kinds';
+import { useRouteBaby } from '../babies/use-route-baby';
 import { useLatestEntry } from '../entries/use-entries';
 import { useFormatter } from '../forms/use-formatter';
+import { TimerHeader } from '../timers/timer-header';
 import { useCloseAfterTimer } from '../timers/use-close-after-timer';
 import { useTimerActions } from '../timers/use-timers';
 
@@ -41,11 +43,22 @@ function PreviousFeed({ baby }: { baby: Baby }): ReactNode {
   );
 }
 
-/** The timer of the baby in the `babyId` parameter, or of the active baby without it. */
+function TandemLink({ baby }: { baby: Baby }): ReactNode {
+  const { babies } = useBabies();
+  return (
+    babies.length > 1 && (
+      <Chip
+        icon={Users}
+        label="Feed two together"
+        // `dismissTo` returns to a tandem screen below this one, and otherwise replaces this one.
+        onPress={() => router.dismissTo({ pathname: '/tandem', params: { babyId: baby.id } })}
+      />
+    )
+  );
+}
+
 export function BreastfeedScreen(): ReactNode {
-  const { babyId } = useLocalSearchParams<{ babyId?: string }>();
-  const { babies, activeBaby } = useBabies();
-  const baby = babies.find(({ id }) => id === babyId) ?? activeBaby;
+  const baby = useRouteBaby();
   const timer = useFeedTimer(baby);
   const nextSide = useNextSide(baby);
   const isCompact = useIsCompact();
@@ -55,21 +68,7 @@ export function BreastfeedScreen(): ReactNode {
 
   return (
     <Screen
-      header={
-        <StackHeader
-          title="Breastfeed"
-          tone="feed"
-          closeAction="minimize"
-          action={
-            <Button
-              label="Manual"
-              variant="plain"
-              tone="feed"
-              onPress={() => router.replace(ENTRY_KINDS.feed.formPath)}
-            />
-          }
-        />
-      }
+      header={<TimerHeader type="feed" baby={baby} />}
       footer={
         <Row wraps>
           <Button
@@ -103,6 +102,7 @@ export function BreastfeedScreen(): ReactNode {
             </Text>
           </>
         )}
+        <TandemLink baby={baby} />
       </Centered>
       {!(isCompact && timer) && <PreviousFeed baby={baby} />}
       <Row gap={16} align="flex-start" style={{ marginTop: isCompact ? 0 : 16 }}>

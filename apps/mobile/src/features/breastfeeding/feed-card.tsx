@@ -1,15 +1,11 @@
 import {
-  describeEntry,
   describeFeedTimer,
-  formatTimeSince,
   getFeedTimerSeconds,
   getOppositeSide,
   getRunningSide,
-  joinDetails,
   SIDE_LABELS,
   SIDES,
   type Baby,
-  type Entry,
   type Side,
 } from '@baby-tracker/domain';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
@@ -17,9 +13,14 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 
-import { openFeedTimer, useFeedTimer, useFeedTimerActions, type FeedTimer } from './use-feed-timer';
+import { LastFeed } from './last-feed';
+import {
+  useFeedTimer,
+  useFeedTimerActions,
+  useOpenRunningFeed,
+  type FeedTimer,
+} from './use-feed-timer';
 import { useNextSide } from './use-next-side';
-import { useClockValue, useCurrentMinute } from '../../services/use-clock';
 import { FeedIcon } from '../../ui/art/activity-icons';
 import { Button, IconButton } from '../../ui/controls/button';
 import { DoubleTapGuard } from '../../ui/controls/double-tap-guard';
@@ -28,13 +29,12 @@ import { CardLabel, HeroCard } from '../../ui/layout/card';
 import { Row } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
 import { useIsCompact } from '../../ui/theme/theme';
-import { openEntryForm } from '../entries/entry-kinds';
 import { useLatestEntry } from '../entries/use-entries';
-import { useFormatter } from '../forms/use-formatter';
 import { Stopwatch } from '../timers/stopwatch';
 
 function RunningFeed({ timer }: { timer: FeedTimer }): ReactNode {
   const { toggleSide, stopFeed } = useFeedTimerActions();
+  const openRunningFeed = useOpenRunningFeed();
   const isCompact = useIsCompact();
   const { side } = timer.payload;
   const isPaused = getRunningSide(timer.payload) === null;
@@ -43,7 +43,7 @@ function RunningFeed({ timer }: { timer: FeedTimer }): ReactNode {
     <>
       <Touchable
         label={`${status}. Open the timer`}
-        onPress={() => openFeedTimer(timer)}
+        onPress={() => openRunningFeed(timer)}
         style={{ gap: 4 }}
       >
         <CardLabel icon={FeedIcon} tone="feed" label={status} />
@@ -72,26 +72,6 @@ function RunningFeed({ timer }: { timer: FeedTimer }): ReactNode {
         <Button grows label="Stop" tone="feed" onPress={() => stopFeed(timer)} />
       </Row>
     </>
-  );
-}
-
-function LastFeed({ feed }: { feed: Entry<'feed' | 'bottle'> }): ReactNode {
-  const formatter = useFormatter();
-  const label = `Last feed · ${formatter.formatRelativeTime(feed.occurredAt, useCurrentMinute())}`;
-  const timeSince = useClockValue((now) => formatTimeSince(feed.occurredAt, now));
-  const { title, detail } = describeEntry(feed, formatter);
-  const description = joinDetails([feed.type === 'bottle' && title, detail]);
-  return (
-    <Touchable
-      label={`${label}, ${timeSince}, ${description}`}
-      onPress={() => openEntryForm(feed.type, feed)}
-    >
-      <CardLabel icon={FeedIcon} tone="feed" label={label} />
-      <Text variant="display" style={{ marginTop: 8, marginBottom: 2 }}>
-        {timeSince}
-      </Text>
-      <Text color="textMuted">{description}</Text>
-    </Touchable>
   );
 }
 
@@ -134,7 +114,7 @@ export function FeedCard({ baby }: { baby: Baby }): ReactNode {
         ) : (
           <>
             {lastFeed ? (
-              <LastFeed feed={lastFeed} />
+              <LastFeed feed={lastFeed} cardType="feed" />
             ) : (
               <CardLabel icon={FeedIcon} tone="feed" label="First feed" />
             )}

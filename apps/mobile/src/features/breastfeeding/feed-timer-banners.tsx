@@ -1,7 +1,7 @@
 import { describeFeedTimer, getFeedTimerSeconds, joinDetails } from '@baby-tracker/domain';
 import type { ReactNode } from 'react';
 
-import { openFeedTimer } from './use-feed-timer';
+import { useOpenRunningFeed } from './use-feed-timer';
 import { FeedIcon } from '../../ui/art/activity-icons';
 import { useBabies } from '../babies/babies-provider';
 import { useFormatter } from '../forms/use-formatter';
@@ -12,6 +12,7 @@ import { useActiveTimers } from '../timers/use-timers';
 export function FeedTimerBanners({ excludedBabyId }: { excludedBabyId?: string }): ReactNode {
   const { babies } = useBabies();
   const { formatTime } = useFormatter();
+  const openRunningFeed = useOpenRunningFeed();
   const timers = useActiveTimers('feed_timer') ?? [];
   return timers
     .filter(({ babyId }) => babyId !== excludedBabyId)
@@ -26,7 +27,7 @@ export function FeedTimerBanners({ excludedBabyId }: { excludedBabyId?: string }
         ])}
         detail={`Started ${formatTime(timer.occurredAt)}`}
         getSeconds={(now) => getFeedTimerSeconds(timer.payload, now)}
-        onPress={() => openFeedTimer(timer)}
+        onPress={() => openRunningFeed(timer)}
       />
     ));
 }

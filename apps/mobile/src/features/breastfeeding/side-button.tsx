@@ -26,6 +26,8 @@ interface SideButtonProps {
   /** Undefined before the feed starts. */
   timerState: FeedTimerState | undefined;
   isSuggested: boolean;
+  /** Leads the accessible name on a screen that has two babies. */
+  babyName?: string;
   onPress: PressHandler;
 }
 
@@ -40,7 +42,7 @@ function getHint({ side, timerState, isSuggested }: SideButtonProps): string {
 }
 
 export function SideButton(props: SideButtonProps): ReactNode {
-  const { side, timerState, isSuggested, onPress } = props;
+  const { side, timerState, isSuggested, babyName, onPress } = props;
   const { feed } = useColors();
   const isRunning = timerState !== undefined && getRunningSide(timerState) === side;
   const isHighlighted = timerState === undefined ? isSuggested : isRunning;
@@ -49,7 +51,7 @@ export function SideButton(props: SideButtonProps): ReactNode {
   return (
     <Column flex={1} gap={12}>
       <Touchable
-        label={`${SIDE_LABELS[side]}, ${hint}`}
+        label={[babyName, SIDE_LABELS[side], hint].filter(Boolean).join(', ')}
         onPress={onPress}
         style={[
           styles.circle,

@@ -56,7 +56,7 @@ export function TimerReadout({
   babyName: string;
 }): ReactNode {
   const { formatRelativeTime } = useFormatter();
-  const { updateFeedTimer } = useFeedTimerActions();
+  const { updateFeedTimers } = useFeedTimerActions();
   const isCompact = useIsCompact();
   const startText = formatRelativeTime(timer.occurredAt, useCurrentMinute());
   const [isChoosingStart, setIsChoosingStart] = useState(false);
@@ -88,14 +88,14 @@ export function TimerReadout({
           icon={ArrowLeftRight}
           label={isCompact ? 'Swap' : 'Swap sides'}
           accessibilityLabel="Swap sides"
-          onPress={() => updateFeedTimer(timer, swapFeedTimerSides)}
+          onPress={() => updateFeedTimers([timer], swapFeedTimerSides)}
         />
       </Row>
       {isChoosingStart && (
         <TimeChooser
           time={timer.occurredAt}
           onChange={(time) =>
-            void updateFeedTimer(timer, (storedTimer, now) =>
+            void updateFeedTimers([timer], (storedTimer, now) =>
               correctFeedTimerStart(storedTimer, time, now),
             )
           }

@@ -31,9 +31,15 @@ export function openFeedTimer({ babyId }: Pick<FeedTimer, 'babyId'>): void {
   router.navigate({ pathname: '/breastfeed', params: { babyId } });
 }
 
+/** Returns a function that opens a timer's screen, or the tandem screen while two babies feed. */
+export function useOpenRunningFeed(): (timer: FeedTimer) => void {
+  const timers = useActiveTimers('feed_timer');
+  return (timer) => (timers?.length === 2 ? router.navigate('/tandem') : openFeedTimer(timer));
+}
+
 interface FeedTimerActions {
   startFeed: (baby: RecordKey, side: Side) => Promise<void>;
-  updateFeedTimer: (timer: FeedTimer, update: FeedTimerUpdate) => Promise<void>;
+  updateFeedTimers: (timers: FeedTimer[], update: FeedTimerUpdate) => Promise<void>;
   toggleSide: (timer: FeedTimer, side: Side) => Promise<void>;
   /** Resolves to whether the feed was saved. A side over the limit opens the form instead. */
   stopFeed: (timer: FeedTimer) => Promise<boolean>;
@@ -44,15 +50,17 @@ export function useFeedTimerActions(): FeedTimerActions {
   const { runWrite } = useWrites();
   const { startTimer, finishTimer } = useTimerActions();
 
-  async function updateFeedTimer(timer: FeedTimer, update: FeedTimerUpdate): Promise<void> {
+  async function updateFeedTimers(timers: FeedTimer[], update: FeedTimerUpdate): Promise<void> {
     const now = clock.getNow();
     playTapHaptic();
     // The stored timer is read again, because a quick second tap can come before the next render.
     await runWrite(async (writer) => {
-      const storedTimer = await findRecord(writer.transaction, 'feed_timer', timer);
-      if (storedTimer !== null) {
-        const { occurredAt, payload } = update(storedTimer, now);
-        await writer.applyChanges([buildUpdateChange(timer, { occurredAt, payload })]);
+      for (const timer of timers) {
+        const storedTimer = await findRecord(writer.transaction, 'feed_timer', timer);
+        if (storedTimer !== null) {
+          const { occurredAt, payload } = update(storedTimer, now);
+          await writer.applyChanges([buildUpdateChange(timer, { occurredAt, payload })]);
+        }
       }
     });
   }
@@ -60,9 +68,9 @@ export function useFeedTimerActions(): FeedTimerActions {
   return {
     startFeed: (baby, side) =>
       startTimer(baby, (entryId, now) => startFeedTimer(entryId, side, now)),
-    updateFeedTimer,
+    updateFeedTimers,
     toggleSide: (timer, side) =>
-      updateFeedTimer(timer, (storedTimer, now) => toggleFeedTimerSide(storedTimer, side, now)),
+      updateFeedTimers([timer], (storedTimer, now) => toggleFeedTimerSide(storedTimer, side, now)),
     async stopFeed(timer) {
       const feed = stopFeedTimer(timer, clock.getNow());
       if (exceedsSideLimit(feed.payload)) {

@@ -20,6 +20,7 @@ import { Screen } from '../../ui/layout/screen';
 import { getLocalQueryKey, LOCAL_QUERY_OPTIONS } from '../account/use-local-query';
 import { ENTRY_KINDS, startLogging } from '../entries/entry-kinds';
 import { useEntrySource } from '../entries/use-entries';
+import { useTrackedTypes } from '../entries/use-tracked-types';
 import { DatePicker } from '../forms/date-field';
 import { useFormatter } from '../forms/use-formatter';
 
@@ -67,7 +68,9 @@ export function HistoryScreen(): ReactNode {
   const { timeZone, formatDate } = useFormatter();
   const source = useEntrySource();
   const today = useToday();
-  const [type, setType] = useState<EntryType | null>(null);
+  const trackedTypes = useTrackedTypes();
+  const [chosenType, setChosenType] = useState<EntryType | null>(null);
+  const type = trackedTypes.find((trackedType) => trackedType === chosenType) ?? null;
   const [jumpDate, setJumpDate] = useState<LocalDate | null>(null);
   const [isPickingDate, setIsPickingDate] = useState(false);
   const filterKey = [source.baby.id, type, jumpDate, timeZone];
@@ -120,15 +123,15 @@ export function HistoryScreen(): ReactNode {
               role="radio"
               label="All"
               isSelected={type === null}
-              onPress={() => setType(null)}
+              onPress={() => setChosenType(null)}
             />
-            {ENTRY_TYPES.map((option) => (
+            {trackedTypes.map((option) => (
               <Chip
                 key={option}
                 role="radio"
                 label={ENTRY_KINDS[option].groupLabel}
                 isSelected={type === option}
-                onPress={() => setType(option)}
+                onPress={() => setChosenType(option)}
               />
             ))}
           </ChipScroller>

@@ -1,6 +1,6 @@
 import { isTimerOverdue, type Timer } from '@baby-tracker/domain';
-import { useEffect, useEffectEvent } from 'react';
 
+import { useTimerPrompt } from './use-timer-prompt';
 import { useTimerActions } from './use-timers';
 import { useServices } from '../../services/services';
 import { useClockValue } from '../../services/use-clock';
@@ -11,17 +11,23 @@ interface OverdueTimerPromptProps {
   timer: Timer;
   title: string;
   onStop: () => Promise<unknown>;
+  onKeepRunning?: () => void;
 }
 
 /** Asks, once for each launch, what to do with a timer that has run for 3 hours. */
-export function OverdueTimerPrompt({ timer, title, onStop }: OverdueTimerPromptProps): null {
+export function OverdueTimerPrompt({
+  timer,
+  title,
+  onStop,
+  onKeepRunning,
+}: OverdueTimerPromptProps): null {
   const { clock } = useServices();
   const { formatRelativeTime } = useFormatter();
   const { askChoice } = useOverlays();
   const { discardTimer } = useTimerActions();
   const isOverdue = useClockValue((now) => isTimerOverdue(timer, now));
 
-  const showPrompt = useEffectEvent(async (signal: AbortSignal) => {
+  useTimerPrompt(isOverdue, async (signal) => {
     const choice = await askChoice({
       title,
       message: `This timer has been on for over 3 hours.\nStarted ${formatRelativeTime(timer.occurredAt, clock.getNow())}.`,
@@ -36,17 +42,10 @@ export function OverdueTimerPrompt({ timer, title, onStop }: OverdueTimerPromptP
       await onStop();
     } else if (choice === 'discard') {
       await discardTimer(timer);
+    } else {
+      onKeepRunning?.();
     }
   });
-
-  // Unmounting means that the timer was finished elsewhere, which withdraws the question.
-  useEffect(() => {
-    const abortController = new AbortController();
-    if (isOverdue) {
-      void showPrompt(abortController.signal);
-    }
-    return () => abortController.abort();
-  }, [isOverdue]);
 
   return null;
 }

@@ -25,14 +25,25 @@ export function useActiveTimers<Type extends TimerType>(type: Type): Timer<Type>
   return useLocalQuery(['timers', type], () => listActiveTimers(store.reader, type));
 }
 
+interface TimerStart {
+  baby: RecordKey;
+  buildContent: (entryId: string, now: number) => RecordContent<TimerType>;
+}
+
+interface TimerResult {
+  timer: Timer;
+  content: EntryContent;
+}
+
 interface TimerActions {
   /** Does nothing if `baby` already has a timer of that type. */
-  startTimer: (
-    baby: RecordKey,
-    buildContent: (entryId: string, now: number) => RecordContent<TimerType>,
-  ) => Promise<void>;
+  startTimer: (baby: RecordKey, buildContent: TimerStart['buildContent']) => Promise<void>;
+  /** Like `startTimer`, with one transaction and one start time. */
+  startTimers: (starts: TimerStart[]) => Promise<void>;
   /** Saves `content` as the timer's entry and offers Undo. Resolves to whether it succeeded. */
   finishTimer: (timer: Timer, content: EntryContent) => Promise<boolean>;
+  /** Like `finishTimer`, with one transaction and one Undo beside `message`. */
+  finishTimers: (results: TimerResult[], message: string) => Promise<boolean>;
   discardTimer: (timer: Timer) => Promise<boolean>;
 }
 
@@ -40,28 +51,42 @@ export function useTimerActions(): TimerActions {
   const { clock, createId } = useServices();
   const { profile } = useAccount();
   const { runWrite, saveChanges, saveWithUndo, offerUndo } = useWrites();
-  return {
-    async startTimer(baby, buildContent) {
-      const content = buildContent(createId(), clock.getNow());
-      const scope = getRecordScope(content.type, baby, profile.id);
-      playTapHaptic();
-      await runWrite(async (writer) => {
+
+  async function startTimers(starts: TimerStart[]): Promise<void> {
+    const now = clock.getNow();
+    playTapHaptic();
+    await runWrite(async (writer) => {
+      for (const { baby, buildContent } of starts) {
+        const content = buildContent(createId(), now);
+        const scope = getRecordScope(content.type, baby, profile.id);
         const timers = await listActiveTimers(writer.transaction, content.type);
         if (!timers.some(({ babyId }) => babyId === scope.babyId)) {
           await writer.applyChanges([buildCreateChange(createId(), scope, content)]);
         }
-      });
-    },
-    async finishTimer(timer, content) {
-      const isSaved = (await saveChanges(buildFinishTimerChanges(timer, content))) !== null;
-      if (isSaved) {
-        offerUndo(
-          `${ENTRY_KINDS[content.type].label} saved`,
-          buildResumeTimerChanges(timer, createId),
-        );
       }
-      return isSaved;
-    },
+    });
+  }
+
+  async function finishTimers(results: TimerResult[], message: string): Promise<boolean> {
+    const changes = results.flatMap(({ timer, content }) =>
+      buildFinishTimerChanges(timer, content),
+    );
+    const isSaved = (await saveChanges(changes)) !== null;
+    if (isSaved) {
+      offerUndo(
+        message,
+        results.flatMap(({ timer }) => buildResumeTimerChanges(timer, createId)),
+      );
+    }
+    return isSaved;
+  }
+
+  return {
+    startTimer: (baby, buildContent) => startTimers([{ baby, buildContent }]),
+    startTimers,
+    finishTimer: (timer, content) =>
+      finishTimers([{ timer, content }], `${ENTRY_KINDS[content.type].label} saved`),
+    finishTimers,
     discardTimer: (timer) => saveWithUndo('Timer discarded', [buildDeleteChange(timer)]),
   };
 }

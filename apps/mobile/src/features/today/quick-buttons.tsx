@@ -1,4 +1,5 @@
-import type { EntryType } from '@baby-tracker/domain';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -8,9 +9,9 @@ import { Row } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
 import { useColors, useIsCompact, type Tone } from '../../ui/theme/theme';
 import { MAX_BAR_FONT_SCALE, RADIUS } from '../../ui/theme/tokens';
+import { MORE_TYPES, QUICK_TYPES } from '../care/entry-groups';
 import { ENTRY_KINDS, startLogging } from '../entries/entry-kinds';
-
-const QUICK_TYPES: EntryType[] = ['feed', 'bottle', 'pump_session', 'diaper', 'growth'];
+import { useTrackedTypes } from '../entries/use-tracked-types';
 
 function QuickButton({
   label,
@@ -36,14 +37,23 @@ function QuickButton({
 
 export function QuickButtons(): ReactNode {
   const { surface, shadow } = useColors();
+  const trackedTypes = useTrackedTypes();
   return (
     <Row
       gap={0}
       style={[styles.bar, { backgroundColor: surface, boxShadow: `0 -6px 18px ${shadow}` }]}
     >
-      {QUICK_TYPES.map((type) => (
+      {QUICK_TYPES.filter((type) => trackedTypes.includes(type)).map((type) => (
         <QuickButton key={type} {...ENTRY_KINDS[type]} onPress={() => startLogging(type)} />
       ))}
+      {MORE_TYPES.some((type) => trackedTypes.includes(type)) && (
+        <QuickButton
+          label="More"
+          icon={Plus}
+          tone="neutral"
+          onPress={() => router.navigate('/sheets/more')}
+        />
+      )}
     </Row>
   );
 }

@@ -1,0 +1,1 @@
+export { MoreSheet as default } from '../../../../features/care/more-sheet';

@@ -1,0 +1,1 @@
+export { SolidsSheet as default } from '../../../../features/care/solids-sheet';

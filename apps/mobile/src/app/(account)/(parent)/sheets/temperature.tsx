@@ -1,0 +1,1 @@
+export { TemperatureSheet as default } from '../../../../features/care/temperature-sheet';

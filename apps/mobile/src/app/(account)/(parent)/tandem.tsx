@@ -1,0 +1,1 @@
+export { TandemScreen as default } from '../../../features/tandem/tandem-screen';
