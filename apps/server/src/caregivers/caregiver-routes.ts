@@ -34,7 +34,7 @@ export function registerCaregiverRoutes(router: Router, context: ServerContext):
     async ({ input: { email }, session: { profile } }) => {
       await inviteCaregiver(context, profile, email);
       await announceSharingChange({ ownerId: profile.id, email });
-      return getFamily(database, profile);
+      return {};
     },
   );
 
@@ -48,7 +48,7 @@ export function registerCaregiverRoutes(router: Router, context: ServerContext):
       throw new HttpError(404, 'not_found', 'This invitation is no longer open.');
     }
     await announceSharingChange(sharing);
-    return getFamily(database, profile);
+    return {};
   });
 
   // Ending a sharing that has already ended succeeds, so a retry after a lost response is safe.
@@ -64,6 +64,6 @@ export function registerCaregiverRoutes(router: Router, context: ServerContext):
     if (sharing !== undefined) {
       await announceSharingChange(sharing);
     }
-    return getFamily(database, profile);
+    return {};
   });
 }

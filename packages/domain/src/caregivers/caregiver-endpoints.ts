@@ -40,7 +40,7 @@ export const inviteCaregiverEndpoint = {
   path: '/caregivers',
   access: 'parent',
   request: v.object({ email: emailSchema }),
-  response: familySchema,
+  response: emptySchema,
 } satisfies Endpoint;
 
 export const acceptInvitationEndpoint = {
@@ -48,7 +48,7 @@ export const acceptInvitationEndpoint = {
   path: '/caregivers/:sharingId/accept',
   access: 'parent',
   request: sharingIdSchema,
-  response: familySchema,
+  response: emptySchema,
 } satisfies Endpoint;
 
 /** The owner withdraws an invitation or removes a caregiver; the invitee declines or leaves. */
@@ -57,5 +57,5 @@ export const endSharingEndpoint = {
   path: '/caregivers/:sharingId',
   access: 'parent',
   request: sharingIdSchema,
-  response: familySchema,
+  response: emptySchema,
 } satisfies Endpoint;

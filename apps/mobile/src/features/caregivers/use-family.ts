@@ -46,13 +46,13 @@ export function useFamily(): UseQueryResult<Family, ApiError> {
 }
 
 /** Returns the handler for a changed family. It syncs first, which adds or clears the shared log. */
-export function useFamilyUpdate(): (family: Family) => Promise<void> {
+export function useFamilyUpdate(): () => Promise<void> {
   const queryClient = useQueryClient();
   const { sync } = useAccount();
-  return async (family) => {
+  return async () => {
     await sync.requestSync();
     await queryClient.refetchQueries({ queryKey: getLocalQueryKey([]) });
-    queryClient.setQueryData(getServerQueryKey(getFamilyEndpoint), family);
+    await queryClient.refetchQueries({ queryKey: getServerQueryKey(getFamilyEndpoint) });
   };
 }
 
