@@ -67,6 +67,7 @@ export const ENTRY_KINDS: Record<EntryType, EntryKind> = {
     icon: Moon,
     tone: 'sleep',
     formPath: '/sheets/sleep',
+    timerPath: '/sleep',
   },
   medicine: {
     label: 'Medicine',

@@ -19,6 +19,7 @@ import { useServices } from '../../services/services';
 import { useAccount } from '../account/use-account';
 import { useWrites } from '../account/use-writes';
 import { useBabies } from '../babies/babies-provider';
+import { useRouteBaby } from '../babies/use-route-baby';
 
 interface EntryEditorOptions<Type extends EntryType> {
   type: Type;
@@ -60,13 +61,14 @@ export function useEntryEditor<Type extends EntryType>({
 }: EntryEditorOptions<Type>): EntryEditor<Type> {
   const { clock, createId } = useServices();
   const { profile } = useAccount();
-  const { babies, activeBaby } = useBabies();
+  const { babies } = useBabies();
+  const routeBaby = useRouteBaby();
   const { saveChanges } = useWrites();
   const source = entry ?? timer;
   // One ID for the form's lifetime makes a repeated save an edit, not a second entry.
   const [id] = useState(() => entry?.id ?? timer?.payload.entryId ?? createId());
   const [stored, setStored] = useState({
-    baby: babies.find((candidate) => candidate.id === source?.babyId) ?? activeBaby,
+    baby: babies.find((candidate) => candidate.id === source?.babyId) ?? routeBaby,
     time: source?.occurredAt,
   });
   const [baby, setBaby] = useState(stored.baby);

@@ -5,6 +5,7 @@ import { AppStack } from '../../ui/layout/app-stack';
 import { BabiesProvider, useStoredBabies } from '../babies/babies-provider';
 import { FeedTimerPrompts } from '../breastfeeding/feed-timer-prompts';
 import { PumpPrompts } from '../pumping/pump-prompts';
+import { SleepTimerPrompts } from '../sleep/sleep-timer-prompts';
 
 export const PARENT_LAYOUT_SETTINGS = { anchor: '(tabs)' };
 
@@ -19,6 +20,7 @@ export function ParentLayout(): ReactNode {
       <AppStack />
       <FeedTimerPrompts />
       <PumpPrompts />
+      <SleepTimerPrompts />
     </BabiesProvider>
   );
 }

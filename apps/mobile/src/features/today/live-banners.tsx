@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { FeedTimerBanners } from '../breastfeeding/feed-timer-banners';
 import { PumpBanners } from '../pumping/pump-banners';
+import { SleepTimerBanners } from '../sleep/sleep-timer-banners';
 
 /** Everything that is running. It shows on every tab. */
 export function LiveBanners({
@@ -15,6 +16,7 @@ export function LiveBanners({
     <>
       <FeedTimerBanners excludedBabyId={feedCardBabyId} />
       <PumpBanners hasHeroCard={hasPumpHeroCard} />
+      <SleepTimerBanners />
     </>
   );
 }

@@ -6,6 +6,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 
 import { DayTimeline } from './day-timeline';
+import { LeadCard, useLeadType } from './lead-card';
 import { LiveBanners } from './live-banners';
 import { QuickButtons } from './quick-buttons';
 import { useToday } from '../../services/use-clock';
@@ -19,16 +20,18 @@ import { useIsCompact } from '../../ui/theme/theme';
 import { ConnectionNotice } from '../account/connection-notice';
 import { useBabies } from '../babies/babies-provider';
 import { BabySwitcherButton } from '../babies/baby-switcher';
-import { FeedCard } from '../breastfeeding/feed-card';
 import { InvitationNotice } from '../caregivers/invitation-notice';
 import { DiaperCard } from '../diapers/diaper-card';
 import { useEntriesByDate, useLatestEntry } from '../entries/use-entries';
+import { useTrackedTypes } from '../entries/use-tracked-types';
 import { PumpCard } from '../pumping/pump-card';
 import { IntakeCard } from '../guidance/intake-card';
+import { SleepCard } from '../sleep/sleep-card';
 
 function DaySummary(): ReactNode {
   const today = useToday();
   const isCompact = useIsCompact();
+  const trackedTypes = useTrackedTypes();
   const latestEntry = useLatestEntry(ENTRY_TYPES);
   const entries = useEntriesByDate(ENTRY_TYPES, { firstDate: today, lastDate: today });
   if (latestEntry === undefined || entries === undefined) {
@@ -55,7 +58,8 @@ function DaySummary(): ReactNode {
     <>
       <StatGrid>
         <PumpCard />
-        <DiaperCard counts={totals} />
+        {trackedTypes.includes('diaper') && <DiaperCard counts={totals} />}
+        {trackedTypes.includes('sleep') && <SleepCard todaySeconds={totals.sleepSeconds} />}
       </StatGrid>
       <DayTimeline totals={totals} />
     </>
@@ -64,6 +68,7 @@ function DaySummary(): ReactNode {
 
 export function TodayScreen(): ReactNode {
   const { activeBaby } = useBabies();
+  const leadType = useLeadType();
   return (
     <Screen
       header={
@@ -79,8 +84,8 @@ export function TodayScreen(): ReactNode {
       }
       bottomBar={<QuickButtons />}
     >
-      <FeedCard key={activeBaby.id} baby={activeBaby} />
-      <LiveBanners feedCardBabyId={activeBaby.id} />
+      <LeadCard />
+      <LiveBanners feedCardBabyId={leadType === 'feed' ? activeBaby.id : undefined} />
       <ConnectionNotice />
       <InvitationNotice />
       <DaySummary />
