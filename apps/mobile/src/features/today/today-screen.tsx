@@ -25,6 +25,7 @@ import { DiaperCard } from '../diapers/diaper-card';
 import { useEntriesByDate, useLatestEntry } from '../entries/use-entries';
 import { useTrackedTypes } from '../entries/use-tracked-types';
 import { PumpCard } from '../pumping/pump-card';
+import { GrowthCard } from '../growth/growth-card';
 import { IntakeCard } from '../guidance/intake-card';
 import { SleepCard } from '../sleep/sleep-card';
 
@@ -60,6 +61,7 @@ function DaySummary(): ReactNode {
         <PumpCard />
         {trackedTypes.includes('diaper') && <DiaperCard counts={totals} />}
         {trackedTypes.includes('sleep') && <SleepCard todaySeconds={totals.sleepSeconds} />}
+        <GrowthCard />
       </StatGrid>
       <DayTimeline totals={totals} />
     </>
