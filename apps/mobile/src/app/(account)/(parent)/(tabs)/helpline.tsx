@@ -1,0 +1,1 @@
+export { HelplineScreen as default } from '../../../../features/helpline/helpline-screen';

@@ -1,0 +1,1 @@
+export { RatingSheet as default } from '../../../../features/helpline/rating-sheet';

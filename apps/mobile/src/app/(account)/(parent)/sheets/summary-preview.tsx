@@ -1,0 +1,1 @@
+export { SummarySheet as default } from '../../../../features/helpline/summary-sheet';

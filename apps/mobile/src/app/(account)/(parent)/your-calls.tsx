@@ -1,0 +1,1 @@
+export { YourCallsScreen as default } from '../../../features/helpline/your-calls-screen';

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useHelpline } from './use-helpline';
+import { useIsOnline } from '../../services/use-is-online';
+import { MotherAndBaby } from '../../ui/art/mother-and-baby';
+import { Row } from '../../ui/layout/stacks';
+import { Text } from '../../ui/text';
+import { ColorSchemeContext, useAppColorScheme, useIsCompact } from '../../ui/theme/theme';
+import { COLORS, RADIUS } from '../../ui/theme/tokens';
+
+const BACKGROUND_COLORS = { light: COLORS.light.primary, dark: COLORS.dark.pump.tint };
+/** Larger text needs the illustration's space. */
+const MAX_ILLUSTRATED_FONT_SCALE = 1.2;
+
+/** Falls back to the feature's name while the availability is unknown. */
+function AvailabilityLabel(): ReactNode {
+  const { data, isSuccess } = useHelpline();
+  const isOnline = useIsOnline();
+  if (!isSuccess || !isOnline) {
+    return (
+      <Text variant="captionStrong" color="bottle">
+        Helpline
+      </Text>
+    );
+  }
+  const color = data.isConsultantOnline ? 'diaper' : 'bottle';
+  return (
+    <Row>
+      <View style={[styles.dot, { backgroundColor: COLORS.dark[color].strong }]} />
+      <Text variant="captionStrong" color={color}>
+        {data.isConsultantOnline ? 'A consultant is online' : 'No consultant is online right now'}
+      </Text>
+    </Row>
+  );
+}
+
+export function HelplineHero({ isSubscribed }: { isSubscribed: boolean }): ReactNode {
+  const backgroundColor = BACKGROUND_COLORS[useAppColorScheme()];
+  const isCompact = useIsCompact();
+  const hasIllustration = useWindowDimensions().fontScale <= MAX_ILLUSTRATED_FONT_SCALE;
+  return (
+    <View style={[styles.hero, { backgroundColor }]}>
+      {hasIllustration && (
+        <View style={styles.illustration}>
+          <MotherAndBaby size={isCompact ? 124 : 160} />
+        </View>
+      )}
+      <ColorSchemeContext value="dark">
+        <AvailabilityLabel />
+        <Text variant={isCompact ? 'heading' : 'title'} role="heading">
+          {isSubscribed ? 'We’re here\nfor you both' : 'Real help,\neven at 3 a.m.'}
+        </Text>
+        <Text variant="caption" style={hasIllustration && styles.narrowText}>
+          Video calls with board-certified lactation consultants.
+        </Text>
+      </ColorSchemeContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { gap: 8, padding: 20, borderRadius: RADIUS.card, overflow: 'hidden' },
+  illustration: { position: 'absolute', right: -12, bottom: -16 },
+  narrowText: { maxWidth: '58%' },
+  dot: { width: 8, height: 8, borderRadius: RADIUS.pill },
+});

@@ -1,0 +1,90 @@
+import { CALL_TOPICS } from '@baby-tracker/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Lock from 'lucide-react-native/icons/lock';
+import Video from 'lucide-react-native/icons/video';
+import type { ReactNode } from 'react';
+import * as v from 'valibot';
+
+import { HelplineHeader } from './helpline-header';
+import { HelplineHero } from './helpline-hero';
+import { HelplineNotice } from './helpline-notice';
+import { StartCallButton } from './start-call-button';
+import { useCallSummary } from './use-call-summary';
+import { useRequestCall } from './use-request-call';
+import { Halo } from '../../ui/art/halo';
+import { Sticker } from '../../ui/art/sticker';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { ListGroup, ListRow } from '../../ui/layout/list';
+import { Screen } from '../../ui/layout/screen';
+import { CheckoutControls } from '../subscription/checkout-controls';
+import { PlanPicker } from '../subscription/plan-picker';
+import { useEntitlement } from '../subscription/use-entitlement';
+import { usePaywall } from '../subscription/use-paywall';
+
+const paramsSchema = v.object({
+  topic: v.fallback(v.picklist(CALL_TOPICS), 'other'),
+  hasSummary: v.fallback(v.picklist(['true', 'false']), 'false'),
+  productId: v.fallback(v.optional(v.string()), undefined),
+});
+
+function Benefits(): ReactNode {
+  return (
+    <ListGroup>
+      <ListRow
+        icon={Video}
+        tone="feed"
+        title="Any hour, from your sofa"
+        detail="Latch pain, low supply, pumping and more"
+      />
+      <ListRow
+        icon={ClipboardList}
+        tone="pump"
+        title="No need to retell it all"
+        detail="Show your last three days, if you choose"
+      />
+      <ListRow icon={Lock} tone="diaper" title="Private" detail="Calls are never recorded" />
+    </ListGroup>
+  );
+}
+
+/** A purchase or a restore here goes on to request the call that the route's parameters describe. */
+export function PaywallScreen(): ReactNode {
+  const { topic, hasSummary, productId } = v.parse(paramsSchema, useLocalSearchParams());
+  const { isActive } = useEntitlement();
+  const summary = useCallSummary() ?? null;
+  const requester = useRequestCall(() => router.replace('/waiting'));
+  const paywall = usePaywall({ initialProductId: productId, onSubscribed: () => void startCall() });
+
+  function startCall(): Promise<void> {
+    return requester.requestCall({ topic, summary: hasSummary === 'true' ? summary : null });
+  }
+
+  if (isActive) {
+    return (
+      <Screen
+        header={<HelplineHeader />}
+        footer={<StartCallButton requester={requester} onPress={startCall} />}
+      >
+        <HelplineNotice />
+        <EmptyState
+          illustration={
+            <Halo tone="bottle">
+              <Sticker name="star" size={104} />
+            </Halo>
+          }
+          title="You’re subscribed"
+          message="We’ll check your camera and microphone, then find you a consultant."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={<HelplineHeader />} footer={<CheckoutControls paywall={paywall} isPrimary />}>
+      <HelplineHero isSubscribed={false} />
+      <HelplineNotice />
+      <PlanPicker paywall={paywall} />
+      <Benefits />
+    </Screen>
+  );
+}

@@ -1,0 +1,145 @@
+import { ARTICLES } from '@baby-tracker/articles';
+import {
+  CALL_DISCONNECTION_TIMEOUT_MS,
+  getReadingMinutes,
+  leaveCallEndpoint,
+  MINUTE_MS,
+  type Call,
+  type CallTopic,
+} from '@baby-tracker/domain';
+import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Check from 'lucide-react-native/icons/check';
+import { useState, type ReactNode } from 'react';
+
+import { TOPIC_APPEARANCES } from './call-topics';
+import { HelplineHeader } from './helpline-header';
+import { QueuePosition } from './queue-position';
+import { useHelpline, useSetLatestCall } from './use-helpline';
+import { useMediaCheck } from './use-media-check';
+import { useQueueStatus } from './use-queue-status';
+import { Button } from '../../ui/controls/button';
+import { Notice } from '../../ui/feedback/notice';
+import { useAnnouncement } from '../../ui/feedback/use-announcement';
+import { ListGroup, ListRow } from '../../ui/layout/list';
+import { Screen } from '../../ui/layout/screen';
+import { Centered, Column } from '../../ui/layout/stacks';
+import { Text } from '../../ui/text';
+import { useAccount } from '../account/use-account';
+import { useServerMutation } from '../account/use-server-query';
+import { Stopwatch } from '../timers/stopwatch';
+
+const ARTICLE_IDS: Record<CallTopic, string> = {
+  latch_pain: 'deeper-latch',
+  low_supply: 'low-supply',
+  pumping: 'pumping-basics',
+  other: 'getting-enough',
+};
+
+function SuggestedArticleRow({ topic }: { topic: CallTopic }): ReactNode {
+  const article = ARTICLES.find(({ id }) => id === ARTICLE_IDS[topic]);
+  return (
+    article && (
+      <ListRow
+        icon={BookOpen}
+        tone="feed"
+        title={article.title}
+        detail={`Read while you wait · ${getReadingMinutes(article)} min`}
+        onPress={() => router.navigate({ pathname: '/article', params: { id: article.id } })}
+      />
+    )
+  );
+}
+
+/** The server has already requeued the request, so a retry prepares this phone for the next join. */
+function JoinFailureNotice({ isVoiceOnly }: { isVoiceOnly: boolean }): ReactNode {
+  const { socket } = useAccount();
+  const checkMedia = useMediaCheck();
+  const [hasRetried, setHasRetried] = useState(false);
+
+  async function retryConnection(): Promise<void> {
+    socket.connect();
+    setHasRetried((await checkMedia({ isVoiceOnly })) !== null);
+  }
+
+  return hasRetried ? (
+    <Notice tone="diaper" icon={Check} message="Ready to try again. You kept your place in line." />
+  ) : (
+    <Notice
+      tone="danger"
+      message="Connection problem — retry"
+      action={{ label: 'Retry', onPress: retryConnection }}
+    />
+  );
+}
+
+function QueueProgress({ call }: { call: Call }): ReactNode {
+  const { ordinalPosition, isConnected, getWaitSeconds } = useQueueStatus(call);
+  const title = isConnected ? `You’re ${ordinalPosition} in line` : 'Reconnecting…';
+  const connectedMessage = useHelpline().data?.isConsultantOnline
+    ? 'You can keep logging while you wait.'
+    : 'No consultant is online right now.';
+  useAnnouncement(title);
+  return (
+    <Centered gap={16}>
+      <QueuePosition label={ordinalPosition} tone={isConnected ? 'pump' : 'bottle'} />
+      <Column gap={4}>
+        <Text variant="title" role="heading" align="center">
+          {title}
+        </Text>
+        <Column>
+          <Text color="textMuted" align="center">
+            {TOPIC_APPEARANCES[call.topic].label} · waiting{' '}
+            <Stopwatch
+              color="textMuted"
+              getSeconds={getWaitSeconds}
+              style={{ fontVariant: ['tabular-nums'] }}
+            />
+          </Text>
+          <Text color="textMuted" align="center">
+            {isConnected
+              ? connectedMessage
+              : `We’ll hold your place for ${CALL_DISCONNECTION_TIMEOUT_MS / MINUTE_MS} minutes.`}
+          </Text>
+        </Column>
+      </Column>
+    </Centered>
+  );
+}
+
+export function QueueView({ call }: { call: Call }): ReactNode {
+  const leaving = useServerMutation(leaveCallEndpoint, useSetLatestCall());
+  return (
+    <Screen
+      header={<HelplineHeader closeAction="minimize" />}
+      footer={
+        <>
+          {leaving.error && <Notice tone="danger" message={leaving.error.message} />}
+          <Text variant="caption" color="textMuted" align="center">
+            If your baby is hard to wake or is struggling to breathe, call emergency services now.
+          </Text>
+          <Button
+            label="Leave the queue"
+            variant="tinted"
+            isLoading={leaving.isPending}
+            onPress={() => leaving.mutate({ callId: call.id })}
+          />
+        </>
+      }
+    >
+      {call.statusReason === 'join_failed' && <JoinFailureNotice isVoiceOnly={call.isVoiceOnly} />}
+      <QueueProgress call={call} />
+      <ListGroup>
+        <ListRow
+          icon={Check}
+          tone="diaper"
+          title={call.isVoiceOnly ? 'Microphone ready' : 'Camera and microphone ready'}
+          detail={
+            call.isVoiceOnly ? 'This call is voice only' : 'Your video is off until the call starts'
+          }
+        />
+        <SuggestedArticleRow topic={call.topic} />
+      </ListGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,142 @@
+import type { Call } from '@baby-tracker/domain';
+import { router } from 'expo-router';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { CallHeading } from './call-heading';
+import { RatingStars } from './rating-stars';
+import { useCallHistory } from './use-call-history';
+import { Halo } from '../../ui/art/halo';
+import { MotherAndBaby } from '../../ui/art/mother-and-baby';
+import { Sticker } from '../../ui/art/sticker';
+import { Button } from '../../ui/controls/button';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { Notice } from '../../ui/feedback/notice';
+import { Skeleton } from '../../ui/feedback/skeleton';
+import { Card, CardLabel } from '../../ui/layout/card';
+import { StackHeader } from '../../ui/layout/headers';
+import { Screen } from '../../ui/layout/screen';
+import { Column, Row } from '../../ui/layout/stacks';
+import { Text } from '../../ui/text';
+import { useColors } from '../../ui/theme/theme';
+import { RADIUS, SCREEN_PADDING } from '../../ui/theme/tokens';
+
+const SKELETON_HEIGHT = 200;
+
+function CallCard({ call }: { call: Call }): ReactNode {
+  const { diaper } = useColors();
+  const { id, consultantNote, rating } = call;
+  return (
+    <Card>
+      <CallHeading call={call} />
+      {consultantNote === null ? (
+        <Notice icon={NotebookText} message="Your consultant hasn’t written a care plan yet." />
+      ) : (
+        <Column gap={8} style={[styles.carePlan, { backgroundColor: diaper.tint }]}>
+          <CardLabel icon={NotebookText} tone="diaper" label="Your care plan" />
+          <Text selectable>{consultantNote}</Text>
+        </Column>
+      )}
+      {rating === null ? (
+        <Button
+          label="Rate this call"
+          icon={Star}
+          variant="tinted"
+          tone="bottle"
+          size="minimum"
+          onPress={() => router.navigate({ pathname: '/sheets/rating', params: { id } })}
+        />
+      ) : (
+        <Row justify="space-between">
+          <Text variant="caption" color="textMuted">
+            Your rating
+          </Text>
+          <RatingStars rating={rating} />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+function HistoryPlaceholder({
+  history,
+}: {
+  history: ReturnType<typeof useCallHistory>;
+}): ReactNode {
+  if (history.isPending) {
+    return (
+      <Column accessible role="progressbar" aria-label="Loading your calls" gap={12}>
+        <Skeleton height={SKELETON_HEIGHT} />
+        <Skeleton height={SKELETON_HEIGHT} />
+      </Column>
+    );
+  }
+  if (history.isError) {
+    return (
+      <EmptyState
+        illustration={
+          <Halo tone="sleep">
+            <Sticker name="cloud" size={104} />
+          </Halo>
+        }
+        title="We couldn’t load your calls"
+        message={history.error.message}
+      >
+        <Button label="Try again" onPress={history.refetch} />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      illustration={<MotherAndBaby size={200} />}
+      title="No calls yet"
+      message="After a call, your consultant’s care plan is kept here."
+    >
+      <Button label="Talk to a consultant" onPress={() => router.dismissTo('/helpline')} />
+    </EmptyState>
+  );
+}
+
+export function YourCallsScreen(): ReactNode {
+  const history = useCallHistory();
+  const { data: calls = [], error, hasNextPage, isFetchingNextPage, fetchNextPage } = history;
+  return (
+    <Screen
+      isScrollable={false}
+      header={<StackHeader title="Your calls" tone="diaper" />}
+      footer={calls.length > 0 && error && <Notice tone="danger" message={error.message} />}
+    >
+      <FlatList
+        tabIndex={0}
+        data={calls}
+        renderItem={({ item }) => <CallCard call={item} />}
+        contentContainerStyle={styles.list}
+        showsVerticalScrollIndicator={false}
+        ListEmptyComponent={<HistoryPlaceholder history={history} />}
+        ListFooterComponent={
+          hasNextPage ? (
+            <Button
+              label="Show earlier calls"
+              variant="tinted"
+              isLoading={isFetchingNextPage}
+              onPress={fetchNextPage}
+            />
+          ) : null
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {
+    flexGrow: 1,
+    gap: 12,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingTop: 4,
+    paddingBottom: 12,
+  },
+  carePlan: { padding: 14, borderRadius: RADIUS.control },
+});
