@@ -5,6 +5,8 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { DEFAULT_SERVER_PORT } from '../dev-accounts';
+import { sandboxBilling } from './billing/billing-store';
+import { createSandboxBillingClient } from './billing/sandbox-billing-client';
 import type { PlatformServices } from './browser/create-browser-services';
 import { callConditions } from './call/call-conditions';
 import { createDevCallClient } from './call/dev-call-client';
@@ -59,6 +61,7 @@ export async function createDevServices(): Promise<Services> {
     ...services,
     authClient: createSwitchableAuthClient(createHttpAuthClient(services)),
     pumpTransport: createDevPump(services.clock, phoneConditions),
+    billingClient: createSandboxBillingClient(services, sandboxBilling),
     bundledArticles: devSettings.getState().hasBundledArticles ? services.bundledArticles : [],
     callClient: createDevCallClient(callConditions, services.callClient),
   };

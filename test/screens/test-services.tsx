@@ -2,6 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { ARTICLES } from '@baby-tracker/articles';
 import {
+  createSandboxBillingClient,
+  INITIAL_BILLING_STATE,
+} from '@baby-tracker/dev/app/billing/sandbox-billing-client';
+import {
   createDevCallClient,
   DEFAULT_CALL_CONDITIONS,
 } from '@baby-tracker/dev/app/call/dev-call-client';
@@ -51,6 +55,7 @@ export function createTestServices(profile: Profile, region: RegionSettings) {
   const { getNow } = phoneServices.clock;
   const pumpConditions = createStore(() => INITIAL_PUMP_SIMULATOR_STATE);
   const fakes = {
+    billing: createStore(() => INITIAL_BILLING_STATE),
     files: createFakeFiles(),
     call: createStore(() => DEFAULT_CALL_CONDITIONS),
     phone,
@@ -61,6 +66,7 @@ export function createTestServices(profile: Profile, region: RegionSettings) {
   const services = {
     ...phoneServices,
     authClient: fakeAuthClient,
+    billingClient: createSandboxBillingClient(phoneServices, fakes.billing),
     bundledArticles: ARTICLES,
     callClient: createDevCallClient(fakes.call),
     createId: () => randomUUID(),

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { BillingSection } from './billing-section';
 import { CallSection } from './call-section';
 import { PhoneSection } from './phone-section';
 import { SampleDataSection } from './sample-data-section';
@@ -13,6 +14,7 @@ export function DevPanel(): ReactNode {
       <SampleDataSection />
       <PhoneSection />
       <PumpSection />
+      <BillingSection />
       <CallSection />
     </>
   );

@@ -3,6 +3,7 @@ import type { PumpFrameDecoder } from '@baby-tracker/domain';
 import { createContext, use, type ComponentType } from 'react';
 
 import type { AuthClient } from './auth-client';
+import type { BillingClient } from './billing-client';
 import type { CallClient } from './call-client';
 import type { Clock } from './clock';
 import type { DateTimePickerProps } from './date-time-picker';
@@ -15,6 +16,7 @@ import type { Sqlite } from './sqlite';
 /** Everything that has more than one implementation. An entry point hands it to `AppRoot`. */
 export interface Services {
   authClient: AuthClient;
+  billingClient: BillingClient;
   bundledArticles: readonly Article[];
   callClient: CallClient;
   clock: Clock;

@@ -12,10 +12,11 @@ import { FormField } from '../../ui/fields/form-field';
 import { EmailField } from '../../ui/fields/text-field';
 import { StackHeader } from '../../ui/layout/headers';
 import { Screen } from '../../ui/layout/screen';
-import { Centered } from '../../ui/layout/stacks';
+import { Centered, Row } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
 import { useIsCompact } from '../../ui/theme/theme';
 import { useSession } from '../session/session-store';
+import { LegalLinks } from '../subscription/text-links';
 
 const ILLUSTRATION_HEIGHT_SHARE = { regular: 0.36, compact: 0.28 };
 
@@ -49,9 +50,12 @@ export function WelcomeScreen(): ReactNode {
             isLoading={form.formState.isSubmitting}
             onPress={sendCode}
           />
-          <Text variant="caption" color="textMuted" align="center">
-            No password to remember.
-          </Text>
+          <Row wraps justify="center">
+            <Text variant="caption" color="textMuted">
+              No password to remember.
+            </Text>
+            <LegalLinks />
+          </Row>
         </>
       }
     >

@@ -6,6 +6,8 @@ import { BabiesProvider, useStoredBabies } from '../babies/babies-provider';
 import { FeedTimerPrompts } from '../breastfeeding/feed-timer-prompts';
 import { PumpPrompts } from '../pumping/pump-prompts';
 import { SleepTimerPrompts } from '../sleep/sleep-timer-prompts';
+import { CallNavigator } from '../helpline/call-navigator';
+import { SubscriptionSync } from '../subscription/subscription-sync';
 
 export const PARENT_LAYOUT_SETTINGS = { anchor: '(tabs)' };
 
@@ -18,6 +20,8 @@ export function ParentLayout(): ReactNode {
   return (
     <BabiesProvider babies={babies} fallback={<Redirect href="/onboarding" />}>
       <AppStack />
+      <CallNavigator />
+      <SubscriptionSync />
       <FeedTimerPrompts />
       <PumpPrompts />
       <SleepTimerPrompts />

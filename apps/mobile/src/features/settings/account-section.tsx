@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { SignOutRow } from './sign-out-row';
 import { ListGroup, ListRow, Section } from '../../ui/layout/list';
 import { useAccount } from '../account/use-account';
+import { LegalRows } from '../subscription/subscription-rows';
 
 /** `children` are further rows for a parent's account. */
 export function AccountSection({ children }: { children?: ReactNode }): ReactNode {
@@ -20,6 +21,7 @@ export function AccountSection({ children }: { children?: ReactNode }): ReactNod
           onPress={() => router.navigate('/sheets/display-name')}
         />
         {children}
+        <LegalRows />
         <SignOutRow />
         <ListRow
           icon={Trash}

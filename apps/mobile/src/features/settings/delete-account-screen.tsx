@@ -17,6 +17,7 @@ import { Screen } from '../../ui/layout/screen';
 import { useAccount } from '../account/use-account';
 import { useServerMutation } from '../account/use-server-query';
 import { useSessionStore } from '../session/session-store';
+import { ManageSubscriptionRow } from '../subscription/subscription-rows';
 
 export function DeleteAccountScreen(): ReactNode {
   const { profile, store, token } = useAccount();
@@ -83,6 +84,7 @@ export function DeleteAccountScreen(): ReactNode {
             title="A subscription is not cancelled"
             detail="Cancel it in the App Store or Google Play to stop payments"
           />
+          <ManageSubscriptionRow />
         </ListGroup>
       )}
     </Screen>

@@ -23,6 +23,7 @@ import { useBabies } from '../babies/babies-provider';
 import { UNIT_OPTIONS } from '../babies/baby-fields';
 import { BabyRow } from '../babies/baby-switcher';
 import { SUGGESTS_LAST_SIDE } from '../breastfeeding/use-next-side';
+import { SubscriptionRow } from '../subscription/subscription-rows';
 
 function FamilySection(): ReactNode {
   return (
@@ -124,7 +125,9 @@ export function SettingsScreen(): ReactNode {
       <UnitsSection />
       <ThemeSection />
       <LoggingSection />
-      <AccountSection />
+      <AccountSection>
+        <SubscriptionRow />
+      </AccountSection>
     </Screen>
   );
 }

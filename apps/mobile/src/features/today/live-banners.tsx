@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { FeedTimerBanners } from '../breastfeeding/feed-timer-banners';
 import { PumpBanners } from '../pumping/pump-banners';
 import { SleepTimerBanners } from '../sleep/sleep-timer-banners';
+import { CallBanner } from '../helpline/call-banner';
 
 /** Everything that is running. It shows on every tab. */
 export function LiveBanners({
@@ -14,6 +15,7 @@ export function LiveBanners({
 }): ReactNode {
   return (
     <>
+      <CallBanner />
       <FeedTimerBanners excludedBabyId={feedCardBabyId} />
       <PumpBanners hasHeroCard={hasPumpHeroCard} />
       <SleepTimerBanners />
