@@ -10,7 +10,7 @@ import { AppState } from 'react-native';
 
 import { useServices } from './services';
 
-function subscribeToAppState(listener: () => void): () => void {
+export function subscribeToAppState(listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', listener);
   return () => subscription.remove();
 }

@@ -2,6 +2,7 @@ import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { AppStack } from '../../ui/layout/app-stack';
+import { useAccount } from '../account/use-account';
 import { BabiesProvider, useStoredBabies } from '../babies/babies-provider';
 import { FeedTimerPrompts } from '../breastfeeding/feed-timer-prompts';
 import { PumpPrompts } from '../pumping/pump-prompts';
@@ -13,7 +14,11 @@ export const PARENT_LAYOUT_SETTINGS = { anchor: '(tabs)' };
 
 /** Every screen below this layout has an active baby. */
 export function ParentLayout(): ReactNode {
+  const { profile } = useAccount();
   const babies = useStoredBabies();
+  if (profile.role === 'consultant') {
+    return <Redirect href="/queue" />;
+  }
   if (babies === undefined) {
     return null;
   }

@@ -16,7 +16,7 @@ import { useLocalValue } from '../account/use-local-value';
 
 /** Decides what a parent without a baby on this phone sees. */
 export function OnboardingScreen(): ReactNode {
-  const { store, sync } = useAccount();
+  const { profile, store, sync } = useAccount();
   const hasSynced = useLocalValue(LAST_SYNCED_AT)[0] !== null;
   const isPulling = useStore(sync.status, ({ pullProgress }) => pullProgress !== null);
   const family = useFamily();
@@ -29,6 +29,9 @@ export function OnboardingScreen(): ReactNode {
     hasBaby: (await listBabies(store.reader)).length > 0,
   }));
 
+  if (profile.role === 'consultant') {
+    return <Redirect href="/queue" />;
+  }
   if (state?.hasBaby && (state.hasSynced || !isPulling)) {
     return <Redirect href="/" />;
   }
