@@ -91,6 +91,7 @@ export function registerCallRoutes(router: Router, context: ServerContext): void
     return {
       token: await signCallToken(context, { accountId: session.profile.id, callId }),
       rtcConfiguration: createRtcConfiguration(context, callId),
+      serverTime: clock.getNow(),
     };
   });
 

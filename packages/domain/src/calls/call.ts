@@ -45,6 +45,7 @@ export type QueuedCall = v.InferOutput<typeof queuedCallSchema>;
 export const callCredentialsSchema = v.object({
   /** The token of the "join_call" socket message. */
   token: v.string(),
+  serverTime: timestampSchema,
   /** The argument of the RTCPeerConnection constructor. */
   rtcConfiguration: v.object({
     iceServers: v.array(

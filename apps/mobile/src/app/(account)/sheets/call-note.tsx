@@ -1,0 +1,1 @@
+export { CallNoteSheet as default } from '../../../features/consultant/call-note-sheet';

@@ -1,0 +1,1 @@
+export { CallSummarySheet as default } from '../../../features/consultant/call-summary-sheet';

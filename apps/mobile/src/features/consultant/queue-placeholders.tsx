@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+
+import { Halo } from '../../ui/art/halo';
+import { Sticker } from '../../ui/art/sticker';
+import { Button } from '../../ui/controls/button';
+import type { PressHandler } from '../../ui/controls/touchable';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { Skeleton } from '../../ui/feedback/skeleton';
+import { Column } from '../../ui/layout/stacks';
+
+export function QueueSkeleton(): ReactNode {
+  return (
+    <Column accessible role="progressbar" aria-label="Loading the queue" gap={16}>
+      <Skeleton height={200} />
+      <Skeleton height={24} width={140} />
+      <Skeleton height={136} />
+    </Column>
+  );
+}
+
+export function EmptyQueue(): ReactNode {
+  return (
+    <EmptyState
+      illustration={
+        <Halo tone="diaper" size={160}>
+          <Sticker name="turtle" size={96} />
+        </Halo>
+      }
+      title="No one is waiting"
+      message="Keep this screen open. Your phone vibrates when a parent needs you."
+    />
+  );
+}
+
+export function QueueFailure({
+  message,
+  onRetry,
+}: {
+  message: string;
+  onRetry: PressHandler;
+}): ReactNode {
+  return (
+    <EmptyState
+      illustration={
+        <Halo tone="sleep">
+          <Sticker name="cloud" size={104} />
+        </Halo>
+      }
+      title="We can’t load the queue"
+      message={message}
+    >
+      <Button label="Try again" onPress={onRetry} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,92 @@
+import { CALL_TOPIC_LABELS, type Call } from '@baby-tracker/domain';
+import { router, useIsFocused } from 'expo-router';
+import PhoneCall from 'lucide-react-native/icons/phone-call';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+
+import { ConnectionBadge, QueueNotice, useConnectionStatus } from './connection-status';
+import { PastCalls } from './past-calls';
+import { EmptyQueue, QueueFailure, QueueSkeleton } from './queue-placeholders';
+import { openCall, useAcceptCall } from './use-accept-call';
+import { useQueue, useRejoinAtLaunch, useRequestAlert, type Queue } from './use-queue';
+import { WaitingCalls } from './waiting-calls';
+import { Button, IconButton } from '../../ui/controls/button';
+import { CardLabel, HeroCard } from '../../ui/layout/card';
+import { TabHeader } from '../../ui/layout/headers';
+import { Screen } from '../../ui/layout/screen';
+import { Text } from '../../ui/text';
+import { ConsultantOnly } from './consultant-only';
+import { KeepAwake } from '../call/keep-awake';
+
+function ActiveCallCard({ call }: { call: Call }): ReactNode {
+  return (
+    <HeroCard tone="diaper">
+      <CardLabel icon={PhoneCall} tone="diaper" label="Your call is in progress" />
+      <Text variant="display" style={{ marginBottom: 8 }}>
+        {CALL_TOPIC_LABELS[call.topic]}
+      </Text>
+      <Button label="Return to the call" tone="diaper" onPress={() => openCall(call.id)} />
+    </HeroCard>
+  );
+}
+
+/** `isLive` is true while `queue` follows the server. */
+function LoadedQueue({ queue, isLive }: { queue: Queue; isLive: boolean }): ReactNode {
+  const { activeCall, waitingCalls } = queue;
+  const acceptance = useAcceptCall();
+  useRequestAlert(activeCall === null);
+  return (
+    <>
+      {activeCall !== null && <ActiveCallCard call={activeCall} />}
+      {activeCall === null && waitingCalls.length === 0 && <EmptyQueue />}
+      <WaitingCalls
+        queue={queue}
+        acceptance={acceptance}
+        canAccept={isLive && activeCall === null}
+      />
+      <PastCalls showsError={isLive} />
+    </>
+  );
+}
+
+function QueueContent(): ReactNode {
+  const { data: queue, error, refetch } = useQueue();
+  const status = useConnectionStatus();
+  const isFocused = useIsFocused();
+  const isLive = status === 'connected' && error === null;
+  useRejoinAtLaunch(queue);
+
+  return (
+    <Screen
+      header={
+        <TabHeader title="Queue">
+          <ConnectionBadge status={status} />
+          <IconButton
+            label="Settings"
+            icon={Settings}
+            onPress={() => router.navigate('/account')}
+          />
+        </TabHeader>
+      }
+    >
+      {/* The end of a call turns the wake lock off, so it is taken anew on each focus. */}
+      {isFocused && <KeepAwake />}
+      <QueueNotice status={status} isStale={queue !== undefined && !isLive} />
+      {queue !== undefined && <LoadedQueue queue={queue} isLive={isLive} />}
+      {queue === undefined &&
+        (error === null ? (
+          <QueueSkeleton />
+        ) : (
+          <QueueFailure message={error.message} onRetry={refetch} />
+        ))}
+    </Screen>
+  );
+}
+
+export function QueueScreen(): ReactNode {
+  return (
+    <ConsultantOnly>
+      <QueueContent />
+    </ConsultantOnly>
+  );
+}
