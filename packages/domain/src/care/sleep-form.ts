@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { createEntryTimeSchema } from '../entries';
+import { findEntryTimeError } from '../entries';
 import type { Payload } from '../records';
 import { noteSchema } from '../text';
 import { getElapsedSeconds } from '../time';
@@ -19,8 +19,11 @@ export function createSleepFormSchema(
   function createTimeSchema(missingMessage: string): v.GenericSchema<number | null, number> {
     return v.pipe(
       v.nullable(v.number()),
-      v.check((time) => time !== null, missingMessage),
-      createEntryTimeSchema(getNow),
+      v.number(missingMessage),
+      v.check(
+        (time) => findEntryTimeError(time, getNow()) === undefined,
+        ({ input }) => findEntryTimeError(input, getNow()) ?? '',
+      ),
     );
   }
 
