@@ -6,7 +6,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 
 import { DayTimeline } from './day-timeline';
-import { LeadCard, useLeadType } from './lead-card';
+import { LeadCard, SecondaryFeedingCard, useLeadType } from './lead-card';
 import { LiveBanners } from './live-banners';
 import { QuickButtons } from './quick-buttons';
 import { useToday } from '../../services/use-clock';
@@ -24,7 +24,6 @@ import { InvitationNotice } from '../caregivers/invitation-notice';
 import { DiaperCard } from '../diapers/diaper-card';
 import { useEntriesByDate, useLatestEntry } from '../entries/use-entries';
 import { useTrackedTypes } from '../entries/use-tracked-types';
-import { PumpCard } from '../pumping/pump-card';
 import { GrowthCard } from '../growth/growth-card';
 import { IntakeCard } from '../guidance/intake-card';
 import { SleepCard } from '../sleep/sleep-card';
@@ -58,7 +57,7 @@ function DaySummary(): ReactNode {
   return (
     <>
       <StatGrid>
-        <PumpCard />
+        <SecondaryFeedingCard />
         {trackedTypes.includes('diaper') && <DiaperCard counts={totals} />}
         {trackedTypes.includes('sleep') && <SleepCard todaySeconds={totals.sleepSeconds} />}
         <GrowthCard />
@@ -87,7 +86,10 @@ export function TodayScreen(): ReactNode {
       bottomBar={<QuickButtons />}
     >
       <LeadCard />
-      <LiveBanners feedCardBabyId={leadType === 'feed' ? activeBaby.id : undefined} />
+      <LiveBanners
+        feedCardBabyId={leadType === 'feed' ? activeBaby.id : undefined}
+        hasPumpHeroCard={leadType === 'pump_session'}
+      />
       <ConnectionNotice />
       <InvitationNotice />
       <DaySummary />
