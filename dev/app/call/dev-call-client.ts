@@ -3,7 +3,7 @@ import type {
   MediaAccess,
   VideoViewProps,
 } from '@baby-tracker/mobile/src/services/call-client';
-import type { ReactNode } from 'react';
+import { createElement, type ReactNode } from 'react';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { createFakeCallClient } from './fake-call-client';
@@ -39,7 +39,7 @@ export function createDevCallClient(
   }
 
   function VideoView(props: VideoViewProps): ReactNode {
-    return <joinedClient.VideoView {...props} />;
+    return createElement(joinedClient.VideoView, props);
   }
 
   return {
