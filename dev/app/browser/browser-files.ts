@@ -1,6 +1,6 @@
 import { createDevStore } from '../dev-stores';
 import { createFakeFiles, type FakeFiles } from '../fakes/fake-files';
 
-export const browserFiles: FakeFiles = createFakeFiles(
+export const browserFiles = createFakeFiles(
   createDevStore('documents', { textsByUri: {} }),
 );

@@ -9,6 +9,7 @@ export const MILK_STORAGE: Article = {
   summary: 'Four hours on the counter, four days in the fridge, six months in the freezer.',
   keywords: [
     'milk storage',
+    'store',
     'storing',
     'fridge',
     'refrigerator',

@@ -22,7 +22,7 @@ function List({ list, tone }: { list: Tokens.List; tone: Activity }): ReactNode 
         <ListItem
           key={index}
           tone={tone}
-          textVariant="body"
+          textVariant="reading"
           number={list.start === '' ? undefined : list.start + index}
         >
           <Blocks tokens={tokens} tone={tone} />
@@ -66,12 +66,12 @@ function Block({ token, tone }: { token: MarkedToken; tone: Activity }): ReactNo
     case 'paragraph':
     case 'text':
       return (
-        <Text variant="body">
+        <Text variant="reading">
           <InlineTokens tokens={token.tokens ?? [token]} />
         </Text>
       );
     case 'code':
-      return <Text variant="body">{token.text}</Text>;
+      return <Text variant="reading">{token.text}</Text>;
     case 'list':
       return <List list={token} tone={tone} />;
     case 'table':

@@ -1,4 +1,3 @@
-import { ARTICLES } from '@baby-tracker/articles';
 import { HOUR_MS, mergeArticles, type Article } from '@baby-tracker/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -16,7 +15,7 @@ interface ArticleLibraryState {
 
 /** Returns the bundled articles at once, then updates them from the cache and from the server. */
 export function useArticleLibrary(): ArticleLibraryState {
-  const { files, server } = useServices();
+  const { bundledArticles, files, server } = useServices();
   const cacheQuery = useQuery({
     queryKey: ['articles', 'cache'],
     queryFn: () => readArticleCache(files),
@@ -31,7 +30,10 @@ export function useArticleLibrary(): ArticleLibraryState {
     meta: { refetchOn: ['authenticated'] },
   });
   const fetchedArticles = (serverQuery.data ?? cacheQuery.data)?.articles;
-  const articles = useMemo(() => mergeArticles(ARTICLES, fetchedArticles ?? []), [fetchedArticles]);
+  const articles = useMemo(
+    () => mergeArticles(bundledArticles, fetchedArticles ?? []),
+    [bundledArticles, fetchedArticles],
+  );
   return {
     articles,
     isLoading: cacheQuery.isPending || serverQuery.isFetching,

@@ -67,7 +67,12 @@ function CountTile({ label, tone, count, guideText }: CountTileProps): ReactNode
 function WeightRow({ baby, entries }: { baby: Baby; entries: GrowthEntry[] }): ReactNode {
   const { changeLabel, weightLabel } = describeLatestWeight(baby.payload, entries, useFormatter());
   return (
-    <Row gap={12}>
+    <Row
+      accessible
+      role="group"
+      aria-label={[changeLabel, weightLabel].filter(Boolean).join(', ')}
+      gap={12}
+    >
       <IconBadge glyph={ENTRY_KINDS.growth.icon} tone="growth" size={36} />
       <Column flex={1}>
         <Text variant="labelSmall">{changeLabel}</Text>
