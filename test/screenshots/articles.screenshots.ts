@@ -32,7 +32,7 @@ test('an article', async ({ server, openPhone }) => {
   await phone.tapButton(/^How long does pumped milk keep/);
   await phone.getText('At a glance').waitFor();
   await captureScreen(phone, 'article', 'start');
-  await captureScreen(phone, 'article', 'table', phone.getText('Never refreeze'));
+  await captureScreen(phone, 'article', 'table', phone.getByRole('table'));
   await captureScreen(
     phone,
     'article',

@@ -1,6 +1,4 @@
 import { createDevStore } from '../dev-stores';
-import { createFakeFiles, type FakeFiles } from '../fakes/fake-files';
+import { createFakeFiles } from '../fakes/fake-files';
 
-export const browserFiles = createFakeFiles(
-  createDevStore('documents', { textsByUri: {} }),
-);
+export const browserFiles = createFakeFiles(createDevStore('documents', { textsByUri: {} }));

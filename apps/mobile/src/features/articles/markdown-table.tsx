@@ -57,19 +57,22 @@ function GridRows({ table, tone }: TableProps): ReactNode {
   );
 }
 
-/** Each cell has its own line, below the name of its column. */
+/** Each cell has its own line below the name of its column, and a row's first cell is its title. */
 function StackedRows({ table, tone }: TableProps): ReactNode {
-  const { border } = useColors();
+  const { tint } = useToneColors(tone);
   return table.rows.map((cells, rowIndex) => (
-    <Column
-      key={rowIndex}
-      role="rowgroup"
-      gap={8}
-      style={[styles.row, rowIndex > 0 && styles.separator, { borderColor: border }]}
-    >
+    <Column key={rowIndex} role="rowgroup" gap={8} style={styles.stackedRow}>
       {cells.map((cell, columnIndex) => (
-        <Column key={columnIndex} role="row">
-          <Text role="rowheader" variant="captionStrong" color={tone}>
+        <Column
+          key={columnIndex}
+          role="row"
+          style={columnIndex === 0 ? [styles.row, { backgroundColor: tint }] : styles.stackedCell}
+        >
+          <Text
+            role="rowheader"
+            variant="captionStrong"
+            color={columnIndex === 0 ? tone : 'textMuted'}
+          >
             <InlineTokens tokens={table.header[columnIndex]?.tokens ?? []} />
           </Text>
           <Cell cell={cell} columnIndex={columnIndex} />
@@ -95,5 +98,7 @@ const styles = StyleSheet.create({
   table: { borderRadius: RADIUS.control, overflow: 'hidden' },
   row: { paddingHorizontal: 14, paddingVertical: 12 },
   separator: { borderTopWidth: 1 },
+  stackedRow: { paddingBottom: 12 },
+  stackedCell: { paddingHorizontal: 14 },
   cellText: { fontSize: 15, lineHeight: 21 },
 });

@@ -53,7 +53,7 @@ test('the intake card shows the change from birth weight', async () => {
 
 test('the intake card disappears when the baby turns six weeks old', async () => {
   const app = await renderApp({ baby: { birthDate: '2026-11-28' } });
-  expect(screen.getByText(/guide for day 42$/)).toBeOnTheScreen();
+  expect(screen.getByText(/day 42 of life$/)).toBeOnTheScreen();
 
   await app.advanceClock(10 * HOUR_MS);
 

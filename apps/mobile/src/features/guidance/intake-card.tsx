@@ -20,8 +20,8 @@ import { IconBadge } from '../../ui/icon';
 import { Card } from '../../ui/layout/card';
 import { Column, Row } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
-import { useToneColors } from '../../ui/theme/theme';
-import { RADIUS, TYPOGRAPHY, type Activity } from '../../ui/theme/tokens';
+import { useColors, useIsCompact } from '../../ui/theme/theme';
+import { RADIUS, TYPOGRAPHY } from '../../ui/theme/tokens';
 import { useBabies } from '../babies/babies-provider';
 import { ENTRY_KINDS } from '../entries/entry-kinds';
 import { useEntries } from '../entries/use-entries';
@@ -31,14 +31,14 @@ const MIN_TILE_WIDTH = 76;
 
 interface CountTileProps {
   label: string;
-  tone: Activity;
   count: number;
   guideText: string;
 }
 
-/** It looks the same above and below the guide, because a log supports no verdict. */
-function CountTile({ label, tone, count, guideText }: CountTileProps): ReactNode {
-  const { tint } = useToneColors(tone);
+/** The tile is never tinted, because red or green would read as a verdict. */
+function CountTile({ label, count, guideText }: CountTileProps): ReactNode {
+  const { background } = useColors();
+  const isCompact = useIsCompact();
   const { fontScale } = useWindowDimensions();
   const countText = count === 0 ? 'Not recorded' : String(count);
   return (
@@ -47,9 +47,9 @@ function CountTile({ label, tone, count, guideText }: CountTileProps): ReactNode
       role="group"
       aria-label={`${label}: ${countText}. Guide: ${guideText}`}
       align="center"
-      style={[styles.tile, { backgroundColor: tint, flexBasis: MIN_TILE_WIDTH * fontScale }]}
+      style={[styles.tile, { backgroundColor: background, flexBasis: MIN_TILE_WIDTH * fontScale }]}
     >
-      <Text variant="captionStrong" color={tone}>
+      <Text variant="captionStrong" color="textMuted">
         {label}
       </Text>
       <Column justify="center" style={styles.count}>
@@ -57,7 +57,7 @@ function CountTile({ label, tone, count, guideText }: CountTileProps): ReactNode
           {countText}
         </Text>
       </Column>
-      <Text variant="caption" color="textMuted" align="center">
+      <Text variant={isCompact ? 'micro' : 'caption'} color="textMuted" align="center">
         Guide: {guideText}
       </Text>
     </Column>
@@ -106,18 +106,17 @@ function IntakeSummary({ baby, guidance }: { baby: Baby; guidance: IntakeGuidanc
           Is {baby.payload.name} getting enough?
         </Text>
         <Text variant="caption" color="textMuted">
-          Last 24 hours, with the guide for day {dayOfLife}
+          Last 24 hours · day {dayOfLife} of life
         </Text>
       </Column>
       <Row wraps align="stretch">
         <CountTile
           label="Feeds"
-          tone="feed"
           count={feedCount}
           guideText={`${usualFeedCount.min}–${usualFeedCount.max}`}
         />
-        <CountTile label="Wet" tone="diaper" count={wetCount} guideText={`${minWetCount}+`} />
-        <CountTile label="Dirty" tone="diaper" count={dirtyCount} guideText={`${minDirtyCount}+`} />
+        <CountTile label="Wet" count={wetCount} guideText={`${minWetCount}+`} />
+        <CountTile label="Dirty" count={dirtyCount} guideText={`${minDirtyCount}+`} />
       </Row>
       <WeightRow baby={baby} entries={growthEntries} />
       <Column>

@@ -1,5 +1,6 @@
 import { getStoolColorAdvice, type LocalDate } from '@baby-tracker/domain';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AdviceNotice } from './advice-notice';
 import { Field } from '../../ui/fields/field';
@@ -17,8 +18,14 @@ export function StoolColorAdvice({ color, birthDate, date }: StoolColorAdvicePro
   return (
     advice && (
       <Field key={color} isActive>
-        <AdviceNotice {...advice} />
+        <View style={styles.notice}>
+          <AdviceNotice {...advice} />
+        </View>
       </Field>
     )
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginTop: 6 },
+});

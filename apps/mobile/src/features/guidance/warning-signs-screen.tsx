@@ -35,7 +35,7 @@ function SignGroupCard({ urgency, title, action, signs }: WarningSignGroup): Rea
   const { tint } = useToneColors(tone);
   return (
     <Card gap={0} style={styles.card}>
-      <Column gap={4} style={[styles.part, { backgroundColor: tint }]}>
+      <Column gap={8} style={[styles.part, { backgroundColor: tint }]}>
         <Row>
           <Icon glyph={icon} color={tone} />
           <Text variant="heading" role="heading" color={tone}>
