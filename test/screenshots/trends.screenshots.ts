@@ -13,6 +13,9 @@ test('trends of a week', async ({ server, openPhone }) => {
   await pumpingChart.waitFor();
   await captureScreen(phone, 'trends', 'week');
 
+  await phone.tapButton(/^Growth, /);
+  await phone.getByRole('slider', /^Weight chart/).waitFor();
+  await phone.tapButton('Back');
   await pumpingChart.click();
   await captureScreen(phone, 'trends', 'touched-day');
   await captureScreen(phone, 'trends', 'week-feeds', phone.getByRole('slider', /^Feeds chart/));

@@ -10,10 +10,11 @@ import {
 import { describe, expect, test } from 'vitest';
 
 import type { EntryContent } from '../records';
-import { DAY_MS } from '../time';
+import { DAY_MS, HOUR_MS } from '../time';
 import {
   calculateTrends,
   getTrendQueryRange,
+  hasTrendData,
   type TrendPeriod,
   type TrendSeries,
 } from './trend-series';
@@ -221,5 +222,31 @@ describe('change', () => {
     const { pumpVolume } = getTrends([buildPastSession(14, 300), buildPastSession(1, 280)]);
 
     expect(pumpVolume.change).toBeNull();
+  });
+});
+
+describe('feedIntervalMinutes', () => {
+  test('is the mean time between the starts of breastfeeds and bottles within a day', () => {
+    const { feedIntervalMinutes } = getTrends([
+      buildFeed({ occurredAt: TEST_NOW - 5 * HOUR_MS }),
+      buildBottle({ occurredAt: TEST_NOW - 3 * HOUR_MS }),
+      buildFeed(),
+    ]);
+
+    expect(getTotalsByDate(feedIntervalMinutes)).toEqual({ [TODAY]: 150 });
+  });
+
+  test('is not recorded on a day with one feed', () => {
+    expect(getTotalsByDate(getTrends([buildFeed()]).feedIntervalMinutes)).toEqual({});
+  });
+});
+
+describe('hasTrendData', () => {
+  test('is false for the bottle volume of a baby who is only breastfed', () => {
+    expect(hasTrendData(getTrends([buildFeed()]).bottleVolume)).toBe(false);
+  });
+
+  test('is true for a pump session without a volume', () => {
+    expect(hasTrendData(getTrends([buildPastSession(1, null)]).pumpVolume)).toBe(true);
   });
 });

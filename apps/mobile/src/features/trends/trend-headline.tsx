@@ -24,9 +24,8 @@ function Caption({ text }: { text: string | null }): ReactNode {
 
 function Figure({ title, suffix }: { title: string; suffix: string }): ReactNode {
   return (
-    <Text variant="title">
-      {title}
-      <Caption text={` ${suffix}`} />
+    <Text variant="title" style={styles.figure}>
+      {title} <Caption text={suffix} />
     </Text>
   );
 }
@@ -62,7 +61,7 @@ export function TrendHeadline({ series, suffix, secondarySeries }: TrendHeadline
   const secondaryAverage = secondarySeries && describeTrendAverage(secondarySeries, formatter);
   return (
     <Column accessible gap={2}>
-      <Row wraps justify="space-between" align="baseline" style={styles.figureRow}>
+      <Row wraps justify="space-between" align="baseline" gap={2}>
         <Figure title={average.title} suffix={suffix ?? 'a day'} />
         <Caption text={describeTrendChange(series, formatter)} />
       </Row>
@@ -74,5 +73,5 @@ export function TrendHeadline({ series, suffix, secondarySeries }: TrendHeadline
 }
 
 const styles = StyleSheet.create({
-  figureRow: { rowGap: 2 },
+  figure: { marginRight: 8 },
 });

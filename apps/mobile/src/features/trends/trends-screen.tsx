@@ -32,8 +32,8 @@ function EmptyTrends({ dayCount }: { dayCount: TrendDayCount }): ReactNode {
           <Sticker name="whale" size={isCompact ? 72 : 104} />
         </Halo>
       }
-      title={`Nothing to chart in the last ${dayCount} days.`}
-      message="Your patterns appear here from the first entry you log."
+      title="Nothing to chart yet."
+      message={`Feeds, pumping, diapers and sleep from the last ${dayCount} days appear here.`}
     >
       <Button label="Log an entry" icon={Plus} onPress={() => router.navigate('/')} />
     </EmptyState>
@@ -103,8 +103,7 @@ const TrendCards = memo(function TrendCards({ period, trends, rhythm }: TrendsDa
         series={trends.sleepMinutes}
       />
       <Text variant="caption" color="textMuted" align="center">
-        Today’s bar is dashed because the day isn’t over. Averages leave out today, days not
-        recorded and days with a volume missing.
+        Today’s bar is dashed until the day ends. Averages count only complete days.
       </Text>
     </>
   );

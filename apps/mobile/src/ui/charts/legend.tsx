@@ -11,9 +11,9 @@ export type LegendItem = { label: string } & ({ color: string } | { marker: stri
 export function Legend({ items }: { items: LegendItem[] }): ReactNode {
   return (
     items.length > 0 && (
-      <Row aria-hidden wraps gap={12} style={styles.legend}>
+      <Row aria-hidden wraps gap={4}>
         {items.map((item) => (
-          <Row key={item.label} gap={4}>
+          <Row key={item.label} gap={4} style={styles.item}>
             {'color' in item ? (
               <View style={[styles.swatch, { backgroundColor: item.color }]} />
             ) : (
@@ -30,6 +30,6 @@ export function Legend({ items }: { items: LegendItem[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  legend: { rowGap: 2 },
+  item: { marginRight: 8 },
   swatch: { width: 9, height: 9, borderRadius: RADIUS.pill },
 });

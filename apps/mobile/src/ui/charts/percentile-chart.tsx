@@ -94,7 +94,12 @@ export function PercentileChart({
 }: PercentileChartProps): ReactNode {
   const { growth, surface } = useColors();
   const height = useIsCompact() ? 170 : 220;
-  const values = [...points.map(({ y }) => y), ...bands.flatMap(({ p3, p97 }) => [p3, p97])];
+  // Without bands, one unit around the points keeps a small change from filling the plot.
+  const margin = bands.length === 0 ? 1 : 0;
+  const values = [
+    ...points.flatMap(({ y }) => [Math.max(0, y - margin), y + margin]),
+    ...bands.flatMap(({ p3, p97 }) => [p3, p97]),
+  ];
   const yAxis = buildValueAxis(values, INTERVAL_COUNT, formatTick);
   // The labels stand at the right edge, so bands that end earlier have none.
   const edgeBand = bands.filter(({ x }) => getAxisFraction(xAxis, x) > 0.99).at(-1);
