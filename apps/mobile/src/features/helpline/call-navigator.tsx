@@ -1,5 +1,4 @@
 import { HOUR_MS, type Call } from '@baby-tracker/domain';
-import { useKeepAwake } from 'expo-keep-awake';
 import { router, usePathname, useSegments } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import * as v from 'valibot';
@@ -9,6 +8,7 @@ import { useHelpline } from './use-helpline';
 import type { LocalValue } from '../../database/local-value';
 import { playSuccessHaptic } from '../../ui/haptics';
 import { useAccount } from '../account/use-account';
+import { KeepAwake } from '../call/keep-awake';
 
 /** A call that closed longer ago than this does not interrupt the parent. */
 const MAX_OUTCOME_AGE_MS = HOUR_MS;
@@ -76,11 +76,6 @@ function useShowOutcome(call: Call): void {
       router.navigate(needsRating ? { pathname: '/sheets/rating', params: { id } } : '/waiting');
     }
   }, [id, endedAt, rating, phase, pathname, canInterrupt, store]);
-}
-
-function KeepAwake(): ReactNode {
-  useKeepAwake('helpline-queue', { suppressDeactivateWarnings: true });
-  return null;
 }
 
 function LatestCallNavigator({ call }: { call: Call }): ReactNode {

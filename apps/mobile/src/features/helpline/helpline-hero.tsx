@@ -10,8 +10,9 @@ import { ColorSchemeContext, useAppColorScheme, useIsCompact } from '../../ui/th
 import { COLORS, RADIUS } from '../../ui/theme/tokens';
 
 const BACKGROUND_COLORS = { light: COLORS.light.primary, dark: COLORS.dark.pump.tint };
-/** Larger text needs the illustration's space. */
-const MAX_ILLUSTRATED_FONT_SCALE = 1.2;
+/** The screen width that the text and paddings need. The illustration gets the rest. */
+const RESERVED_WIDTH = { regular: 230, compact: 196 };
+const ILLUSTRATION_SIZE = { min: 96, max: 160 };
 
 /** Falls back to the feature's name while the availability is unknown. */
 function AvailabilityLabel(): ReactNode {
@@ -38,12 +39,14 @@ function AvailabilityLabel(): ReactNode {
 export function HelplineHero({ isSubscribed }: { isSubscribed: boolean }): ReactNode {
   const backgroundColor = BACKGROUND_COLORS[useAppColorScheme()];
   const isCompact = useIsCompact();
-  const hasIllustration = useWindowDimensions().fontScale <= MAX_ILLUSTRATED_FONT_SCALE;
+  const { width, fontScale } = useWindowDimensions();
+  const freeWidth = width - RESERVED_WIDTH[isCompact ? 'compact' : 'regular'] * fontScale;
+  const hasIllustration = freeWidth >= ILLUSTRATION_SIZE.min;
   return (
     <View style={[styles.hero, { backgroundColor }]}>
       {hasIllustration && (
         <View style={styles.illustration}>
-          <MotherAndBaby size={isCompact ? 124 : 160} />
+          <MotherAndBaby size={Math.min(freeWidth, ILLUSTRATION_SIZE.max)} />
         </View>
       )}
       <ColorSchemeContext value="dark">

@@ -1,93 +1,62 @@
-import { isCallOpen, type CallTopic } from '@baby-tracker/domain';
+import { isCallOpen, type Call, type CallTopic } from '@baby-tracker/domain';
 import { router } from 'expo-router';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Eye from 'lucide-react-native/icons/eye';
-import NotebookText from 'lucide-react-native/icons/notebook-text';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Video from 'lucide-react-native/icons/video';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { openCallScreen } from './call-banner';
 import { HelplineHero } from './helpline-hero';
+import { HelplineLinks } from './helpline-links';
 import { HelplineNotice } from './helpline-notice';
 import { StartCallButton } from './start-call-button';
+import { SummaryOption } from './summary-option';
 import { TopicPicker } from './topic-picker';
 import { useCallSummary } from './use-call-summary';
 import { useHelpline } from './use-helpline';
 import { useRequestCall } from './use-request-call';
 import { Button } from '../../ui/controls/button';
-import { SwitchRow } from '../../ui/controls/switch-row';
+import { EmptyState } from '../../ui/feedback/empty-state';
 import { useOverlays } from '../../ui/feedback/overlays';
-import { ListGroup, ListRow, Section } from '../../ui/layout/list';
+import { IconBadge } from '../../ui/icon';
+import { Section } from '../../ui/layout/list';
 import { Screen } from '../../ui/layout/screen';
 import { Centered } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme/theme';
-import { useBabies } from '../babies/babies-provider';
 import { CheckoutControls } from '../subscription/checkout-controls';
 import { PlanPicker } from '../subscription/plan-picker';
 import { useEntitlement } from '../subscription/use-entitlement';
 import { usePaywall } from '../subscription/use-paywall';
 
-function HelplineLinks(): ReactNode {
-  return (
-    <ListGroup>
-      <ListRow
-        icon={NotebookText}
-        tone="diaper"
-        title="Your calls"
-        detail="Care plans from your consultants"
-        onPress={() => router.navigate('/your-calls')}
-      />
-      <ListRow
-        icon={Stethoscope}
-        tone="growth"
-        title="Warning signs"
-        detail="When to call a doctor instead"
-        onPress={() => router.navigate('/warning-signs')}
-      />
-    </ListGroup>
-  );
-}
-
-function SummaryOption({
-  isOn,
-  onChange,
-}: {
-  isOn: boolean;
-  onChange: (isOn: boolean) => void;
-}): ReactNode {
-  const { activeBaby } = useBabies();
-  return (
-    <ListGroup>
-      <SwitchRow
-        icon={ClipboardList}
-        tone="pump"
-        title="Attach a summary"
-        detail={`${activeBaby.payload.name}’s last 3 days`}
-        isOn={isOn}
-        onChange={onChange}
-      />
-      {isOn && (
-        <ListRow
-          icon={Eye}
-          title="Preview the summary"
-          onPress={() => router.navigate('/sheets/summary-preview')}
-        />
-      )}
-    </ListGroup>
-  );
-}
-
-function CheckingScreen(): ReactNode {
+function CheckingView({ isSubscribed }: { isSubscribed: boolean }): ReactNode {
   const { primary } = useColors();
   return (
     <Screen>
-      <HelplineHero isSubscribed={false} />
+      <HelplineHero isSubscribed={isSubscribed} />
       <Centered gap={12}>
         <ActivityIndicator aria-hidden size="large" color={primary} />
         <Text color="textMuted">Checking your subscription…</Text>
       </Centered>
+      <HelplineLinks />
+    </Screen>
+  );
+}
+
+function OpenCallView({ call }: { call: Call }): ReactNode {
+  const isWaiting = call.status === 'waiting';
+  const label = isWaiting ? 'Return to the queue' : 'Open the call';
+  return (
+    <Screen footer={<Button label={label} onPress={() => openCallScreen(call)} />}>
+      <HelplineHero isSubscribed />
+      <EmptyState
+        illustration={<IconBadge glyph={Video} tone="pump" size={56} />}
+        title={isWaiting ? 'Your request is in' : 'Your call has started'}
+        message={
+          isWaiting
+            ? 'Keep the app open. We’ll start the call when a consultant is free.'
+            : undefined
+        }
+      />
       <HelplineLinks />
     </Screen>
   );
@@ -121,16 +90,10 @@ export function HelplineScreen(): ReactNode {
   }
 
   if (latestCall && isCallOpen(latestCall)) {
-    const label = latestCall.status === 'active' ? 'Return to your call' : 'Return to the queue';
-    return (
-      <Screen footer={<Button label={label} onPress={() => openCallScreen(latestCall)} />}>
-        <HelplineHero isSubscribed />
-        <HelplineLinks />
-      </Screen>
-    );
+    return <OpenCallView call={latestCall} />;
   }
   if (checkStatus === 'checking') {
-    return <CheckingScreen />;
+    return <CheckingView isSubscribed={isActive} />;
   }
   return (
     <Screen footer={<StartCallButton requester={requester} onPress={startCall} />}>

@@ -1,6 +1,6 @@
-import { ARTICLES } from '@baby-tracker/articles';
 import {
   CALL_DISCONNECTION_TIMEOUT_MS,
+  CALL_TOPIC_LABELS,
   getReadingMinutes,
   leaveCallEndpoint,
   MINUTE_MS,
@@ -12,7 +12,6 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
 
-import { TOPIC_APPEARANCES } from './call-topics';
 import { HelplineHeader } from './helpline-header';
 import { QueuePosition } from './queue-position';
 import { useHelpline, useSetLatestCall } from './use-helpline';
@@ -27,6 +26,7 @@ import { Centered, Column } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
 import { useAccount } from '../account/use-account';
 import { useServerMutation } from '../account/use-server-query';
+import { useArticleLibrary } from '../articles/use-article-library';
 import { Stopwatch } from '../timers/stopwatch';
 
 const ARTICLE_IDS: Record<CallTopic, string> = {
@@ -37,7 +37,7 @@ const ARTICLE_IDS: Record<CallTopic, string> = {
 };
 
 function SuggestedArticleRow({ topic }: { topic: CallTopic }): ReactNode {
-  const article = ARTICLES.find(({ id }) => id === ARTICLE_IDS[topic]);
+  const article = useArticleLibrary().articles.find(({ id }) => id === ARTICLE_IDS[topic]);
   return (
     article && (
       <ListRow
@@ -89,7 +89,7 @@ function QueueProgress({ call }: { call: Call }): ReactNode {
         </Text>
         <Column>
           <Text color="textMuted" align="center">
-            {TOPIC_APPEARANCES[call.topic].label} · waiting{' '}
+            {CALL_TOPIC_LABELS[call.topic]} · waiting{' '}
             <Stopwatch
               color="textMuted"
               getSeconds={getWaitSeconds}

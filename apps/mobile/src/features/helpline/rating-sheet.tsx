@@ -4,7 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { useState, type ReactNode } from 'react';
 
-import { CallHeading } from './call-heading';
+import { EndedCallHeading } from './ended-call-heading';
 import { RatingPicker, type Rating } from './rating-stars';
 import { Button } from '../../ui/controls/button';
 import { Notice } from '../../ui/feedback/notice';
@@ -59,7 +59,7 @@ export function RatingSheet(): ReactNode {
       }
     >
       <Card gap={8}>
-        {call && <CallHeading call={call} />}
+        {call && <EndedCallHeading call={call} />}
         <RatingPicker value={rating} onChange={setRating} />
         <Text variant="labelSmall" color={rating === null ? 'textMuted' : 'bottle'} align="center">
           {rating === null ? 'Tap a star' : RATING_LABELS[rating]}

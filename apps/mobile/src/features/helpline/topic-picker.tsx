@@ -1,14 +1,14 @@
-import { CALL_TOPICS, type CallTopic } from '@baby-tracker/domain';
+import { CALL_TOPIC_LABELS, CALL_TOPICS, type CallTopic } from '@baby-tracker/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { TOPIC_APPEARANCES } from './call-topics';
 import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme/theme';
 import { RADIUS, TOUCH_TARGET } from '../../ui/theme/tokens';
+import { CALL_TOPIC_STYLES } from '../call/call-topics';
 
 /** Two tiles fit in a row on every phone, and one with large text. */
 const MIN_TILE_WIDTH = 130;
@@ -25,7 +25,8 @@ export function TopicPicker({
   return (
     <Row wraps role="radiogroup" aria-label="Topic" align="stretch">
       {CALL_TOPICS.map((topic) => {
-        const { label, icon, tone } = TOPIC_APPEARANCES[topic];
+        const { icon, tone } = CALL_TOPIC_STYLES[topic];
+        const label = CALL_TOPIC_LABELS[topic];
         const isSelected = topic === value;
         return (
           <Touchable

@@ -18,7 +18,7 @@ export function WaitingScreen(): ReactNode {
   const isFinished = isFetched && (phase === 'none' || phase === 'completed');
 
   // An acceptance alone does not trigger this, because `CallNavigator` then opens the call over
-  // this screen. The focus that returns when the call is minimized does.
+  // this screen. The focus that returns when the Call screen closes does.
   const closeIfObsolete = useEffectEvent(() => {
     if (isFinished || phase === 'active') {
       closeScreen();

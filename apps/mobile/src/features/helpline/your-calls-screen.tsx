@@ -5,9 +5,8 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { CallHeading } from './call-heading';
+import { EndedCallHeading } from './ended-call-heading';
 import { RatingStars } from './rating-stars';
-import { useCallHistory } from './use-call-history';
 import { Halo } from '../../ui/art/halo';
 import { MotherAndBaby } from '../../ui/art/mother-and-baby';
 import { Sticker } from '../../ui/art/sticker';
@@ -22,6 +21,7 @@ import { Column, Row } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme/theme';
 import { RADIUS, SCREEN_PADDING } from '../../ui/theme/tokens';
+import { useCallHistory } from '../call/use-call-history';
 
 const SKELETON_HEIGHT = 200;
 
@@ -30,7 +30,7 @@ function CallCard({ call }: { call: Call }): ReactNode {
   const { id, consultantNote, rating } = call;
   return (
     <Card>
-      <CallHeading call={call} />
+      <EndedCallHeading call={call} />
       {consultantNote === null ? (
         <Notice icon={NotebookText} message="Your consultant hasn’t written a care plan yet." />
       ) : (

@@ -1,28 +1,33 @@
-import { formatDuration, getElapsedSeconds, joinDetails, type Call } from '@baby-tracker/domain';
+import {
+  CALL_TOPIC_LABELS,
+  formatDuration,
+  getCallDurationSeconds,
+  joinDetails,
+  type Call,
+} from '@baby-tracker/domain';
 import type { ReactNode } from 'react';
 
-import { TOPIC_APPEARANCES } from './call-topics';
 import { useCurrentMinute } from '../../services/use-clock';
 import { IconBadge } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
+import { CALL_TOPIC_STYLES } from '../call/call-topics';
 import { useFormatter } from '../forms/use-formatter';
 
 /** An ended call's topic, consultant, time and duration. */
-export function CallHeading({ call }: { call: Call }): ReactNode {
+export function EndedCallHeading({ call }: { call: Call }): ReactNode {
   const { formatRelativeTime } = useFormatter();
   const now = useCurrentMinute();
-  const { label, icon, tone } = TOPIC_APPEARANCES[call.topic];
-  const { consultantName, createdAt, startedAt, connectedAt, endedAt } = call;
-  const duration =
-    connectedAt === null || endedAt === null
-      ? 'not connected'
-      : formatDuration(getElapsedSeconds(connectedAt, endedAt));
+  const { topic, consultantName, createdAt, startedAt } = call;
+  const { icon, tone } = CALL_TOPIC_STYLES[topic];
+  const durationSeconds = getCallDurationSeconds(call);
+  const duration = durationSeconds === null ? 'not connected' : formatDuration(durationSeconds);
   return (
     <Row gap={12}>
       <IconBadge glyph={icon} tone={tone} />
       <Column flex={1} gap={2}>
-        <Text variant="label">{joinDetails([label, consultantName])}</Text>
+        <Text variant="label">{CALL_TOPIC_LABELS[topic]}</Text>
+        {consultantName !== null && <Text variant="caption">With {consultantName}</Text>}
         <Text variant="caption" color="textMuted">
           {joinDetails([formatRelativeTime(startedAt ?? createdAt, now), duration])}
         </Text>
