@@ -1,0 +1,225 @@
+import { DAY_MS, rateCallEndpoint } from '@baby-tracker/domain';
+import {
+  ACTIVE_ENTITLEMENT,
+  buildParentCall,
+  renderHelpline,
+} from '@baby-tracker/test/screens/fake-helpline';
+import { pressButton, pressControl } from '@baby-tracker/test/screens/render-app';
+import { buildDiaper, TEST_NOW } from '@baby-tracker/test/support/build-entries';
+import { screen } from '@testing-library/react-native';
+
+const ACCEPTED = { status: 'active', startedAt: TEST_NOW };
+const JOIN_FAILED = { status: 'waiting', statusReason: 'join_failed', startedAt: null };
+const ENDED = {
+  status: 'ended',
+  statusReason: 'consultant_left',
+  startedAt: TEST_NOW,
+  connectedAt: TEST_NOW,
+  endedAt: TEST_NOW,
+};
+
+function renderSubscribed(appOptions) {
+  return renderHelpline({ entitlement: ACTIVE_ENTITLEMENT }, appOptions);
+}
+
+function renderWithCall(overrides) {
+  return renderHelpline({ entitlement: ACTIVE_ENTITLEMENT, call: buildParentCall(overrides) });
+}
+
+async function renderQueue(overrides) {
+  const app = await renderWithCall(overrides);
+  await pressButton('Return to the queue');
+  return app;
+}
+
+function queryHangUpButton() {
+  return screen.queryByRole('button', { name: 'Hang up' });
+}
+
+describe('requesting a call', () => {
+  test('the tab says that no consultant is online before the parent pays', async () => {
+    await renderHelpline({ isConsultantOnline: false });
+
+    expect(screen.getByText('No consultant is online right now')).toBeOnTheScreen();
+  });
+
+  test('a request has no summary by default', async () => {
+    const app = await renderSubscribed();
+
+    await pressButton('Start video call');
+
+    expect(app.helpline.call.summary).toBeNull();
+  });
+
+  test('a summary that is attached before the paywall is sent after the purchase', async () => {
+    const app = await renderHelpline({}, { contents: [buildDiaper({ kind: 'both' })] });
+    await pressControl('switch', /^Attach a summary/);
+    await pressButton('Start video call');
+
+    await pressButton(/^Subscribe/);
+
+    expect(app.helpline.call.summary).toContain('Diapers: wet 1, dirty 1');
+  });
+
+  test('a denied camera offers a voice-only call', async () => {
+    const app = await renderSubscribed();
+    app.call.setState({ isCameraDenied: true });
+    await pressButton('Start video call');
+
+    await pressButton('Start voice-only call');
+
+    expect(app.helpline.call.isVoiceOnly).toBe(true);
+  });
+
+  test('a denied microphone offers the settings and requests no call', async () => {
+    const app = await renderSubscribed();
+    app.call.setState({ isMicrophoneDenied: true });
+    await pressButton('Start video call');
+
+    await pressButton('Open settings');
+
+    expect(app.services.openSystemSettings).toHaveBeenCalled();
+    expect(app.helpline.call).toBeNull();
+  });
+});
+
+describe('the queue', () => {
+  test('the position follows the server', async () => {
+    const app = await renderQueue({ queuePosition: 3 });
+
+    await app.updateCall({ queuePosition: 2 });
+
+    expect(screen.getByText('You’re 2nd in line')).toBeOnTheScreen();
+  });
+
+  test('a lost connection shows as reconnecting', async () => {
+    const app = await renderQueue();
+
+    await app.setAirplaneMode(true);
+
+    expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
+  });
+
+  test('minimizing leaves a banner on the other tabs', async () => {
+    await renderQueue();
+
+    await pressButton('Minimize');
+    await pressControl('tab', 'History');
+
+    expect(screen.getByRole('button', { name: /^Helpline · 1st in line/ })).toBeOnTheScreen();
+  });
+
+  test('leaving cancels the request and returns to the tab', async () => {
+    const app = await renderQueue();
+
+    await pressButton('Leave the queue');
+
+    expect(app.helpline.call.status).toBe('cancelled');
+    expect(screen.getByRole('button', { name: 'Start video call' })).toBeOnTheScreen();
+  });
+
+  test('a request that expires while minimized offers a retry with its topic', async () => {
+    const app = await renderWithCall({ topic: 'pumping' });
+    await app.updateCall({ status: 'expired', endedAt: TEST_NOW });
+
+    await pressButton('Try again');
+
+    expect(app.helpline.call).toMatchObject({ status: 'waiting', topic: 'pumping' });
+  });
+
+  test('a failed join opens the queue with its message', async () => {
+    const app = await renderWithCall();
+    await app.updateCall(ACCEPTED);
+
+    await app.updateCall(JOIN_FAILED);
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Connection problem — retry');
+  });
+});
+
+describe('an accepted call', () => {
+  test('opens over a form, which is still there afterwards', async () => {
+    const app = await renderWithCall();
+    await pressControl('tab', 'Today');
+    await pressButton('Bottle');
+    await app.updateCall(ACCEPTED);
+    expect(queryHangUpButton()).toBeOnTheScreen();
+
+    await app.updateCall(ENDED);
+
+    expect(screen.getByRole('button', { name: 'Save bottle' })).toBeOnTheScreen();
+  });
+
+  test.each(['Privacy', 'Delete account'])('opens from the %s screen', async (rowLabel) => {
+    const app = await renderWithCall();
+    await pressControl('tab', 'Today');
+    await pressButton('Settings');
+    await pressButton(rowLabel);
+
+    await app.updateCall(ACCEPTED);
+
+    expect(queryHangUpButton()).toBeOnTheScreen();
+  });
+
+  test('opens again after a restart', async () => {
+    const app = await renderWithCall();
+    await app.updateCall(ACCEPTED);
+
+    await app.relaunchApp();
+
+    expect(queryHangUpButton()).toBeOnTheScreen();
+  });
+
+  test('opens again when it is accepted after a failed join', async () => {
+    const app = await renderQueue();
+    await app.updateCall(ACCEPTED);
+    await app.updateCall(JOIN_FAILED);
+
+    await app.updateCall({ ...ACCEPTED, statusReason: null });
+
+    expect(queryHangUpButton()).toBeOnTheScreen();
+  });
+
+  test('closes past the waiting screen while its hang-up is unsent', async () => {
+    const app = await renderQueue();
+    await app.updateCall(ACCEPTED);
+    await app.setAirplaneMode(true);
+    await pressButton('Hang up');
+
+    await pressButton('Close');
+
+    expect(screen.getByRole('tab', { name: 'Helpline' })).toBeSelected();
+  });
+});
+
+describe('after a call', () => {
+  test('a dismissed rating prompt does not return after a restart', async () => {
+    const app = await renderQueue();
+    await app.updateCall(ENDED);
+    await pressButton('Not now');
+
+    await app.relaunchApp();
+
+    expect(screen.queryByText('How was your call?')).toBeNull();
+  });
+
+  test('a rating that fails to send stays selected', async () => {
+    const app = await renderQueue();
+    app.server.handleEndpoint(rateCallEndpoint, () => Promise.reject(new Error()));
+    await app.updateCall(ENDED);
+    await pressControl('radio', '4 stars');
+
+    await pressButton('Send rating');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/can’t connect/);
+    expect(screen.getByRole('radio', { name: '4 stars' })).toBeChecked();
+  });
+
+  test('the history shows the consultant’s note', async () => {
+    await renderWithCall({ ...ENDED, endedAt: TEST_NOW - DAY_MS, consultantNote: 'Chin first.' });
+
+    await pressButton(/^Your calls/);
+
+    expect(screen.getByText('Chin first.')).toBeOnTheScreen();
+  });
+});
