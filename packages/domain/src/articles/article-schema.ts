@@ -54,4 +54,3 @@ export type Article = v.InferOutput<typeof articleSchema>;
 export const articleLibrarySchema = v.object({
   articles: v.pipe(v.array(articleSchema), v.maxLength(MAX_ARTICLE_COUNT)),
 });
-export type ArticleLibrary = v.InferOutput<typeof articleLibrarySchema>;
