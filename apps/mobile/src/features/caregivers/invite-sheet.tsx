@@ -20,8 +20,8 @@ export function InviteSheet(): ReactNode {
     defaultValues: { email: '' },
   });
   const closeAfterSave = useDiscardGuard(form.formState.isDirty);
-  const invitation = useServerMutation(inviteCaregiverEndpoint, async (family) => {
-    await updateFamily(family);
+  const invitation = useServerMutation(inviteCaregiverEndpoint, async () => {
+    await updateFamily();
     closeAfterSave();
   });
   const submitForm = form.handleSubmit((values) => invitation.mutate(values));
