@@ -14,13 +14,15 @@ export interface SummaryColumn {
   getValue: (totals: EntryTotals) => number;
 }
 
+/** The first is the group's headline figure. */
+type Columns = [SummaryColumn, ...SummaryColumn[]];
+
 /** Columns that are recorded or not recorded together. */
 export interface ColumnGroup {
   activity: SummaryActivity;
   label: string;
   isRecorded: (totals: EntryTotals) => boolean;
-  /** The first is the group's headline figure. */
-  columns: SummaryColumn[];
+  columns: Columns;
   /** Names the headline figure, as in "9 feeds a day". */
   headlineNoun: string;
 }
@@ -42,17 +44,20 @@ export function formatColumnValue(
   }
 }
 
-const BREASTFEED_COLUMNS: SummaryColumn[] = [
+const BREASTFEED_COLUMNS: Columns = [
   { label: 'Breastfeeds', kind: 'count', getValue: (totals) => totals.breastfeedCount },
   { label: 'Nursing', kind: 'minutes', getValue: (totals) => totals.nursingSeconds },
 ];
 
-function listBottleColumns(rangeTotals: EntryTotals): SummaryColumn[] {
+/** "Breast milk" alone could be read as including what was nursed. */
+const BOTTLE_COLUMN_LABELS = { ...BOTTLE_CONTENT_LABELS, breast_milk: 'Bottled breast milk' };
+
+function listBottleColumns(rangeTotals: EntryTotals): Columns {
   const contents = BOTTLE_CONTENTS.filter((content) => rangeTotals.bottleMlByContent[content] > 0);
   return [
     { label: 'Bottles', kind: 'count', getValue: (totals) => totals.bottleCount },
     ...contents.map((content): SummaryColumn => ({
-      label: BOTTLE_CONTENT_LABELS[content],
+      label: BOTTLE_COLUMN_LABELS[content],
       kind: 'volume',
       getValue: (totals) => totals.bottleMlByContent[content],
     })),

@@ -1,7 +1,16 @@
 import { sumBy, type DayTotals } from '../entries';
-import type { Formatter } from '../format';
+import { formatCount, joinDetails, type Formatter } from '../format';
 import type { LocalDate } from '../time';
-import { formatColumnValue, type ColumnGroup, type SummaryActivity } from './summary-columns';
+import { splitIntoChunks } from './split-into-chunks';
+import {
+  formatColumnValue,
+  type ColumnGroup,
+  type SummaryActivity,
+  type SummaryColumn,
+} from './summary-columns';
+
+/** Beyond this many days, a bar is the mean of several. */
+const MAX_BAR_COUNT = 31;
 
 /** One activity's figures in one row. */
 export interface SummaryCell {
@@ -20,8 +29,8 @@ export interface SummaryRow {
 export interface SummaryChart {
   activity: SummaryActivity;
   title: string;
-  maxLabel: string;
-  /** Each day's fraction of the highest day, oldest first. Null if it is not recorded. */
+  caption: string;
+  /** Each bar's fraction of the tallest, oldest first. Null if it is not recorded. */
   fractions: (number | null)[];
 }
 
@@ -42,10 +51,9 @@ function buildMeanCell(group: ColumnGroup, days: DayTotals[], formatter: Formatt
   }
   return {
     group,
-    values: group.columns.map((column) => {
-      const mean = sumBy(recordedDays, column.getValue) / recordedDays.length;
-      return formatColumnValue(column, mean, formatter);
-    }),
+    values: group.columns.map((column) =>
+      formatColumnValue(column, calculateMean(recordedDays, column), formatter),
+    ),
     hasMissingVolume: recordedDays.some((day) => hasMissingVolume(group, day)),
   };
 }
@@ -74,19 +82,27 @@ export function buildAverageRow(
   };
 }
 
+function calculateMean(days: DayTotals[], { getValue }: SummaryColumn): number {
+  return sumBy(days, getValue) / days.length;
+}
+
 /** Returns one chart for the headline figure of each group. */
 export function buildCharts(days: DayTotals[], { groups, formatter }: DayContext): SummaryChart[] {
-  return groups.flatMap(({ activity, headlineNoun, isRecorded, columns }) =>
-    columns.slice(0, 1).map((column) => {
-      const maxValue = days.reduce((max, day) => Math.max(max, column.getValue(day)), 0);
-      return {
-        activity,
-        title: `${headlineNoun} each day`,
-        maxLabel: formatColumnValue(column, maxValue, formatter),
-        fractions: days.map((day) =>
-          isRecorded(day) ? column.getValue(day) / Math.max(maxValue, 1) : null,
-        ),
-      };
-    }),
-  );
+  const daysPerBar = Math.max(1, Math.ceil(days.length / MAX_BAR_COUNT));
+  const barDays = splitIntoChunks(days, daysPerBar);
+  return groups.map(({ activity, headlineNoun, isRecorded, columns: [column] }) => {
+    const means = barDays
+      .map((chunk) => chunk.filter(isRecorded))
+      .map((chunk) => (chunk.length === 0 ? null : calculateMean(chunk, column)));
+    const maxMean = Math.max(...means.map((mean) => mean ?? 0));
+    return {
+      activity,
+      title: `${headlineNoun} a day`,
+      caption: joinDetails([
+        `${formatCount(daysPerBar, 'day')} a bar`,
+        `tallest ${formatColumnValue(column, maxMean, formatter)}`,
+      ]),
+      fractions: means.map((mean) => mean && mean / maxMean),
+    };
+  });
 }

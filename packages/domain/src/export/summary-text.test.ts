@@ -34,13 +34,13 @@ test('a day lists feeds, nursing minutes and bottle volume by content', () => {
   const entries = [buildFeed(), buildBottle(), buildBottle({ amountMl: 60, content: 'formula' })];
 
   expect(renderText(entries)).toContain(
-    'Feeding: feeds 3, breastfeeds 1, nursing 20 min, bottles 2, breast milk 90 ml, formula 60 ml',
+    'Feeding: feeds 3, breastfeeds 1, nursing 20 min, bottles 2, bottled breast milk 90 ml, formula 60 ml',
   );
 });
 
 test('pumped milk is not added to intake', () => {
   expect(renderText([buildBottle(), buildPumpSession()])).toContain(
-    'Feeding: bottles 1, breast milk 90 ml\nPumping: pumped 120 ml',
+    'Feeding: bottles 1, bottled breast milk 90 ml\nPumping: pumped 120 ml',
   );
 });
 
@@ -118,4 +118,12 @@ test('the highest temperature is named even when its reading is omitted', () => 
   expect(
     renderText([buildTemperature({ celsius: 39.1, occurredAt: YESTERDAY }), ...laterReadings]),
   ).toMatch(/Temperature · highest 39.1 °C\n(37 °C .*\n){10}and 1 earlier/);
+});
+
+test('the text ends after the latest 31 days', () => {
+  const dateRange = { firstDate: '2026-11-25', lastDate: '2027-01-08' };
+
+  expect(renderText([buildFeed()], { dateRange })).toMatch(
+    /Dec 9, 2026: not recorded\n\nEarlier days are in the PDF.$/,
+  );
 });

@@ -5,6 +5,8 @@ import { describeMeasurement, type GrowthRow } from './summary-growth';
 import type { SummaryList } from './summary-lists';
 
 export const NOT_RECORDED = 'not recorded';
+/** Android limits the size of the text that one app hands to another. */
+const MAX_DAY_COUNT = 31;
 
 /** Joins the lines that are present. */
 function joinLines(lines: readonly (string | false | null)[]): string {
@@ -62,7 +64,8 @@ export function renderSummaryText(summary: Summary): string {
     growth && renderGrowth(growth),
     hasRecordedCell(averageRow) && renderRow(averageRow),
     ...summary.lists.map(renderList),
-    ...summary.dayRows.map(renderRow),
+    ...summary.dayRows.slice(0, MAX_DAY_COUNT).map(renderRow),
+    summary.dayRows.length > MAX_DAY_COUNT && 'Earlier days are in the PDF.',
   ];
   return paragraphs.filter(Boolean).join('\n\n');
 }

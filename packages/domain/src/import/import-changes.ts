@@ -10,6 +10,7 @@ import {
 import { SECOND_MS } from '../time';
 import type { ImportedEntry } from './import-result';
 import { formatRecordId, hashText } from './record-id';
+import { finishSteps, ROWS_PER_STEP } from './steps';
 
 /** The `RecordChange` that creates an imported entry. */
 export interface ImportChange {
@@ -42,18 +43,20 @@ function findScope(
   return baby === undefined ? null : getRecordScope(type, baby, accountId);
 }
 
-/**
- * Gives each entry an ID that depends only on its baby, start and values, so every phone derives
- * the same one. Equal rows of one file stay separate entries; equal rows of two files become one.
- */
-export function buildImportChanges(
+/** `buildImportChanges` as a generator that yields its progress, from 0 to 1. */
+export function* buildImportChangesInSteps(
   entries: readonly ImportedEntry[],
   target: ImportTarget,
-): ImportChange[] {
+): Generator<number, ImportChange[]> {
   const hashScopeId = memoizeFunction((scopeId: string) => hashText(scopeId));
   const repeatCounts = new Map<string, number>();
   const changesById = new Map<string, ImportChange>();
+  let entryCount = 0;
   for (const entry of entries) {
+    entryCount += 1;
+    if (entryCount % ROWS_PER_STEP === 0) {
+      yield entryCount / entries.length;
+    }
     const scope = findScope(entry, target);
     if (scope === null) {
       continue;
@@ -68,6 +71,17 @@ export function buildImportChanges(
     changesById.set(id, { kind: 'create', key: { ownerId, id }, babyId, content: entry });
   }
   return [...changesById.values()];
+}
+
+/**
+ * Gives each entry an ID that depends only on its baby, start and values, so every phone derives
+ * the same one. Equal rows of one file stay separate entries; equal rows of two files become one.
+ */
+export function buildImportChanges(
+  entries: readonly ImportedEntry[],
+  target: ImportTarget,
+): ImportChange[] {
+  return finishSteps(buildImportChangesInSteps(entries, target));
 }
 
 /** Identifies an event among those of one baby and type, without values that get corrected. */

@@ -11,9 +11,8 @@ import type {
 import { createRowImporter } from './row-importer';
 import { MAX_IMPORT_BYTES, TOO_LARGE_REFUSAL } from './size-limit';
 import { readSourceFile, type SourceFile } from './source-file';
+import { finishSteps, ROWS_PER_STEP } from './steps';
 import { memoizeFunction } from '../export/memoize-function';
-
-const ROWS_PER_STEP = 500;
 
 /** A file's own dates decide first, then the other files of its app, then `chosenOrder`. */
 function createDateOrderResolver(
@@ -102,10 +101,5 @@ export function parseImportFiles(
   files: readonly ImportFile[],
   options: ImportOptions,
 ): ImportResult {
-  const steps = parseImportFilesInSteps(files, options);
-  let step = steps.next();
-  while (step.done !== true) {
-    step = steps.next();
-  }
-  return step.value;
+  return finishSteps(parseImportFilesInSteps(files, options));
 }

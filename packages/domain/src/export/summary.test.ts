@@ -1,0 +1,43 @@
+import {
+  buildBaby,
+  buildDiaper,
+  buildFeed,
+  buildGrowth,
+  buildSleep,
+  TEST_NOW,
+} from '@baby-tracker/test/support/build-entries';
+import { SUMMARY_OPTIONS } from '@baby-tracker/test/support/summary-options';
+import { expect, test } from 'vitest';
+
+import { DAY_MS, getTrailingDateRange } from '../time';
+import { buildSummary } from './summary';
+
+test('feeds, wet diapers and weight are the first highlights', () => {
+  const entries = [buildSleep(), buildGrowth(), buildDiaper(), buildFeed()];
+
+  const { highlights } = buildSummary(entries, SUMMARY_OPTIONS);
+
+  expect(highlights.map(({ activity }) => activity)).toEqual(['feed', 'diaper', 'growth', 'sleep']);
+});
+
+test('a highlight without a complete day is today’s figure', () => {
+  const { highlights } = buildSummary([buildDiaper(), buildDiaper()], SUMMARY_OPTIONS);
+
+  expect(highlights).toEqual([{ activity: 'diaper', value: '2', label: 'wet today' }]);
+});
+
+test('a chart has a gap for an unrecorded day', () => {
+  const entries = [buildFeed({ occurredAt: TEST_NOW - 2 * DAY_MS }), buildFeed(), buildFeed()];
+
+  expect(buildSummary(entries, SUMMARY_OPTIONS).charts[0].fractions).toEqual([0.5, null, 1]);
+});
+
+test('the chart of a year has 31 bars', () => {
+  const { charts } = buildSummary([buildFeed()], {
+    ...SUMMARY_OPTIONS,
+    baby: buildBaby({ birthDate: '2025-12-01' }).payload,
+    dateRange: getTrailingDateRange('2027-01-08', 365),
+  });
+
+  expect(charts[0].fractions).toHaveLength(31);
+});
