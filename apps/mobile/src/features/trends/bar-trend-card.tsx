@@ -10,22 +10,18 @@ import type { ReactNode } from 'react';
 
 import { buildBarStacks, buildFigureRows, buildLegendItems, getDayMarker } from './bar-chart-model';
 import { buildDayAxis, isWeek } from './day-axis';
+import { METRIC_STYLES } from './metric-styles';
 import { TrendCard } from './trend-card';
 import { TrendHeadline } from './trend-headline';
 import { BarPlot, buildBarAxis } from '../../ui/charts/bar-plot';
 import { ColumnChart, type ColumnDescription } from '../../ui/charts/column-chart';
 import { Legend } from '../../ui/charts/legend';
-import type { Glyph } from '../../ui/icon';
 import { useColors } from '../../ui/theme/theme';
-import type { Activity } from '../../ui/theme/tokens';
 import { useFormatter } from '../forms/use-formatter';
 
 const CHART_HEIGHT = 116;
 
 interface BarTrendCardProps {
-  label: string;
-  icon: Glyph;
-  tone: Activity;
   period: TrendPeriod;
   series: TrendSeries;
   /** Shown as figures beside those of `series`, without bars. */
@@ -33,17 +29,13 @@ interface BarTrendCardProps {
 }
 
 /** Renders nothing for a series without data. */
-export function BarTrendCard({
-  period,
-  series,
-  secondarySeries,
-  ...cardProps
-}: BarTrendCardProps): ReactNode {
+export function BarTrendCard({ period, series, secondarySeries }: BarTrendCardProps): ReactNode {
   const formatter = useFormatter();
   const colors = useColors();
   if (!hasTrendData(series)) {
     return null;
   }
+  const cardProps = METRIC_STYLES[series.metric];
   const { label, tone } = cardProps;
   const stacks = buildBarStacks(series, { tone, colors, units: formatter.units });
   const axes = {

@@ -6,10 +6,10 @@ import {
   RHYTHM_TYPES,
   type RhythmDay,
 } from '@baby-tracker/domain';
-import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 
 import { buildDayAxis } from './day-axis';
+import { METRIC_STYLES } from './metric-styles';
 import { TrendCard } from './trend-card';
 import { TrendHeadline } from './trend-headline';
 import type { TrendsData } from './use-trends';
@@ -19,6 +19,7 @@ import { SpanPlot } from '../../ui/charts/span-plot';
 import { useColors } from '../../ui/theme/theme';
 import { useFormatter } from '../forms/use-formatter';
 
+const CARD_STYLE = METRIC_STYLES.feedIntervalMinutes;
 const CHART_HEIGHT = 208;
 const AXIS_HOURS = [0, 6, 12, 18];
 
@@ -60,9 +61,7 @@ export function RhythmCard({ period, trends, rhythm }: TrendsData): ReactNode {
 
   return (
     <TrendCard
-      label="Daily rhythm"
-      icon={Clock}
-      tone="feed"
+      {...CARD_STYLE}
       headline={
         hasTrendData(trends.feedIntervalMinutes) && (
           <TrendHeadline series={trends.feedIntervalMinutes} suffix="between feeds" />
@@ -73,8 +72,8 @@ export function RhythmCard({ period, trends, rhythm }: TrendsData): ReactNode {
     >
       <ColumnChart
         {...axes}
-        label={`Daily rhythm chart, last ${period.dayCount} days`}
-        tone="feed"
+        label={`${CARD_STYLE.label} chart, last ${period.dayCount} days`}
+        tone={CARD_STYLE.tone}
         height={CHART_HEIGHT}
         columns={rhythm}
         describeColumn={describeDay}

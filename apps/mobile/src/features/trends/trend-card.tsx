@@ -3,14 +3,15 @@ import List from 'lucide-react-native/icons/list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { MetricStyle } from './metric-styles';
 import { ColumnReadout, type ColumnDescription } from '../../ui/charts/column-chart';
 import { Touchable } from '../../ui/controls/touchable';
-import { Icon, type Glyph } from '../../ui/icon';
+import { Icon } from '../../ui/icon';
 import { Card, CardLabel } from '../../ui/layout/card';
 import { Row } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme/theme';
-import { TOUCH_TARGET, type Activity } from '../../ui/theme/tokens';
+import { TOUCH_TARGET } from '../../ui/theme/tokens';
 
 interface DailyFiguresProps<Day> {
   days: Day[];
@@ -32,10 +33,7 @@ function DailyFigures<Day>({ days, describeDay }: DailyFiguresProps<Day>): React
   );
 }
 
-interface TrendCardProps<Day> extends DailyFiguresProps<Day> {
-  label: string;
-  icon: Glyph;
-  tone: Activity;
+interface TrendCardProps<Day> extends DailyFiguresProps<Day>, MetricStyle {
   headline: ReactNode;
   /** The chart and its legend. */
   children: ReactNode;

@@ -24,6 +24,10 @@ async function openTrends(options) {
   return app;
 }
 
+function listChartNames() {
+  return screen.getAllByRole('adjustable').map(({ props }) => props['aria-label']);
+}
+
 async function saveBottleFromToday() {
   await pressControl('tab', 'Today');
   await pressButton('Bottle');
@@ -54,7 +58,7 @@ test('without entries, Trends says that there is nothing to chart', async () => 
 test('only the charts with data are shown', async () => {
   await openTrends({ contents: [buildFeed()] });
 
-  expect(screen.getAllByRole('adjustable').map(({ props }) => props['aria-label'])).toEqual([
+  expect(listChartNames()).toEqual([
     'Daily rhythm chart, last 7 days',
     'Feeds chart, last 7 days',
     'Nursing chart, last 7 days',
@@ -185,4 +189,17 @@ test('at midnight the finished day enters the average', async () => {
   await flushUpdates();
 
   expect(screen.getByText('120 ml a day')).toBeOnTheScreen();
+});
+
+test('a hidden entry type has no chart', async () => {
+  await renderApp({ contents: [buildPumpSession(), buildDiaper()] });
+  await pressButton('Settings');
+  await pressButton(/^What you track/);
+  await pressControl('switch', 'Diaper');
+  await pressButton('Back');
+  await pressButton('Back');
+
+  await pressControl('tab', 'Trends');
+
+  expect(listChartNames()).toEqual(['Pumping chart, last 7 days']);
 });

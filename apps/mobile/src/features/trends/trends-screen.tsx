@@ -18,9 +18,15 @@ import { Column } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
 import { useIsCompact } from '../../ui/theme/theme';
 import { useBabies } from '../babies/babies-provider';
-import { ENTRY_KINDS } from '../entries/entry-kinds';
 import { GrowthLink } from '../growth/growth-card';
 
+const BABY_METRICS = [
+  'feeds',
+  'nursingMinutes',
+  'bottleVolume',
+  'diapers',
+  'sleepMinutes',
+] as const;
 const PERIOD_OPTIONS = TREND_DAY_COUNTS.map((value) => ({ value, label: `${value} days` }));
 
 function EmptyTrends({ dayCount }: { dayCount: TrendDayCount }): ReactNode {
@@ -45,63 +51,19 @@ const TrendCards = memo(function TrendCards({ period, trends, rhythm }: TrendsDa
   if (!Object.values(trends).some(hasTrendData)) {
     return <EmptyTrends dayCount={period.dayCount} />;
   }
-  const { pump_session: pump, feed, bottle, diaper, sleep } = ENTRY_KINDS;
   return (
     <>
       <BarTrendCard
-        label="Pumping"
-        icon={pump.icon}
-        tone="pump"
         period={period}
         series={trends.pumpVolume}
         secondarySeries={trends.pumpSessions}
       />
       {/* A week shows the session counts below the volume bars, where a month has no room. */}
-      {!isWeek(period) && (
-        <BarTrendCard
-          label="Pump sessions"
-          icon={pump.icon}
-          tone="pump"
-          period={period}
-          series={trends.pumpSessions}
-        />
-      )}
+      {!isWeek(period) && <BarTrendCard period={period} series={trends.pumpSessions} />}
       <RhythmCard period={period} trends={trends} rhythm={rhythm} />
-      <BarTrendCard
-        label="Feeds"
-        icon={feed.icon}
-        tone="feed"
-        period={period}
-        series={trends.feeds}
-      />
-      <BarTrendCard
-        label="Nursing"
-        icon={feed.icon}
-        tone="feed"
-        period={period}
-        series={trends.nursingMinutes}
-      />
-      <BarTrendCard
-        label="Bottles"
-        icon={bottle.icon}
-        tone="bottle"
-        period={period}
-        series={trends.bottleVolume}
-      />
-      <BarTrendCard
-        label="Diapers"
-        icon={diaper.icon}
-        tone="diaper"
-        period={period}
-        series={trends.diapers}
-      />
-      <BarTrendCard
-        label="Sleep"
-        icon={sleep.icon}
-        tone="sleep"
-        period={period}
-        series={trends.sleepMinutes}
-      />
+      {BABY_METRICS.map((metric) => (
+        <BarTrendCard key={metric} period={period} series={trends[metric]} />
+      ))}
       <Text variant="caption" color="textMuted" align="center">
         Today’s bar is dashed until the day ends. Averages count only complete days.
       </Text>

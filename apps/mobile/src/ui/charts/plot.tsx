@@ -26,6 +26,13 @@ export interface PlotGeometry {
   projectPoints: (points: readonly PlotPoint[]) => PointsArray;
 }
 
+/** victory-native declares its scales with the types of d3-scale, which it does not install. */
+interface ChartScales {
+  chartBounds: ChartBounds;
+  xScale: (x: number) => number;
+  yScale: (y: number) => number;
+}
+
 /**
  * One Skia canvas with grid lines, which fills its parent. victory-native widens a vertical domain
  * to its own round numbers, so it is given fractions of `yAxis`, which keeps marks level with labels.
@@ -50,7 +57,7 @@ export function Plot({
         domain={{ y: [0, 1] }}
         padding={CANVAS_MARGIN}
         yAxis={[{ tickValues, tickCount: tickValues.length, lineColor: border, lineWidth: 1 }]}
-        renderOutside={({ chartBounds, xScale, yScale }) =>
+        renderOutside={({ chartBounds, xScale, yScale }: ChartScales) =>
           children({
             chartBounds,
             getCanvasX: xScale,
