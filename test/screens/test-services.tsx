@@ -11,6 +11,7 @@ import {
 } from '@baby-tracker/dev/app/call/dev-call-client';
 import { fakeAuthClient } from '@baby-tracker/dev/app/fakes/fake-auth-client';
 import { createFakeFiles } from '@baby-tracker/dev/app/fakes/fake-files';
+import { createFakeSharing } from '@baby-tracker/dev/app/fakes/fake-sharing';
 import { formatPickerText, parsePickerText } from '@baby-tracker/dev/app/fakes/picker-text';
 import { NORMAL_CONDITIONS, simulatePhone } from '@baby-tracker/dev/app/fakes/simulated-phone';
 import { createPumpSimulator } from '@baby-tracker/dev/app/pump/pump-simulator';
@@ -19,6 +20,7 @@ import { standardPumpFrameDecoder, type Profile, type RegionSettings } from '@ba
 import { TextInput } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
+import { createFakeDocumentPicker } from './fake-document-picker';
 import { createFakeServer } from './fake-server';
 import { TEST_NOW } from '../support/build-entries';
 import { createNodeSqlite } from '../support/node-sqlite';
@@ -54,24 +56,29 @@ export function createTestServices(profile: Profile, region: RegionSettings) {
   );
   const { getNow } = phoneServices.clock;
   const pumpConditions = createStore(() => INITIAL_PUMP_SIMULATOR_STATE);
+  const files = createFakeFiles();
   const fakes = {
     billing: createStore(() => INITIAL_BILLING_STATE),
-    files: createFakeFiles(),
+    documentPicker: createFakeDocumentPicker(),
+    files,
     call: createStore(() => DEFAULT_CALL_CONDITIONS),
     phone,
     pump: createPumpSimulator(pumpConditions, getNow),
     pumpConditions,
     server: createFakeServer(profile, getNow),
+    sharing: createFakeSharing(files),
   };
   const services = {
     ...phoneServices,
+    ...fakes.sharing.services,
     authClient: fakeAuthClient,
     billingClient: createSandboxBillingClient(phoneServices, fakes.billing),
     bundledArticles: ARTICLES,
     callClient: createDevCallClient(fakes.call),
     createId: () => randomUUID(),
     DateTimePicker: FakeDateTimePicker,
-    files: fakes.files,
+    documentPicker: fakes.documentPicker,
+    files,
     openSystemSettings: jest.fn(async () => undefined),
     pumpFrameDecoder: standardPumpFrameDecoder,
     pumpTransport: fakes.pump,

@@ -10,8 +10,10 @@ import type { Services } from '@baby-tracker/mobile/src/services/services';
 
 import { createBrowserCallClient } from './browser-call-client';
 import { BrowserDateTimePicker } from './browser-date-time-picker';
+import { browserDocumentPicker } from './browser-document-picker';
 import { browserFiles } from './browser-files';
 import { browserSecureStorage } from './browser-secure-storage';
+import { browserSharing } from './browser-sharing';
 
 /** The services that `createDevServices` does not supply itself. */
 export type PlatformServices = Omit<Services, 'authClient' | 'billingClient' | 'pumpTransport'>;
@@ -19,11 +21,13 @@ export type PlatformServices = Omit<Services, 'authClient' | 'billingClient' | '
 /** The device adapters that also run in a browser, and browser versions of the others. */
 export function createBrowserServices(serverUrl: string): PlatformServices {
   return {
+    ...browserSharing.services,
     bundledArticles: ARTICLES,
     callClient: createBrowserCallClient(),
     clock: createDeviceClock(),
     createId: () => crypto.randomUUID(),
     DateTimePicker: BrowserDateTimePicker,
+    documentPicker: browserDocumentPicker,
     files: browserFiles,
     networkStatus: createDeviceNetworkStatus(),
     openSystemSettings() {

@@ -4,18 +4,21 @@ import { BillingSection } from './billing-section';
 import { CallSection } from './call-section';
 import { PhoneSection } from './phone-section';
 import { SampleDataSection } from './sample-data-section';
+import { OutboxSection, SharingSection } from './sharing-section';
 import { SignInSection } from './sign-in-section';
 import { PumpSection } from '../pump/pump-section';
 
 export function DevPanel(): ReactNode {
   return (
     <>
+      <OutboxSection />
       <SignInSection />
       <SampleDataSection />
       <PhoneSection />
       <PumpSection />
       <BillingSection />
       <CallSection />
+      <SharingSection />
     </>
   );
 }

@@ -8,9 +8,11 @@ import { createDeviceCallClient } from './device-call-client';
 import { createDevicePumpTransport } from './ble-device-transport';
 import { createDeviceClock } from './device-clock';
 import { DeviceDateTimePicker } from './device-date-time-picker';
+import { deviceDocumentPicker } from './device-document-picker';
 import { deviceFiles } from './device-files';
 import { createDeviceNetworkStatus, createServerTransport } from './device-network';
 import { deviceSecureStorage } from './device-secure-storage';
+import { deviceMailComposer, devicePdfPrinter, deviceShareSheet } from './device-sharing';
 import { deviceSqlite } from './device-sqlite';
 import { createIapBillingClient } from './iap-billing-client';
 import { createHttpAuthClient } from '../api/http-auth-client';
@@ -27,13 +29,17 @@ export function createDeviceServices(serverUrl: string): Services {
     clock: createDeviceClock(),
     createId: () => randomUUID().toLowerCase(),
     DateTimePicker: DeviceDateTimePicker,
+    documentPicker: deviceDocumentPicker,
     files: deviceFiles,
+    mailComposer: deviceMailComposer,
     networkStatus,
     openSystemSettings: () => Linking.openSettings(),
+    pdfPrinter: devicePdfPrinter,
     pumpFrameDecoder: standardPumpFrameDecoder,
     pumpTransport: createDevicePumpTransport(),
     secureStorage: deviceSecureStorage,
     server,
+    shareSheet: deviceShareSheet,
     sqlite: deviceSqlite,
   };
 }

@@ -27,5 +27,7 @@ export const MIGRATIONS: readonly string[] = [
   );
 
   CREATE TABLE local_values (key TEXT PRIMARY KEY NOT NULL, json TEXT NOT NULL);
+
+  CREATE TABLE import_batches (keys_json TEXT NOT NULL);
   `,
 ];

@@ -7,10 +7,12 @@ import type { BillingClient } from './billing-client';
 import type { CallClient } from './call-client';
 import type { Clock } from './clock';
 import type { DateTimePickerProps } from './date-time-picker';
+import type { DocumentPicker } from './document-picker';
 import type { Files } from './files';
 import type { NetworkStatus, ServerTransport } from './network';
 import type { PumpTransport } from './pump-transport';
 import type { SecureStorage } from './secure-storage';
+import type { MailComposer, PdfPrinter, ShareSheet } from './sharing';
 import type { Sqlite } from './sqlite';
 
 /** Everything that has more than one implementation. An entry point hands it to `AppRoot`. */
@@ -23,14 +25,18 @@ export interface Services {
   /** Returns a random lowercase UUID. */
   createId: () => string;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  documentPicker: DocumentPicker;
   files: Files;
+  mailComposer: MailComposer;
   networkStatus: NetworkStatus;
   /** Opens the app's page in the system settings. */
   openSystemSettings: () => Promise<void>;
+  pdfPrinter: PdfPrinter;
   pumpFrameDecoder: PumpFrameDecoder;
   pumpTransport: PumpTransport;
   secureStorage: SecureStorage;
   server: ServerTransport;
+  shareSheet: ShareSheet;
   sqlite: Sqlite;
 }
 

@@ -11,9 +11,11 @@ import { AppearanceProvider } from '../appearance/appearance-provider';
 import { readThemePreference } from '../appearance/theme-preference';
 import { loadSessionStore, SessionStoreContext } from '../session/session-store';
 import { useResource } from '../session/use-resource';
+import { useExportCleanup } from '../sharing/use-export-cleanup';
 
 function DeviceStateProvider({ children }: { children: ReactNode }): ReactNode {
   const { secureStorage } = useServices();
+  useExportCleanup();
   const deviceState = useResource(
     useCallback(
       () =>
