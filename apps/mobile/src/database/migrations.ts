@@ -30,4 +30,11 @@ export const MIGRATIONS: readonly string[] = [
 
   CREATE TABLE import_batches (keys_json TEXT NOT NULL);
   `,
+  `
+  CREATE TABLE detached_records (
+    id TEXT PRIMARY KEY NOT NULL,
+    baby_id TEXT,
+    record_json TEXT NOT NULL
+  );
+  `,
 ];
