@@ -33,10 +33,12 @@ export function listReminderSubjects(
   reminders: readonly Reminder[],
   { babies, entries }: ReminderRecords,
 ): ReminderSubject[] {
+  // An imported dose can lack a name.
+  const doses = filterByType(entries, 'medicine').filter(({ payload }) => payload.name !== '');
   const subjects: ReminderSubject[] = [
     ...babies.map(({ id }) => ({ type: 'feed' as const, babyId: id })),
     { type: 'pump_session', babyId: null },
-    ...filterByType(entries, 'medicine').map(getEntrySubject),
+    ...doses.map(getEntrySubject),
     ...reminders.map(({ subject }) => subject),
   ];
   const subjectsById = new Map(subjects.map((subject) => [getSubjectId(subject), subject]));

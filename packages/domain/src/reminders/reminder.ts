@@ -40,9 +40,9 @@ export const REMINDER_INTERVALS: Record<
   medicine: { hourOptions: [2, 3, 4, 5, 6, 8, 12, 24, 48, 72], defaultHours: null },
 };
 
-/** A medicine's name is compared without case. */
+/** A medicine's name is compared without case and outer spaces. */
 export function getSubjectId(subject: ReminderSubject): string {
-  const medicineName = subject.type === 'medicine' && subject.medicineName.toLowerCase();
+  const medicineName = subject.type === 'medicine' && subject.medicineName.trim().toLowerCase();
   return [subject.type, subject.babyId, medicineName].filter(Boolean).join(':');
 }
 

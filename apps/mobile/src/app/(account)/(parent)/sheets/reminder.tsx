@@ -1,0 +1,1 @@
+export { ReminderSheet as default } from '../../../../features/reminders/reminder-sheet';

@@ -1,0 +1,32 @@
+import { buildLockScreenContents, type LockScreenContent } from '@baby-tracker/domain';
+import { useMemo } from 'react';
+
+import type { LockScreenTimer } from '../../services/lock-screen';
+import { COLORS } from '../../ui/theme/tokens';
+import { useStoredBabies } from '../babies/babies-provider';
+import { useFormatter } from '../forms/use-formatter';
+import { useActiveTimers } from '../timers/use-timers';
+
+function addColors(content: LockScreenContent): LockScreenTimer {
+  const { activity } = content;
+  return {
+    ...content,
+    colors: { light: COLORS.light[activity].strong, dark: COLORS.dark[activity].strong },
+  };
+}
+
+/** Returns every unfinished timer, feeds first, or undefined until all have been read. */
+export function useLockScreenTimers(): LockScreenTimer[] | undefined {
+  const formatter = useFormatter();
+  const babies = useStoredBabies();
+  const feedTimers = useActiveTimers('feed_timer');
+  const pumpTimers = useActiveTimers('pump_timer');
+  const sleepTimers = useActiveTimers('sleep_timer');
+  return useMemo(() => {
+    if (!babies || !feedTimers || !pumpTimers || !sleepTimers) {
+      return undefined;
+    }
+    const timers = [...feedTimers, ...pumpTimers, ...sleepTimers];
+    return buildLockScreenContents(timers, babies, formatter).map(addColors);
+  }, [babies, feedTimers, formatter, pumpTimers, sleepTimers]);
+}
