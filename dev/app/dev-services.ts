@@ -12,7 +12,7 @@ import { callConditions } from './call/call-conditions';
 import { createDevCallClient } from './call/dev-call-client';
 import { createDevStore } from './dev-stores';
 import { fakeAuthClient } from './fakes/fake-auth-client';
-import { NORMAL_CONDITIONS, simulatePhone } from './fakes/simulated-phone';
+import { getSimulatedTime, NORMAL_CONDITIONS, simulatePhone } from './fakes/simulated-phone';
 import { createDevPump } from './pump/dev-pump';
 
 export const phoneConditions = createDevStore('phone', NORMAL_CONDITIONS);
@@ -35,7 +35,9 @@ function getServerUrl(): string {
 async function loadPlatformServices(serverUrl: string): Promise<PlatformServices> {
   if (Platform.OS === 'web') {
     const { createBrowserServices } = await import('./browser/create-browser-services');
-    return createBrowserServices(serverUrl);
+    return createBrowserServices(serverUrl, () =>
+      getSimulatedTime(phoneConditions.getState(), Date.now()),
+    );
   } else {
     const { createDeviceServices } =
       await import('@baby-tracker/mobile/src/adapters/create-device-services');

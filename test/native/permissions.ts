@@ -9,6 +9,7 @@ const PACKAGES_BY_PERMISSION = {
   'android.permission.ACCESS_WIFI_STATE': 'expo-network',
   'android.permission.POST_NOTIFICATIONS': 'expo-notifications',
   'android.permission.RECEIVE_BOOT_COMPLETED': 'expo-notifications',
+  'android.permission.SCHEDULE_EXACT_ALARM': 'expo-notifications',
   'com.android.vending.BILLING': 'expo-iap',
 
   'android.permission.BLUETOOTH': 'react-native-ble-plx',

@@ -12,6 +12,14 @@ import {
 import { fakeAuthClient } from '@baby-tracker/dev/app/fakes/fake-auth-client';
 import { createFakeFiles } from '@baby-tracker/dev/app/fakes/fake-files';
 import { createFakeSharing } from '@baby-tracker/dev/app/fakes/fake-sharing';
+import {
+  createFakeLockScreen,
+  INITIAL_LOCK_SCREEN_STATE,
+} from '@baby-tracker/dev/app/fakes/fake-lock-screen';
+import {
+  createFakeNotifications,
+  INITIAL_NOTIFICATIONS_STATE,
+} from '@baby-tracker/dev/app/fakes/fake-notifications';
 import { formatPickerText, parsePickerText } from '@baby-tracker/dev/app/fakes/picker-text';
 import { NORMAL_CONDITIONS, simulatePhone } from '@baby-tracker/dev/app/fakes/simulated-phone';
 import { createPumpSimulator } from '@baby-tracker/dev/app/pump/pump-simulator';
@@ -58,6 +66,8 @@ export function createTestServices(profile: Profile, region: RegionSettings) {
   const pumpConditions = createStore(() => INITIAL_PUMP_SIMULATOR_STATE);
   const files = createFakeFiles();
   const fakes = {
+    lockScreen: createStore(() => INITIAL_LOCK_SCREEN_STATE),
+    notifications: createStore(() => INITIAL_NOTIFICATIONS_STATE),
     billing: createStore(() => INITIAL_BILLING_STATE),
     documentPicker: createFakeDocumentPicker(),
     files,
@@ -79,6 +89,8 @@ export function createTestServices(profile: Profile, region: RegionSettings) {
     DateTimePicker: FakeDateTimePicker,
     documentPicker: fakes.documentPicker,
     files,
+    lockScreen: createFakeLockScreen(fakes.lockScreen),
+    notifications: createFakeNotifications(fakes.notifications, getNow),
     openSystemSettings: jest.fn(async () => undefined),
     pumpFrameDecoder: standardPumpFrameDecoder,
     pumpTransport: fakes.pump,

@@ -13,13 +13,19 @@ import { BrowserDateTimePicker } from './browser-date-time-picker';
 import { browserDocumentPicker } from './browser-document-picker';
 import { browserFiles } from './browser-files';
 import { browserSecureStorage } from './browser-secure-storage';
+import { lockScreenStore, notificationsStore } from './notification-stores';
+import { createFakeLockScreen } from '../fakes/fake-lock-screen';
+import { createFakeNotifications } from '../fakes/fake-notifications';
 import { browserSharing } from './browser-sharing';
 
 /** The services that `createDevServices` does not supply itself. */
 export type PlatformServices = Omit<Services, 'authClient' | 'billingClient' | 'pumpTransport'>;
 
 /** The device adapters that also run in a browser, and browser versions of the others. */
-export function createBrowserServices(serverUrl: string): PlatformServices {
+export function createBrowserServices(
+  serverUrl: string,
+  getSimulatedNow: () => number,
+): PlatformServices {
   return {
     ...browserSharing.services,
     bundledArticles: ARTICLES,
@@ -29,7 +35,9 @@ export function createBrowserServices(serverUrl: string): PlatformServices {
     DateTimePicker: BrowserDateTimePicker,
     documentPicker: browserDocumentPicker,
     files: browserFiles,
+    lockScreen: createFakeLockScreen(lockScreenStore),
     networkStatus: createDeviceNetworkStatus(),
+    notifications: createFakeNotifications(notificationsStore, getSimulatedNow),
     openSystemSettings() {
       alert('On a phone, this opens the system settings. Here, use the dev panel.');
       return Promise.resolve();

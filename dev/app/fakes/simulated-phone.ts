@@ -18,6 +18,13 @@ export const NORMAL_CONDITIONS: PhoneConditions = {
   frozenTime: null,
 };
 
+export function getSimulatedTime(
+  { frozenTime, clockOffsetMs }: PhoneConditions,
+  systemTime: number,
+): number {
+  return (frozenTime ?? systemTime) + clockOffsetMs;
+}
+
 type PhoneServices = Pick<Services, 'clock' | 'networkStatus' | 'sqlite'>;
 
 /** Wraps `services` so that they follow `conditions`. */
@@ -42,10 +49,7 @@ export function simulatePhone(
   return {
     clock: {
       ...clock,
-      getNow() {
-        const { frozenTime, clockOffsetMs } = conditions.getState();
-        return (frozenTime ?? clock.getNow()) + clockOffsetMs;
-      },
+      getNow: () => getSimulatedTime(conditions.getState(), clock.getNow()),
     },
     networkStatus: {
       isOnline: () => networkStatus.isOnline() && !conditions.getState().isAirplaneMode,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { BillingSection } from './billing-section';
 import { CallSection } from './call-section';
+import { NotificationsSection } from './notifications-section';
 import { PhoneSection } from './phone-section';
 import { SampleDataSection } from './sample-data-section';
 import { OutboxSection, SharingSection } from './sharing-section';
@@ -15,6 +16,7 @@ export function DevPanel(): ReactNode {
       <SignInSection />
       <SampleDataSection />
       <PhoneSection />
+      <NotificationsSection />
       <PumpSection />
       <BillingSection />
       <CallSection />

@@ -10,7 +10,9 @@ import { createDeviceClock } from './device-clock';
 import { DeviceDateTimePicker } from './device-date-time-picker';
 import { deviceDocumentPicker } from './device-document-picker';
 import { deviceFiles } from './device-files';
+import { createDeviceLockScreen } from './device-lock-screen';
 import { createDeviceNetworkStatus, createServerTransport } from './device-network';
+import { createDeviceNotifications } from './device-notifications';
 import { deviceSecureStorage } from './device-secure-storage';
 import { deviceMailComposer, devicePdfPrinter, deviceShareSheet } from './device-sharing';
 import { deviceSqlite } from './device-sqlite';
@@ -32,7 +34,9 @@ export function createDeviceServices(serverUrl: string): Services {
     documentPicker: deviceDocumentPicker,
     files: deviceFiles,
     mailComposer: deviceMailComposer,
+    lockScreen: createDeviceLockScreen(),
     networkStatus,
+    notifications: createDeviceNotifications(),
     openSystemSettings: () => Linking.openSettings(),
     pdfPrinter: devicePdfPrinter,
     pumpFrameDecoder: standardPumpFrameDecoder,

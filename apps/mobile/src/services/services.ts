@@ -9,7 +9,9 @@ import type { Clock } from './clock';
 import type { DateTimePickerProps } from './date-time-picker';
 import type { DocumentPicker } from './document-picker';
 import type { Files } from './files';
+import type { LockScreen } from './lock-screen';
 import type { NetworkStatus, ServerTransport } from './network';
+import type { Notifications } from './notifications';
 import type { PumpTransport } from './pump-transport';
 import type { SecureStorage } from './secure-storage';
 import type { MailComposer, PdfPrinter, ShareSheet } from './sharing';
@@ -28,7 +30,9 @@ export interface Services {
   documentPicker: DocumentPicker;
   files: Files;
   mailComposer: MailComposer;
+  lockScreen: LockScreen;
   networkStatus: NetworkStatus;
+  notifications: Notifications;
   /** Opens the app's page in the system settings. */
   openSystemSettings: () => Promise<void>;
   pdfPrinter: PdfPrinter;

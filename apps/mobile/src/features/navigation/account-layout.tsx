@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { AppStack } from '../../ui/layout/app-stack';
 import { AccountProvider } from '../account/account-provider';
 import { PumpProvider } from '../pumping/pump-provider';
+import { LockScreenUpdater } from '../lock-screen/lock-screen-updater';
+import { ReminderScheduler } from '../reminders/reminder-scheduler';
 import { useSession } from '../session/session-store';
 
 export function AccountLayout(): ReactNode {
@@ -16,6 +18,8 @@ export function AccountLayout(): ReactNode {
       <PumpProvider>
         <AppStack />
       </PumpProvider>
+      <ReminderScheduler />
+      <LockScreenUpdater />
     </AccountProvider>
   );
 }

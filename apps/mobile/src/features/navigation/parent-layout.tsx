@@ -9,6 +9,7 @@ import { PumpPrompts } from '../pumping/pump-prompts';
 import { SleepTimerPrompts } from '../sleep/sleep-timer-prompts';
 import { CallNavigator } from '../helpline/call-navigator';
 import { SubscriptionSync } from '../subscription/subscription-sync';
+import { ReminderTapHandler } from '../reminders/reminder-tap-handler';
 
 export const PARENT_LAYOUT_SETTINGS = { anchor: '(tabs)' };
 
@@ -30,6 +31,7 @@ export function ParentLayout(): ReactNode {
       <FeedTimerPrompts />
       <PumpPrompts />
       <SleepTimerPrompts />
+      <ReminderTapHandler />
     </BabiesProvider>
   );
 }

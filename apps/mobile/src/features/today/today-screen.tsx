@@ -23,6 +23,7 @@ import { BabySwitcherButton } from '../babies/baby-switcher';
 import { InvitationNotice } from '../caregivers/invitation-notice';
 import { DiaperCard } from '../diapers/diaper-card';
 import { useEntriesByDate, useLatestEntry } from '../entries/use-entries';
+import { LockScreenOffer } from '../lock-screen/lock-screen-offer';
 import { useTrackedTypes } from '../entries/use-tracked-types';
 import { GrowthCard } from '../growth/growth-card';
 import { IntakeCard } from '../guidance/intake-card';
@@ -90,6 +91,7 @@ export function TodayScreen(): ReactNode {
         feedCardBabyId={leadType === 'feed' ? activeBaby.id : undefined}
         hasPumpHeroCard={leadType === 'pump_session'}
       />
+      <LockScreenOffer />
       <ConnectionNotice />
       <InvitationNotice />
       <DaySummary />
