@@ -18,6 +18,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { ThermometerIllustration } from './thermometer-illustration';
 import { useCurrentMinute } from '../../services/use-clock';
 import { SegmentedControl, type SegmentOption } from '../../ui/controls/segmented-control';
 import { useOverlays } from '../../ui/feedback/overlays';
@@ -46,6 +47,7 @@ function ReadingField({ value, onChange, error }: FieldBinding<QuantityInput>): 
       error={error}
       onChangeText={(text) => onChange(editQuantityText(value, text))}
       onStep={(direction) => onChange(stepTemperatureInput(value, direction, decimalSeparator))}
+      illustration={<ThermometerIllustration celsius={getQuantityValue(value)} />}
       unitControl={
         <SegmentedControl
           label="Unit"
@@ -97,10 +99,10 @@ function TemperatureForm({ entry }: { entry: Entry<'temperature'> | null }): Rea
       saveLabel="Save temperature"
       onSaved={showAdviceDialog}
     >
-      {advice && <AdviceNotice {...advice} />}
       <FormField control={form.control} name="celsius">
         {(field) => <ReadingField {...field} />}
       </FormField>
+      {advice && <AdviceNotice {...advice} />}
       <FormField control={form.control} name="note">
         {(field) => <NoteField {...field} />}
       </FormField>

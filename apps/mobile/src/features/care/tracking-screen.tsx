@@ -8,22 +8,28 @@ import { StackHeader } from '../../ui/layout/headers';
 import { ListGroup, Section } from '../../ui/layout/list';
 import { Screen } from '../../ui/layout/screen';
 import { Text } from '../../ui/text';
-import { useLocalValue } from '../account/use-local-value';
+import { useAccount } from '../account/use-account';
+import { useWrites } from '../account/use-writes';
 import { ENTRY_KINDS } from '../entries/entry-kinds';
-import { HIDDEN_ENTRY_TYPES } from '../entries/use-tracked-types';
+import { HIDDEN_ENTRY_TYPES, useTrackedTypes } from '../entries/use-tracked-types';
 
 function TypeSwitches({ title, types }: { title: string; types: EntryType[] }): ReactNode {
   const { showToast } = useOverlays();
-  const [hiddenTypes, setHiddenTypes] = useLocalValue(HIDDEN_ENTRY_TYPES);
+  const { store } = useAccount();
+  const { runWrite } = useWrites();
+  const trackedTypes = useTrackedTypes();
 
-  async function setTracked(type: EntryType, isTracked: boolean): Promise<void> {
-    const otherHiddenTypes = hiddenTypes.filter((hiddenType) => hiddenType !== type);
-    const newHiddenTypes = isTracked ? otherHiddenTypes : [...otherHiddenTypes, type];
-    if (newHiddenTypes.length === ENTRY_TYPES.length) {
-      showToast({ message: 'Keep at least one on, so there is something to log.' });
-    } else {
-      await setHiddenTypes(newHiddenTypes);
-    }
+  // The stored value is read again, because a quick second tap can come before the next render.
+  function setTracked(type: EntryType, isTracked: boolean): Promise<unknown> {
+    return runWrite(async (writer) => {
+      const otherTypes = store.getValue(HIDDEN_ENTRY_TYPES).filter((other) => other !== type);
+      const hiddenTypes = isTracked ? otherTypes : [...otherTypes, type];
+      if (hiddenTypes.length === ENTRY_TYPES.length) {
+        showToast({ message: 'Keep at least one on, so there is something to log.' });
+      } else {
+        await writer.setValue(HIDDEN_ENTRY_TYPES, hiddenTypes);
+      }
+    });
   }
 
   return (
@@ -35,7 +41,7 @@ function TypeSwitches({ title, types }: { title: string; types: EntryType[] }): 
             icon={ENTRY_KINDS[type].icon}
             tone={ENTRY_KINDS[type].tone}
             title={ENTRY_KINDS[type].label}
-            isOn={!hiddenTypes.includes(type)}
+            isOn={trackedTypes.includes(type)}
             onChange={(isOn) => setTracked(type, isOn)}
           />
         ))}

@@ -2,7 +2,6 @@ import {
   formatCompactDuration,
   formatTimeSince,
   getAwakeSeconds,
-  getElapsedSeconds,
   getSleepEndTime,
 } from '@baby-tracker/domain';
 import type { ReactNode } from 'react';
@@ -15,7 +14,16 @@ import { ENTRY_KINDS, startLogging } from '../entries/entry-kinds';
 import { useLatestEntry } from '../entries/use-entries';
 import { useFormatter } from '../forms/use-formatter';
 
-function useSleepSummary(todaySeconds: number): { value: string; detail: string } | undefined {
+/** "Awake 1h 12m" does not fit on one line, so from here on the word moves to the card's label. */
+const LONG_AWAKE_SECONDS = 60 * 60;
+
+interface SleepSummary {
+  label?: string;
+  value: string;
+  detail: string;
+}
+
+function useSleepSummary(todaySeconds: number): SleepSummary | undefined {
   const { formatRelativeTime } = useFormatter();
   const now = useCurrentMinute();
   const timer = useSleepTimer(useBabies().activeBaby);
@@ -25,10 +33,7 @@ function useSleepSummary(todaySeconds: number): { value: string; detail: string 
   }
   const totalText = todaySeconds > 0 ? `${formatCompactDuration(todaySeconds)} today` : null;
   if (timer !== null) {
-    return {
-      value: `Asleep ${formatCompactDuration(getElapsedSeconds(timer.occurredAt, now))}`,
-      detail: `Since ${formatRelativeTime(timer.occurredAt, now)}`,
-    };
+    return { value: 'Asleep', detail: `Since ${formatRelativeTime(timer.occurredAt, now)}` };
   }
   if (lastSleep === null) {
     return { value: 'None yet', detail: 'Tap to start' };
@@ -38,10 +43,15 @@ function useSleepSummary(todaySeconds: number): { value: string; detail: string 
   if (awakeSeconds === null) {
     return { value: totalText ?? 'None today', detail: `Last ${formatTimeSince(endTime, now)}` };
   }
-  return {
-    value: `Awake ${formatCompactDuration(awakeSeconds)}`,
-    detail: totalText ?? `Since ${formatRelativeTime(endTime, now)}`,
-  };
+  const awakeText = formatCompactDuration(awakeSeconds);
+  const sinceText = `Since ${formatRelativeTime(endTime, now)}`;
+  return awakeSeconds < LONG_AWAKE_SECONDS
+    ? { value: `Awake ${awakeText}`, detail: totalText ?? sinceText }
+    : {
+        label: 'Awake for',
+        value: awakeText,
+        detail: totalText ? `Slept ${totalText}` : sinceText,
+      };
 }
 
 /** `todaySeconds` is the length of the saved sleeps that started today. */
@@ -51,10 +61,10 @@ export function SleepCard({ todaySeconds }: { todaySeconds: number }): ReactNode
   return (
     summary && (
       <StatCard
-        {...summary}
         icon={icon}
         tone={tone}
         label={label}
+        {...summary}
         onPress={() => startLogging('sleep')}
       />
     )
