@@ -27,7 +27,6 @@ describe('a purchase that does not complete', () => {
   test.each([
     ['declined', 'Your payment method was declined.'],
     ['cancelled', 'Purchase cancelled. You weren’t charged.'],
-    ['pending', /^Your payment is pending/],
   ])('a %s payment shows its message and keeps the plans', async (nextPayment, message) => {
     const app = await renderHelpline();
     app.billing.setState({ nextPayment });
@@ -36,6 +35,16 @@ describe('a purchase that does not complete', () => {
 
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(querySubscribeButton()).toBeEnabled();
+  });
+
+  test('a pending payment shows its message and blocks a second purchase', async () => {
+    const app = await renderHelpline();
+    app.billing.setState({ nextPayment: 'pending' });
+
+    await pressButton(SUBSCRIBE_LABEL);
+
+    expect(screen.getByText(/^Your payment is pending/)).toBeOnTheScreen();
+    expect(querySubscribeButton()).toBeDisabled();
   });
 
   test('a refusal by the server shows its message and changes no state', async () => {

@@ -92,6 +92,23 @@ describe('the queue', () => {
     expect(screen.getByText('You’re 2nd in line')).toBeOnTheScreen();
   });
 
+  test('the warning signs open from the queue', async () => {
+    await renderQueue();
+
+    await pressButton(/See the warning signs/);
+
+    expect(screen).toHavePathname('/warning-signs');
+  });
+
+  test('retrying a failed join checks the microphone again', async () => {
+    const app = await renderQueue(JOIN_FAILED);
+    app.call.setState({ isMicrophoneDenied: true });
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('Turn on your microphone')).toBeOnTheScreen();
+  });
+
   test('a lost connection shows as reconnecting', async () => {
     const app = await renderQueue();
 

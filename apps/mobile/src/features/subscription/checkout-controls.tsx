@@ -52,6 +52,9 @@ export function CheckoutControls({
   const { selectedOffer, runAction, runningAction, result } = paywall;
   const { isExpired } = useAccount();
   const canVerify = useIsOnline() && !isExpired;
+  // Google Play would bill a second plan beside the one that is already being paid for.
+  const hasOpenPayment = result?.status === 'pending' || result?.status === 'unconfirmed';
+  const canPurchase = selectedOffer !== undefined && canVerify && !hasOpenPayment;
   const notice = result && describeResult(result);
   // Notice announces only errors.
   useAnnouncement(notice?.tone === 'danger' ? undefined : notice?.message);
@@ -63,7 +66,7 @@ export function CheckoutControls({
         variant={isPrimary ? 'filled' : 'tinted'}
         tone={isPrimary ? 'neutral' : 'pump'}
         isLoading={runningAction === 'purchase'}
-        isDisabled={selectedOffer === undefined || !canVerify || runningAction === 'restore'}
+        isDisabled={!canPurchase || runningAction === 'restore'}
         onPress={() =>
           selectedOffer && runAction({ type: 'purchase', productId: selectedOffer.productId })
         }
