@@ -39,6 +39,7 @@ function StreamView({
 export function createBrowserCallClient(): CallClient {
   // A phone plays remote audio by itself, but a browser needs an element for it.
   const audioElement = Object.assign(new Audio(), { autoplay: true });
+  // End-to-end tests read the tracks' states and the connections' statistics from this.
   const history = exposeDevControl('webRtcHistory', {
     streams: [] as MediaStream[],
     connections: [] as RTCPeerConnection[],

@@ -27,7 +27,7 @@ export function CallStatusScreen({
       <EmptyState
         illustration={
           <Halo tone="feed">
-            <Icon glyph={icon} size={40} color="feed" />
+            <Icon glyph={icon} size={36} color="feed" />
           </Halo>
         }
         title={title}

@@ -82,7 +82,7 @@ export function CallView({ call, connection, onHangUp }: CallViewProps): ReactNo
           {!call.isVoiceOnly && access?.hasCamera === false && (
             <Notice
               icon={VideoOff}
-              message="We can’t use your camera. You can still talk."
+              message="We can’t use your camera."
               action={{ label: 'Settings', onPress: openSystemSettings }}
             />
           )}

@@ -6,6 +6,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { ConsultantOnly } from './consultant-only';
 import { formatCallTitle } from './past-calls';
 import { SummaryCard } from './summary-card';
 import { useCurrentMinute } from '../../services/use-clock';
@@ -23,7 +24,6 @@ import { Row } from '../../ui/layout/stacks';
 import { useCloseScreen } from '../../ui/layout/use-close-screen';
 import { useDiscardGuard } from '../../ui/layout/use-discard-guard';
 import { Text } from '../../ui/text';
-import { ConsultantOnly } from './consultant-only';
 import { invalidateServerQueries, useServerMutation } from '../account/use-server-query';
 import { CALL_TOPIC_STYLES } from '../call/call-topics';
 import { useCall } from '../call/use-call';

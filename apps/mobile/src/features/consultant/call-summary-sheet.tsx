@@ -2,13 +2,13 @@ import { useLocalSearchParams } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 
+import { ConsultantOnly } from './consultant-only';
 import { SummaryCard } from './summary-card';
 import { Button } from '../../ui/controls/button';
 import { Notice } from '../../ui/feedback/notice';
 import { Sheet } from '../../ui/layout/sheet';
 import { useCloseScreen } from '../../ui/layout/use-close-screen';
 import { ColorSchemeContext } from '../../ui/theme/theme';
-import { ConsultantOnly } from './consultant-only';
 import { isPermanentError, useCall } from '../call/use-call';
 
 /** Opens over the Call screen, and shares its dark theme. */

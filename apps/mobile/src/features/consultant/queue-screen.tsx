@@ -5,6 +5,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 
 import { ConnectionBadge, QueueNotice, useConnectionStatus } from './connection-status';
+import { ConsultantOnly } from './consultant-only';
 import { PastCalls } from './past-calls';
 import { EmptyQueue, QueueFailure, QueueSkeleton } from './queue-placeholders';
 import { openCall, useAcceptCall } from './use-accept-call';
@@ -15,7 +16,6 @@ import { CardLabel, HeroCard } from '../../ui/layout/card';
 import { TabHeader } from '../../ui/layout/headers';
 import { Screen } from '../../ui/layout/screen';
 import { Text } from '../../ui/text';
-import { ConsultantOnly } from './consultant-only';
 import { KeepAwake } from '../call/keep-awake';
 
 function ActiveCallCard({ call }: { call: Call }): ReactNode {
