@@ -1,0 +1,97 @@
+import { getHelplineEndpoint } from '@baby-tracker/domain';
+
+import { signIn } from './support/accounts';
+import {
+  countLiveTracks,
+  createConsultant,
+  createSubscriber,
+  expectRemoteAudio,
+  expectRemoteVideo,
+  startCall,
+} from './support/calls';
+import { expect, test } from './support/fixtures';
+
+test('acceptance 10: both phones join an accepted call, and hanging up asks for a rating', async ({
+  server,
+  openPhone,
+}) => {
+  const account = await createSubscriber(server);
+  const [parent, consultant] = await Promise.all([openPhone({ account }), openPhone()]);
+  await signIn(consultant, server, (await createConsultant(server)).email);
+  await parent.openTab('Helpline');
+  await parent.tapButton('Start video call');
+
+  await consultant.tapButton('Accept: Latch pain');
+  await expectRemoteVideo(parent);
+  await expectRemoteVideo(consultant);
+  await parent.tapButton('Hang up');
+
+  await expect(parent.getText('How was your call?')).toBeVisible();
+  await expect(consultant.getByRole('textbox', 'Care plan')).toBeVisible();
+  const { body } = await server.sendRequest(account, getHelplineEndpoint);
+  expect(body.latestCall.status).toBe('ended');
+});
+
+test('hanging up releases the camera and microphone on both phones', async ({
+  server,
+  openPhone,
+}) => {
+  const { parent, consultant } = await startCall({ server, openPhone });
+  expect(await countLiveTracks(consultant)).toBe(2);
+
+  await consultant.tapButton('Hang up');
+
+  await expect.poll(() => Promise.all([parent, consultant].map(countLiveTracks))).toEqual([0, 0]);
+});
+
+test('a call connects across two server instances, and resumes after one restarts', async ({
+  server,
+  openPhone,
+}) => {
+  const instance = await server.startInstance();
+  const { parent, consultant } = await startCall(
+    { server, openPhone },
+    { parentOptions: { serverUrl: instance.url } },
+  );
+  await expectRemoteVideo(consultant);
+
+  await instance.app.close();
+  await consultant.getText('Reconnecting…').waitFor();
+  await server.startInstance(Number(new URL(instance.url).port));
+
+  await expectRemoteVideo(consultant);
+  await expectRemoteVideo(parent);
+});
+
+test('a parent’s restarted app rejoins the call', async ({ server, openPhone }) => {
+  const { parent, consultant } = await startCall({ server, openPhone });
+
+  await parent.relaunchApp();
+
+  await expectRemoteVideo(parent);
+  await expectRemoteVideo(consultant);
+});
+
+test('a consultant who rejoins without a camera still sees the parent', async ({
+  server,
+  openPhone,
+}) => {
+  const { parent, consultant } = await startCall({ server, openPhone });
+
+  await consultant.setDevState('call', { isCameraDenied: true });
+  await consultant.relaunchApp();
+
+  await expectRemoteVideo(consultant);
+  await expect(parent.getText('Their camera is off')).toBeVisible();
+});
+
+test('a voice-only call carries audio and opens no camera', async ({ server, openPhone }) => {
+  const { parent, consultant } = await startCall(
+    { server, openPhone },
+    { request: { isVoiceOnly: true } },
+  );
+
+  await expectRemoteAudio(parent);
+  await expectRemoteAudio(consultant);
+  expect(await Promise.all([parent, consultant].map(countLiveTracks))).toEqual([1, 1]);
+});
