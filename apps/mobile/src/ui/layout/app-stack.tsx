@@ -10,6 +10,9 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
   contentStyle: { backgroundColor: 'transparent' },
 };
 
+/** A call can start while a sheet is open, and iOS would push an ordinary screen below that sheet. */
+const CALL_OPTIONS: NativeStackNavigationOptions = { presentation: 'fullScreenModal' };
+
 function renderScreenLayout({
   route,
   children,
@@ -30,6 +33,7 @@ export function AppStack(): ReactNode {
       screenOptions={({ route }) => ({
         headerShown: false,
         ...(route.name.startsWith('sheets/') && SHEET_OPTIONS),
+        ...(route.name === 'call' && CALL_OPTIONS),
       })}
     />
   );
