@@ -6,6 +6,7 @@ import {
   chainTransition,
   findRecordWithOpenEnd,
   interruptRunningSession,
+  replaceSession,
   stopRunningSession,
   type PumpContext,
   type PumpTransition,
@@ -36,7 +37,8 @@ function checkRunningSession(state: PumpState, context: PumpContext): PumpTransi
     return { state, changes: [] };
   }
   if (findRecordWithOpenEnd(session, context) === undefined) {
-    return stopRunningSession(state, context);
+    // Not "stopped": if the parent undoes her change, later frames must still end the record.
+    return { state: replaceSession(state, { ...session, status: 'interrupted' }), changes: [] };
   }
   if (context.now - session.lastSeenAt > LINK_LOSS_TIMEOUT_MS) {
     return interruptRunningSession({ ...state, linkLossSessionId: session.recordId }, context);

@@ -18,7 +18,7 @@ const openSessionSchema = v.object({
   recordId: idSchema,
   deviceId: v.string(),
   sessionNo: v.number(),
-  /** "interrupted" has an estimated end that the pump can correct. "stopped" is the parent's. */
+  /** Later frames can resume or end an "interrupted" session, but not a "stopped" one. */
   status: v.picklist(['running', 'interrupted', 'stopped']),
   /** The start and end that were written to the record. Other stored values are manual edits. */
   startedAt: timestampSchema,
