@@ -29,8 +29,7 @@ export const CONNECTION_LABELS: Record<PumpConnectionState, string> = {
 const CONNECTED_MESSAGE: PairingMessage = {
   icon: BluetoothConnected,
   title: 'Your pump is connected',
-  message:
-    'Sessions start and stop with your pump. Open this app before you pump, so none is missed.',
+  message: 'Open this app and switch your pump on. The session is logged for you.',
 };
 
 const WAITING_MESSAGE: PairingMessage = {

@@ -56,7 +56,7 @@ function PairingFlow(): ReactNode {
       message={
         hasFailed
           ? 'Check that it’s on, nearby and not connected to another phone.'
-          : 'Keep it close to your phone for a few seconds.'
+          : 'Keep it close by for a few seconds.'
       }
       footer={
         <>

@@ -1,5 +1,5 @@
-import { use, type ComponentProps, type ReactNode } from 'react';
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
+import { use, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 

@@ -15,7 +15,7 @@ const MESSAGES_WITHOUT_RESULTS: Record<ScanStatus, PairingMessage> = {
   scanning: {
     icon: BluetoothSearching,
     title: 'Looking for your pump',
-    message: 'Switch it on and keep it close to your phone.',
+    message: 'Switch it on and keep it close by.',
   },
   finished: {
     icon: PumpIcon,
@@ -34,7 +34,7 @@ function describeResults(pumpCount: number): PairingMessage {
   return {
     icon: Bluetooth,
     title: `${formatCount(pumpCount, 'pump')} nearby`,
-    message: 'Choose yours, and its sessions are logged for you.',
+    message: 'Choose yours to pair it.',
   };
 }
 

@@ -1,6 +1,7 @@
 import {
-  describeEntry,
   formatCount,
+  formatDuration,
+  getEntryDurationSeconds,
   getPumpConnectionState,
   joinDetails,
 } from '@baby-tracker/domain';
@@ -19,26 +20,24 @@ import { ListGroup, ListRow } from '../../ui/layout/list';
 import { useFormatter } from '../forms/use-formatter';
 
 function LastSessionRow(): ReactNode {
-  const formatter = useFormatter();
+  const { formatRelativeTime, formatVolume } = useFormatter();
   const now = useCurrentMinute();
   const session = useLastPumpSession();
   if (!session) {
     return null;
   }
   const { totalMl } = session.payload;
-  const volumeProps =
-    totalMl === null
-      ? ({ detail: 'Volume missing · Add', detailColor: 'pump' } as const)
-      : {
-          detail: describeEntry(session, formatter).detail,
-          value: formatter.formatVolume(totalMl),
-        };
+  const durationSeconds = getEntryDurationSeconds(session);
   return (
     <ListRow
-      {...volumeProps}
       icon={PumpIcon}
       tone="pump"
-      title={`Last pump, ${formatter.formatRelativeTime(session.occurredAt, now)}`}
+      title={joinDetails(['Last pump', totalMl !== null && formatVolume(totalMl)])}
+      detail={joinDetails([
+        formatRelativeTime(session.occurredAt, now),
+        durationSeconds !== null && formatDuration(durationSeconds),
+        totalMl === null && 'volume missing',
+      ])}
       onPress={() => openPumpSession(session)}
     />
   );
@@ -55,12 +54,14 @@ function TodayRow(): ReactNode {
     <ListRow
       icon={Sun}
       tone="pump"
-      title="Today"
+      title={joinDetails([
+        'Today',
+        missingVolumeCount < pumpSessionCount && formatVolume(pumpedMl),
+      ])}
       detail={joinDetails([
         formatCount(pumpSessionCount, 'session'),
         missingVolumeCount > 0 && `${missingVolumeCount} without a volume`,
       ])}
-      value={missingVolumeCount < pumpSessionCount ? formatVolume(pumpedMl) : undefined}
     />
   );
 }

@@ -34,7 +34,7 @@ const LABELS = {
   untracked: {
     icon: BluetoothOff,
     title: 'Pump session in progress',
-    hint: 'This phone isn’t following it. Stop it here if it’s over.',
+    hint: 'This phone isn’t connected to that pump.\nStop the session here if it’s over.',
   },
 } satisfies Record<string, RunningPumpLabel>;
 
