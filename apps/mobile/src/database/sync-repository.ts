@@ -14,9 +14,14 @@ export interface UnsyncedCounts {
 /** SQLite uses the partial index `records_unsynced` only for a query that repeats its condition. */
 const IS_UNSYNCED = sql`sync_state <> 'synced'`;
 
+/** The server's conflict rule. */
+const NEW_RECORD_WINS = sql`
+  (-excluded.created_at, excluded.updated_at, excluded.updated_by_client_id)
+  > (-records.created_at, records.updated_at, records.updated_by_client_id)`;
+
 /**
- * The server's conflict rule. An equal version is taken only if it differs, as when the server has
- * cleaned its text or cleared its author, so the echo of this phone's own push changes nothing.
+ * Like `NEW_RECORD_WINS`, but an equal version is taken if it differs, as when the server has
+ * cleaned its text or cleared its author. The echo of this phone's own push changes nothing.
  */
 const PULLED_RECORD_WINS = sql`
   (-excluded.created_at, excluded.updated_at, excluded.updated_by_client_id,
@@ -45,12 +50,44 @@ export async function countUnsyncedRecords(executor: Executor): Promise<Unsynced
 export function listPendingRecords(
   executor: Executor,
   ownerId: string,
-  limit: number,
+  { maxUpdatedAt, limit }: { maxUpdatedAt: number; limit: number },
 ): Promise<SyncRecord[]> {
   return selectRecords(
     executor,
-    sql`WHERE ${IS_UNSYNCED} AND sync_state = 'pending' AND owner_id = ${ownerId} LIMIT ${limit}`,
+    sql`WHERE ${IS_UNSYNCED} AND sync_state = 'pending' AND owner_id = ${ownerId}
+      AND updated_at <= ${maxUpdatedAt} LIMIT ${limit}`,
   );
+}
+
+/**
+ * Lowers the stamps of a clock that was ahead. The server has accepted no stamp later than
+ * `maxUpdatedAt`, so an edit still wins over the version it was made from.
+ */
+export async function clampUpdatedAt(
+  { transaction }: StoreWriter,
+  maxUpdatedAt: number,
+): Promise<void> {
+  await transaction
+    .update(records)
+    .set({ updatedAt: maxUpdatedAt })
+    .where(sql`${IS_UNSYNCED} AND updated_at > ${maxUpdatedAt}`);
+}
+
+/** Stores each of `newRecords` that wins over its stored version as pending, with its own stamps. */
+export async function mergePendingRecords(
+  { transaction, changedTopics }: StoreWriter,
+  newRecords: readonly SyncRecord[],
+): Promise<void> {
+  await upsertRecords(transaction, newRecords, 'pending', NEW_RECORD_WINS);
+  changedTopics.add('records').add('local-edit').add('sync-state');
+}
+
+/** Includes a log without a cursor, which a local write creates if it commits after `deleteLog`. */
+export async function listLogOwnerIds(executor: Executor): Promise<string[]> {
+  const rows = await executor.values<[string]>(sql`
+    SELECT owner_id FROM sync_cursors
+    UNION SELECT owner_id FROM records WHERE ${IS_UNSYNCED} AND sync_state = 'pending'`);
+  return rows.map(([ownerId]) => ownerId);
 }
 
 export function listCursors(executor: Executor): Promise<SyncCursor[]> {
@@ -134,9 +171,6 @@ export async function savePushResults(
 
   await updateUnchanged('accepted', { syncState: 'synced' });
   await updateUnchanged('rejected', { syncState: 'rejected' });
-  await updateUnchanged('clock_skew', {
-    updatedAt: results.find((result) => result.status === 'clock_skew')?.serverTime,
-  });
   const losingIds = await updateUnchanged('superseded', { syncState: 'synced' });
   const winningRecords = results
     .filter((result) => result.status === 'superseded')

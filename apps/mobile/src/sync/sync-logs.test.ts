@@ -6,6 +6,7 @@ import {
   buildUpdateChange,
   DAY_MS,
   MINUTE_MS,
+  SECOND_MS,
   startFeedTimer,
   stopFeedTimer,
 } from '@baby-tracker/domain';
@@ -54,6 +55,12 @@ function interceptNextPush(onPushed) {
   };
 }
 
+/** Answers every request of `device` to `path` with `body`. */
+function replaceResponses(path, body) {
+  device.transport.fetch = async (url, init) =>
+    url.endsWith(path) ? Response.json(body) : fetch(url, init);
+}
+
 async function stopTimer({ store, clock }) {
   const [timer] = await listActiveTimers(store.reader, 'feed_timer');
   await store.applyChanges(buildFinishTimerChanges(timer, stopFeedTimer(timer, clock.getNow())));
@@ -98,6 +105,41 @@ test('an edit from a phone whose clock is behind wins over the version it was ma
   await syncInOrder(device, otherDevice);
 
   expect(await otherDevice.listAllEntries()).toMatchObject([{ payload: { amountMl: 45 } }]);
+});
+
+test('an edit stamped a day ahead wins over the version it was made from, stamped 50 s ahead', async () => {
+  otherDevice.clock.offsetMs = 50 * SECOND_MS;
+  const [bottle] = await otherDevice.createRecords(buildBottle());
+  await syncInOrder(otherDevice, device);
+  device.clock.offsetMs = DAY_MS;
+
+  await device.store.applyChanges([buildUpdateChange(bottle, { payload: { amountMl: 45 } })]);
+  await syncInOrder(device, otherDevice);
+
+  expect(await otherDevice.listAllEntries()).toMatchObject([{ payload: { amountMl: 45 } }]);
+});
+
+test.each([
+  ['too few results', []],
+  ['too many results', [{ status: 'accepted' }, { status: 'accepted' }]],
+  ['clock_skew every time', [{ status: 'clock_skew', serverTime: 0 }]],
+])(
+  'a push that is answered with %s fails, and its record stays pending',
+  async (_title, results) => {
+    await device.createRecords(buildDiaper());
+    replaceResponses('/sync/push', { results });
+
+    await expect(device.runSync()).rejects.toThrow();
+
+    expect(await device.listAllEntries()).toMatchObject([{ syncState: 'pending' }]);
+  },
+);
+
+test('a pull fails if its pages do not advance the cursor', async () => {
+  await pushRecords(server, account, [buildRecord(account.id, buildDiaper())]);
+  replaceResponses('/sync/pull', { records: [], syncVersion: 0, hasMore: true });
+
+  await expect(device.runSync()).rejects.toThrow('Expected a syncVersion above 0');
 });
 
 test('an offline edit does not revive an entry that was deleted later', async () => {

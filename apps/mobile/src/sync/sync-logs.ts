@@ -1,19 +1,25 @@
 import {
   listLogsEndpoint,
+  MAX_CLOCK_SKEW_MS,
   MINUTE_MS,
   pullEndpoint,
   pushEndpoint,
   sumBy,
+  type EndpointResponse,
   type SyncCursor,
 } from '@baby-tracker/domain';
 import * as v from 'valibot';
 
 import { getDataOrThrow, type ApiClient } from '../api/api-client';
 import type { AccountStore } from '../database/account-store';
+import { detachLog, reattachRecords } from '../database/detached-records';
 import { SERVER_CLOCK_OFFSET_MS, type LocalValue } from '../database/local-value';
+import type { StoreWriter } from '../database/store-writer';
 import {
+  clampUpdatedAt,
   deleteLog,
   listCursors,
+  listLogOwnerIds,
   listPendingRecords,
   resetLog,
   savePulledPage,
@@ -37,6 +43,8 @@ export interface SyncContext {
   getNow: () => number;
   /** Receives the share of the server's versions that this phone has pulled, from 0 to 1. */
   onPullProgress: (fraction: number) => void;
+  /** Runs before the push, to add the records of an account that a restore has lost. */
+  recoverRecords?: (restoreGeneration: string) => Promise<void>;
 }
 
 interface LogState {
@@ -48,69 +56,117 @@ interface LogState {
  * Aligns the phone's logs with those that the server lists. Every cursor is stored before any
  * push, so a restore that loses an acknowledged push is always detected.
  */
-async function reconcileLogs({ store, api, getNow }: SyncContext): Promise<LogState[]> {
-  const { logs, restoreGeneration, serverTime } = getDataOrThrow(
-    await api.sendRequest(listLogsEndpoint, {}),
+async function reconcileLogs(
+  writer: StoreWriter,
+  { logs, restoreGeneration }: EndpointResponse<typeof listLogsEndpoint>,
+): Promise<LogState[]> {
+  const cursors = await listCursors(writer.transaction);
+  const validCursors = new Map(
+    cursors
+      .filter((cursor) => cursor.restoreGeneration === restoreGeneration)
+      .map((cursor) => [cursor.ownerId, cursor]),
   );
-  const clockOffsetMs = serverTime - getNow();
-  return store.runTransaction(async (writer) => {
-    await writer.setValue(SERVER_CLOCK_OFFSET_MS, clockOffsetMs);
-    const cursors = await listCursors(writer.transaction);
-    for (const { ownerId } of cursors) {
-      if (!logs.some((log) => log.ownerId === ownerId) && ownerId !== store.accountId) {
-        await deleteLog(writer, ownerId);
-      }
-    }
-    const logStates: LogState[] = [];
-    for (const { ownerId, syncVersion } of logs) {
-      const validCursor = cursors.find(
-        (cursor) => cursor.ownerId === ownerId && cursor.restoreGeneration === restoreGeneration,
-      );
-      const cursor = validCursor ?? (await resetLog(writer, ownerId, restoreGeneration));
-      logStates.push({ cursor, serverVersion: syncVersion });
-    }
-    return logStates;
-  });
+
+  const listedOwnerIds = [writer.stamp.accountId, ...logs.map(({ ownerId }) => ownerId)];
+  const storedOwnerIds = await listLogOwnerIds(writer.transaction);
+  for (const ownerId of storedOwnerIds.filter((id) => !listedOwnerIds.includes(id))) {
+    // Only a valid cursor proves that the sharing was ended, and not lost in a restore.
+    await (validCursors.has(ownerId) ? deleteLog(writer, ownerId) : detachLog(writer, ownerId));
+  }
+
+  const logStates: LogState[] = [];
+  for (const { ownerId, syncVersion } of logs) {
+    const cursor =
+      validCursors.get(ownerId) ?? (await resetLog(writer, ownerId, restoreGeneration));
+    logStates.push({ cursor, serverVersion: syncVersion });
+  }
+  return logStates;
 }
 
-async function pushPendingRecords({ store, api }: SyncContext, ownerId: string): Promise<void> {
-  let records = await listPendingRecords(store.reader, ownerId, PUSH_BATCH_SIZE);
+/**
+ * A stamp after `maxUpdatedAt` waits for the next sync, which its edit has requested. If it were
+ * sent and then lowered, a delayed copy of the request could overwrite later edits.
+ */
+async function pushPendingRecords(
+  { store, api }: SyncContext,
+  ownerId: string,
+  maxUpdatedAt: number,
+): Promise<void> {
+  const filter = { maxUpdatedAt, limit: PUSH_BATCH_SIZE };
+  let records = await listPendingRecords(store.reader, ownerId, filter);
   while (records.length > 0) {
     const { results } = getDataOrThrow(
       await api.sendRequest(pushEndpoint, { ownerId, records }, TRANSFER_TIMEOUT_MS),
     );
+    if (results.length !== records.length) {
+      throw new Error(`Expected ${records.length} push results, received ${results.length}`);
+    }
     await store.runTransaction((writer) => savePushResults(writer, records, results));
-    records = await listPendingRecords(store.reader, ownerId, PUSH_BATCH_SIZE);
+    if (results.some(({ status }) => status === 'clock_skew')) {
+      throw new Error(`Received clock_skew for an updatedAt of at most ${maxUpdatedAt}`);
+    }
+    records = await listPendingRecords(store.reader, ownerId, filter);
   }
 }
 
+/** Advances `log.cursor`. The progress that it reports covers all of `logs`. */
 async function pullNewRecords(
   { store, api, onPullProgress }: SyncContext,
+  log: LogState,
   logs: LogState[],
 ): Promise<void> {
-  const totalVersionCount = sumBy(logs, (log) => log.serverVersion);
-  for (const log of logs) {
-    let hasMore = log.cursor.syncVersion < log.serverVersion;
-    while (hasMore) {
-      onPullProgress(
-        Math.min(1, sumBy(logs, ({ cursor }) => cursor.syncVersion) / totalVersionCount),
+  const totalVersionCount = sumBy(logs, ({ serverVersion }) => serverVersion);
+  let hasMore = log.cursor.syncVersion < log.serverVersion;
+  while (hasMore) {
+    onPullProgress(
+      Math.min(1, sumBy(logs, ({ cursor }) => cursor.syncVersion) / totalVersionCount),
+    );
+    const page = getDataOrThrow(
+      await api.sendRequest(pullEndpoint, log.cursor, TRANSFER_TIMEOUT_MS),
+    );
+    if (page.hasMore && page.syncVersion <= log.cursor.syncVersion) {
+      throw new Error(
+        `Expected a syncVersion above ${log.cursor.syncVersion}, received ${page.syncVersion}`,
       );
-      const page = getDataOrThrow(
-        await api.sendRequest(pullEndpoint, log.cursor, TRANSFER_TIMEOUT_MS),
-      );
-      log.cursor = { ...log.cursor, syncVersion: page.syncVersion };
-      await store.runTransaction((writer) => savePulledPage(writer, page.records, log.cursor));
-      hasMore = page.hasMore;
     }
+    log.cursor = { ...log.cursor, syncVersion: page.syncVersion };
+    await store.runTransaction((writer) => savePulledPage(writer, page.records, log.cursor));
+    hasMore = page.hasMore;
   }
 }
 
-/** Pushes and pulls every log once. It rejects at the first failure, and is safe to run again. */
+/**
+ * Pushes and pulls every log once, and is safe to run again. A step that fails does not stop the
+ * others: the first error is thrown after the last step.
+ */
 export async function syncLogs(context: SyncContext): Promise<void> {
-  const logs = await reconcileLogs(context);
-  for (const { cursor } of logs) {
-    await pushPendingRecords(context, cursor.ownerId);
+  const { store, api, getNow, recoverRecords } = context;
+  const listing = getDataOrThrow(await api.sendRequest(listLogsEndpoint, {}));
+  const clockOffsetMs = listing.serverTime - getNow();
+  const maxUpdatedAt = listing.serverTime + MAX_CLOCK_SKEW_MS;
+  const logs = await store.runTransaction(async (writer) => {
+    await writer.setValue(SERVER_CLOCK_OFFSET_MS, clockOffsetMs);
+    await clampUpdatedAt(writer, maxUpdatedAt);
+    return reconcileLogs(writer, listing);
+  });
+
+  const errors: unknown[] = [];
+  function collectError(error: unknown): void {
+    errors.push(error);
   }
-  await pullNewRecords(context, logs);
-  await context.store.setValue(LAST_SYNCED_AT, context.getNow());
+  await recoverRecords?.(listing.restoreGeneration).catch(collectError);
+  for (const { cursor } of logs) {
+    await pushPendingRecords(context, cursor.ownerId, maxUpdatedAt).catch(collectError);
+  }
+  for (const log of logs) {
+    await pullNewRecords(context, log, logs).catch(collectError);
+  }
+  if (errors.length > 0) {
+    throw errors[0];
+  }
+
+  await store.runTransaction(async (writer) => {
+    await reattachRecords(writer);
+    await writer.setValue(LAST_SYNCED_AT, getNow());
+  });
 }

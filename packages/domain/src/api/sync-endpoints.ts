@@ -28,7 +28,7 @@ const pushResultSchema = v.variant('status', [
   v.object({ status: v.literal('accepted') }),
   /** The stored `record` wins over the pushed one, or equals it. */
   v.object({ status: v.literal('superseded'), record: syncRecordSchema }),
-  /** `updatedAt` is too far ahead. The client replaces it with `serverTime` and pushes again. */
+  /** `updatedAt` is too far ahead of `serverTime`. The client lowers it in its next sync. */
   v.object({ status: v.literal('clock_skew'), serverTime: timestampSchema }),
   v.object({ status: v.literal('rejected'), reason: v.string() }),
 ]);
