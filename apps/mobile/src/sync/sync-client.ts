@@ -1,3 +1,4 @@
+import type { ServerMessage } from '@baby-tracker/domain';
 import { createStore } from 'zustand/vanilla';
 
 import { syncLogs, type SyncContext } from './sync-logs';
@@ -39,6 +40,13 @@ export class SyncClient {
       clearTimeout(this.retryTimer);
       unsubscribe();
     };
+  }
+
+  /** "authenticated" counts as a change, because messages to a disconnected socket are lost. */
+  handleMessage({ type }: ServerMessage): void {
+    if (type === 'records_changed' || type === 'account_changed' || type === 'authenticated') {
+      void this.requestSync();
+    }
   }
 
   /**

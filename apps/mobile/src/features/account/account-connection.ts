@@ -6,8 +6,9 @@ import { SocketClient } from '../../api/socket-client';
 import type { AccountStore } from '../../database/account-store';
 import type { Services } from '../../services/services';
 import { SyncClient } from '../../sync/sync-client';
+import type { SyncContext } from '../../sync/sync-logs';
 
-interface ConnectionOptions extends ApiSession {
+interface ConnectionOptions extends ApiSession, Pick<SyncContext, 'recoverRecords'> {
   services: Services;
   store: AccountStore;
   onProfile: (profile: Profile) => void;
@@ -28,10 +29,11 @@ export function createAccountConnection({
   token,
   onSessionEnd,
   onProfile,
+  recoverRecords,
 }: ConnectionOptions): AccountConnection {
   const { server, networkStatus, clock } = services;
   const api = createApiClient(services, { token, onSessionEnd });
-  const sync = new SyncClient({ store, api, getNow: clock.getNow });
+  const sync = new SyncClient({ store, api, getNow: clock.getNow, recoverRecords });
   // A refused socket does not say why. The profile request tells an expiry from a deletion.
   const socket = new SocketClient({
     server,
@@ -54,14 +56,11 @@ export function createAccountConnection({
     void sync.requestSync();
   }
 
-  socket.subscribe(({ type }) => {
-    const mayHaveAccountChange = type === 'authenticated' || type === 'account_changed';
-    if (mayHaveAccountChange) {
+  socket.subscribe((message) => {
+    if (message.type === 'authenticated' || message.type === 'account_changed') {
       void refreshProfile();
     }
-    if (mayHaveAccountChange || type === 'records_changed') {
-      void sync.requestSync();
-    }
+    sync.handleMessage(message);
   });
 
   function startConnection(role: Role): () => void {

@@ -9,6 +9,7 @@ import { AccountStore } from '../../database/account-store';
 import { useServices } from '../../services/services';
 import { FailureView } from '../../ui/feedback/failure-view';
 import { useOverlays } from '../../ui/feedback/overlays';
+import { recoverLostAccounts } from '../session/recover-lost-accounts';
 import { useSessionStore, type Session } from '../session/session-store';
 import { useResource } from '../session/use-resource';
 
@@ -43,6 +44,13 @@ function ConnectedAccountProvider({
         services,
         store,
         token,
+        recoverRecords: (restoreGeneration) =>
+          recoverLostAccounts(sessionStore.retainedSessions, {
+            services,
+            store,
+            email: profile.email,
+            restoreGeneration,
+          }),
         onProfile: (newProfile) => void sessionStore.updateSession(token, { profile: newProfile }),
         onSessionEnd: (reason) => {
           if (reason === 'account_deleted') {
@@ -52,7 +60,7 @@ function ConnectedAccountProvider({
           }
         },
       }),
-    [services, sessionStore, store, token],
+    [profile.email, services, sessionStore, store, token],
   );
 
   useEffect(

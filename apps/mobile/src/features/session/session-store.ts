@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { loadRetainedSessions, type RetainedSessions } from './retained-sessions';
 import type { SecureStorage } from '../../services/secure-storage';
 
 export const SESSION_STORAGE_KEY = 'session';
@@ -23,6 +24,8 @@ export interface Session extends v.InferOutput<typeof sessionSchema> {
 
 export interface SessionStore {
   state: StoreApi<Session | null>;
+  retainedSessions: RetainedSessions;
+  /** Retains the session that it replaces if that is another account's, whose database file stays. */
   saveSession: (session: Session) => Promise<void>;
   /** Does nothing unless `token` is still the session's, so a late response cannot revive one. */
   updateSession: (token: string, fields: Partial<Session>) => Promise<void>;
@@ -40,14 +43,20 @@ export async function readStoredSession(secureStorage: SecureStorage): Promise<S
 export async function loadSessionStore(secureStorage: SecureStorage): Promise<SessionStore> {
   const storedSession = await readStoredSession(secureStorage);
   const state = createStore(() => storedSession);
+  const retainedSessions = await loadRetainedSessions(secureStorage);
 
   async function saveSession(session: Session): Promise<void> {
+    const previousSession = state.getState();
+    if (previousSession !== null && previousSession.profile.id !== session.profile.id) {
+      await retainedSessions.addSession(previousSession);
+    }
     state.setState(session, true);
     await secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
   }
 
   return {
     state,
+    retainedSessions,
     saveSession,
     async updateSession(token, fields) {
       const session = state.getState();
