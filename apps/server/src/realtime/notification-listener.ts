@@ -1,6 +1,10 @@
 import pg from 'pg';
 
 const RECONNECT_DELAY_MS = 500;
+/** Without a timeout, one unanswered attempt would end the reconnecting. */
+const CONNECTION_TIMEOUT_MS = 10_000;
+/** The connection is idle, so only TCP keepalive finds it dead. The system's default is two hours. */
+const KEEPALIVE_DELAY_MS = 10_000;
 
 interface ListenerOptions {
   databaseUrl: string;
@@ -20,7 +24,12 @@ export async function startNotificationListener(
   let client: pg.Client;
 
   async function connectClient(): Promise<void> {
-    client = new pg.Client({ connectionString: options.databaseUrl, keepAlive: true });
+    client = new pg.Client({
+      connectionString: options.databaseUrl,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
+    });
     client.on('error', options.onError);
     client.on('notification', ({ payload }) => options.onNotification(payload ?? ''));
     await client.connect();
