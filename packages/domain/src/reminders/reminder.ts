@@ -28,7 +28,7 @@ export const reminderTargetSchema = v.object({
 /** What a tap on the notification opens. */
 export type ReminderTarget = v.InferOutput<typeof reminderTargetSchema>;
 
-const FEEDING_INTERVALS = { hourOptions: [1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 8], defaultHours: 3 };
+const FEEDING_INTERVALS = { hourOptions: [1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6], defaultHours: 3 };
 
 /** A medicine has no default interval, because that would be dosing advice. */
 export const REMINDER_INTERVALS: Record<
@@ -37,7 +37,7 @@ export const REMINDER_INTERVALS: Record<
 > = {
   feed: FEEDING_INTERVALS,
   pump_session: FEEDING_INTERVALS,
-  medicine: { hourOptions: [2, 3, 4, 5, 6, 8, 12, 24, 48, 72], defaultHours: null },
+  medicine: { hourOptions: [2, 3, 4, 6, 8, 12, 24, 48, 72], defaultHours: null },
 };
 
 /** A medicine's name is compared without case and outer spaces. */

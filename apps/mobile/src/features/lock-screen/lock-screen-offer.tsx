@@ -34,7 +34,7 @@ export function LockScreenOffer(): ReactNode {
   return (
     <Notice
       icon={Smartphone}
-      message="See running timers on your lock screen."
+      message="See timers on your lock screen."
       action={{ label: 'Turn on', onPress: requestPermission }}
     />
   );

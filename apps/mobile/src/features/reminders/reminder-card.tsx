@@ -9,6 +9,7 @@ import {
   type ReminderSubject,
 } from '@baby-tracker/domain';
 import { router } from 'expo-router';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 
 import { useReminderActions } from './use-reminders';
@@ -70,11 +71,12 @@ export function ReminderCard({ subject, reminder }: ReminderCardProps): ReactNod
       />
       {reminder && (
         <ListRow
+          icon={Hourglass}
           title={`After ${formatReminderInterval(reminder.intervalHours)}`}
           detail={
             subject.type === 'medicine'
               ? 'From the last dose'
-              : `From the start of the last ${REMINDER_ENTRY_NOUNS[subject.type]}`
+              : `From the last ${REMINDER_ENTRY_NOUNS[subject.type]}’s start`
           }
           onPress={openIntervalSheet}
         />

@@ -13,6 +13,7 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useReminderRecords } from './use-reminder-records';
 import { useReminderActions, useReminderPlan } from './use-reminders';
@@ -22,7 +23,7 @@ import { Chip } from '../../ui/controls/chip';
 import { Notice } from '../../ui/feedback/notice';
 import { CardLabel, HeroCard } from '../../ui/layout/card';
 import { Sheet } from '../../ui/layout/sheet';
-import { Row } from '../../ui/layout/stacks';
+import { Column, Row } from '../../ui/layout/stacks';
 import { useDiscardGuard } from '../../ui/layout/use-discard-guard';
 import { Text } from '../../ui/text';
 import { ENTRY_KINDS } from '../entries/entry-kinds';
@@ -61,7 +62,7 @@ function IntervalForm({ subject, records, initialHours }: IntervalFormProps): Re
       <HeroCard tone={tone}>
         <CardLabel icon={icon} tone={tone} label={describeSubject(subject, records.babies)} />
         <Text variant="title">
-          {reminder ? `After ${formatReminderInterval(reminder.intervalHours)}` : 'Choose a time'}
+          {reminder ? `After ${formatReminderInterval(reminder.intervalHours)}` : 'Choose when'}
         </Text>
         <Text color="textMuted">
           {preview ? describeReminderStatus(preview, now, formatter) : question}
@@ -72,14 +73,15 @@ function IntervalForm({ subject, records, initialHours }: IntervalFormProps): Re
       )}
       <Row wraps role="radiogroup" aria-label={question}>
         {REMINDER_INTERVALS[subject.type].hourOptions.map((hours) => (
-          <Chip
-            key={hours}
-            role="radio"
-            label={formatReminderInterval(hours)}
-            tone={tone}
-            isSelected={hours === intervalHours}
-            onPress={() => setIntervalHours(hours)}
-          />
+          <Column key={hours} style={styles.option}>
+            <Chip
+              role="radio"
+              label={formatReminderInterval(hours)}
+              tone={tone}
+              isSelected={hours === intervalHours}
+              onPress={() => setIntervalHours(hours)}
+            />
+          </Column>
         ))}
       </Row>
     </Sheet>
@@ -113,3 +115,7 @@ export function ReminderSheet(): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  option: { flexGrow: 1, minWidth: '30%' },
+});

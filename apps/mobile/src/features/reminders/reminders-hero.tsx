@@ -26,10 +26,7 @@ function PermissionCard(): ReactNode {
       <Text variant="heading" role="alert">
         Notifications are off
       </Text>
-      <Text color="textMuted">
-        A reminder is a notification, so your phone has to allow them. Logging works as usual
-        without.
-      </Text>
+      <Text color="textMuted">Allow them to get reminders. Logging works either way.</Text>
       {permission === 'requestable' ? (
         <Button
           label="Allow notifications"

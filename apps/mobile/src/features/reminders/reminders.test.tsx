@@ -160,6 +160,17 @@ describe('tapping', () => {
     expect(screen.getByText('Offer Mia either side')).toBeOnTheScreen();
   });
 
+  test.each([
+    [{ entryType: 'pump_session' }, /^Pump/],
+    [{ entryType: 'medicine', babyId: TEST_BABY_ID }, /^Medicine/],
+  ])('a tap on %j opens the screen titled %s', async (target, expectedTitle) => {
+    const app = await renderApp();
+
+    await tapNotification(app, target);
+
+    expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+  });
+
   test('a tap for a missing baby opens nothing', async () => {
     const app = await renderApp();
 
