@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../controls/button';
 import { Text } from '../text';
@@ -54,7 +54,7 @@ export function StackHeader({
         </Text>
       )}
       <Row justify="flex-end" style={styles.side}>
-        {action}
+        {action ?? <View style={styles.spacer} />}
       </Row>
     </Row>
   );
@@ -62,5 +62,7 @@ export function StackHeader({
 
 const styles = StyleSheet.create({
   header: { minHeight: TOUCH_TARGET.minimum, alignContent: 'center' },
-  side: { flexGrow: 1, minWidth: 64 },
+  side: { flexGrow: 1, minWidth: TOUCH_TARGET.minimum },
+  // As wide as the close button, which centers the title.
+  spacer: { width: TOUCH_TARGET.minimum },
 });
