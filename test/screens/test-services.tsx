@@ -11,7 +11,6 @@ import {
 } from '@baby-tracker/dev/app/call/dev-call-client';
 import { fakeAuthClient } from '@baby-tracker/dev/app/fakes/fake-auth-client';
 import { createFakeFiles } from '@baby-tracker/dev/app/fakes/fake-files';
-import { createFakeSharing } from '@baby-tracker/dev/app/fakes/fake-sharing';
 import {
   createFakeLockScreen,
   INITIAL_LOCK_SCREEN_STATE,
@@ -20,6 +19,7 @@ import {
   createFakeNotifications,
   INITIAL_NOTIFICATIONS_STATE,
 } from '@baby-tracker/dev/app/fakes/fake-notifications';
+import { createFakeSharing } from '@baby-tracker/dev/app/fakes/fake-sharing';
 import { formatPickerText, parsePickerText } from '@baby-tracker/dev/app/fakes/picker-text';
 import { NORMAL_CONDITIONS, simulatePhone } from '@baby-tracker/dev/app/fakes/simulated-phone';
 import { createPumpSimulator } from '@baby-tracker/dev/app/pump/pump-simulator';

@@ -13,10 +13,10 @@ import { BrowserDateTimePicker } from './browser-date-time-picker';
 import { browserDocumentPicker } from './browser-document-picker';
 import { browserFiles } from './browser-files';
 import { browserSecureStorage } from './browser-secure-storage';
+import { browserSharing } from './browser-sharing';
 import { lockScreenStore, notificationsStore } from './notification-stores';
 import { createFakeLockScreen } from '../fakes/fake-lock-screen';
 import { createFakeNotifications } from '../fakes/fake-notifications';
-import { browserSharing } from './browser-sharing';
 
 /** The services that `createDevServices` does not supply itself. */
 export type PlatformServices = Omit<Services, 'authClient' | 'billingClient' | 'pumpTransport'>;

@@ -4,8 +4,8 @@ import { randomUUID } from 'expo-crypto';
 import * as iap from 'expo-iap';
 import { Linking, Platform } from 'react-native';
 
-import { createDeviceCallClient } from './device-call-client';
 import { createDevicePumpTransport } from './ble-device-transport';
+import { createDeviceCallClient } from './device-call-client';
 import { createDeviceClock } from './device-clock';
 import { DeviceDateTimePicker } from './device-date-time-picker';
 import { deviceDocumentPicker } from './device-document-picker';

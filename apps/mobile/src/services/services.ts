@@ -1,5 +1,4 @@
-import type { Article } from '@baby-tracker/domain';
-import type { PumpFrameDecoder } from '@baby-tracker/domain';
+import type { Article , PumpFrameDecoder } from '@baby-tracker/domain';
 import { createContext, use, type ComponentType } from 'react';
 
 import type { AuthClient } from './auth-client';

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { AppStack } from '../../ui/layout/app-stack';
 import { AccountProvider } from '../account/account-provider';
-import { PumpProvider } from '../pumping/pump-provider';
 import { LockScreenUpdater } from '../lock-screen/lock-screen-updater';
+import { PumpProvider } from '../pumping/pump-provider';
 import { ReminderScheduler } from '../reminders/reminder-scheduler';
 import { useSession } from '../session/session-store';
 

@@ -5,11 +5,11 @@ import { AppStack } from '../../ui/layout/app-stack';
 import { useAccount } from '../account/use-account';
 import { BabiesProvider, useStoredBabies } from '../babies/babies-provider';
 import { FeedTimerPrompts } from '../breastfeeding/feed-timer-prompts';
-import { PumpPrompts } from '../pumping/pump-prompts';
-import { SleepTimerPrompts } from '../sleep/sleep-timer-prompts';
 import { CallNavigator } from '../helpline/call-navigator';
-import { SubscriptionSync } from '../subscription/subscription-sync';
+import { PumpPrompts } from '../pumping/pump-prompts';
 import { ReminderTapHandler } from '../reminders/reminder-tap-handler';
+import { SleepTimerPrompts } from '../sleep/sleep-timer-prompts';
+import { SubscriptionSync } from '../subscription/subscription-sync';
 
 export const PARENT_LAYOUT_SETTINGS = { anchor: '(tabs)' };
 

@@ -23,10 +23,10 @@ import { BabySwitcherButton } from '../babies/baby-switcher';
 import { InvitationNotice } from '../caregivers/invitation-notice';
 import { DiaperCard } from '../diapers/diaper-card';
 import { useEntriesByDate, useLatestEntry } from '../entries/use-entries';
-import { LockScreenOffer } from '../lock-screen/lock-screen-offer';
 import { useTrackedTypes } from '../entries/use-tracked-types';
 import { GrowthCard } from '../growth/growth-card';
 import { IntakeCard } from '../guidance/intake-card';
+import { LockScreenOffer } from '../lock-screen/lock-screen-offer';
 import { SleepCard } from '../sleep/sleep-card';
 
 function DaySummary(): ReactNode {
