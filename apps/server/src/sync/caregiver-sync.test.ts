@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   deleteAccountEndpoint,
   endSharingEndpoint,
@@ -11,10 +13,14 @@ import { pullRecords, pushRecords } from '@baby-tracker/test/support/server-reco
 import { openAuthenticatedSocket } from '@baby-tracker/test/support/test-socket';
 import { beforeEach, expect, test } from 'vitest';
 
+import { changeRestoreGeneration } from './logs';
+import { restoreState } from './tables';
+
 const server = await startServerForFile();
 let owner, caregiver, baby, pumpSession;
 
 beforeEach(async () => {
+  await server.database.update(restoreState).set({ restoredAt: null });
   owner = await server.createAccount();
   caregiver = await createCaregiver(server, owner);
   baby = buildRecord(owner.id, buildBaby());
@@ -26,17 +32,99 @@ function pushAsCaregiver(record) {
   return pushRecords(server, caregiver, [record], owner.id);
 }
 
+async function storeOwnerRecord(content, overrides) {
+  const record = buildRecord(owner.id, content, overrides);
+  await pushRecords(server, owner, [record]);
+  return record;
+}
+
+async function moveEntryAsCaregiver(babyId) {
+  const diaper = await storeOwnerRecord(buildDiaper());
+  return pushAsCaregiver({ ...diaper, babyId, updatedAt: diaper.updatedAt + 1 });
+}
+
+async function pullLatestRecord() {
+  return (await pullRecords(server, owner)).at(-1);
+}
+
 test('a caregiver pulls the baby but no pump session', async () => {
   expect(await pullRecords(server, caregiver, owner.id)).toMatchObject([baby]);
 });
 
-test('a caregiver who pushes the ID of a pump session neither changes nor receives it', async () => {
+test('a caregiver who pushes the ID of a pump session does not receive it', async () => {
   const results = await pushAsCaregiver(
     buildRecord(owner.id, buildDiaper(), { id: pumpSession.id, createdAt: 0 }),
   );
 
   expect(results).toEqual([{ status: 'rejected', reason: expect.any(String) }]);
+});
+
+test('a caregiver who pushes the ID of a pump session does not change it', async () => {
+  await pushAsCaregiver(buildRecord(owner.id, buildDiaper(), { id: pumpSession.id, createdAt: 0 }));
+
   expect(await pullRecords(server, owner)).toMatchObject([baby, pumpSession]);
+});
+
+test('a caregiver cannot name the owner as the author of a new entry', async () => {
+  await pushAsCaregiver(buildRecord(owner.id, buildDiaper(), { createdBy: owner.id }));
+
+  expect(await pullLatestRecord()).toMatchObject({ createdBy: caregiver.id });
+});
+
+test('an edit by a caregiver keeps the author', async () => {
+  const diaper = await storeOwnerRecord(buildDiaper());
+  const updatedAt = diaper.updatedAt + 1;
+
+  await pushAsCaregiver({ ...diaper, createdBy: caregiver.id, updatedAt });
+
+  expect(await pullLatestRecord()).toMatchObject({ createdBy: owner.id, updatedAt });
+});
+
+test('after a restore, a caregiver returns a lost entry with its author', async () => {
+  await changeRestoreGeneration(server.database);
+
+  await pushAsCaregiver(buildRecord(owner.id, buildDiaper(), { createdBy: owner.id }));
+
+  expect(await pullLatestRecord()).toMatchObject({ type: 'diaper', createdBy: owner.id });
+});
+
+test('a caregiver who replaces an entry with an earlier createdAt becomes its author', async () => {
+  const diaper = await storeOwnerRecord(buildDiaper());
+
+  await pushAsCaregiver({ ...diaper, createdAt: 0 });
+
+  expect(await pullLatestRecord()).toMatchObject({ createdBy: caregiver.id });
+});
+
+test('the owner can edit an entry that a caregiver replaced with createdAt 0', async () => {
+  await pushAsCaregiver({ ...(await storeOwnerRecord(buildDiaper())), createdAt: 0 });
+  const diaper = await pullLatestRecord();
+
+  const results = await pushRecords(server, owner, [
+    { ...diaper, updatedAt: diaper.updatedAt + 1 },
+  ]);
+
+  expect(results).toEqual([{ status: 'accepted' }]);
+});
+
+test('a caregiver moves an entry to another baby of the log', async () => {
+  const twin = await storeOwnerRecord(buildBaby(), { id: randomUUID() });
+
+  expect(await moveEntryAsCaregiver(twin.id)).toEqual([{ status: 'accepted' }]);
+});
+
+test('a caregiver cannot move an entry to an unknown baby', async () => {
+  const results = await moveEntryAsCaregiver(randomUUID());
+
+  expect(results).toMatchObject([{ status: 'superseded', record: { babyId: baby.id } }]);
+});
+
+test('a caregiver cannot move an entry to a deleted baby', async () => {
+  const deletedBaby = await storeOwnerRecord(buildBaby(), { id: randomUUID(), deletedAt: 1 });
+
+  const results = await moveEntryAsCaregiver(deletedBaby.id);
+
+  expect(results).toMatchObject([{ status: 'superseded', record: { babyId: baby.id } }]);
 });
 
 test('a caregiver cannot delete a baby', async () => {
@@ -62,10 +150,10 @@ test('an entry outlives the deleted account of its caregiver, without an author'
 
   await server.sendRequest(caregiver, deleteAccountEndpoint);
 
-  expect((await pullRecords(server, owner)).at(-1)).toMatchObject({ ...diaper, createdBy: null });
+  expect(await pullLatestRecord()).toMatchObject({ ...diaper, createdBy: null });
 });
 
-test('the open socket of a removed caregiver hears of no further change', async () => {
+test('the open socket of a removed caregiver receives no further announcement', async () => {
   const socket = await openAuthenticatedSocket(server.url, caregiver);
   await server.sendRequest(owner, endSharingEndpoint, caregiver);
   await socket.receiveMessage('account_changed');

@@ -35,5 +35,7 @@ export async function initializeRestoreGeneration(executor: Executor): Promise<v
 
 /** Makes every phone push all of its records and pull from zero. */
 export async function changeRestoreGeneration(executor: Executor): Promise<void> {
-  await executor.update(restoreState).set({ restoreGeneration: sql`gen_random_uuid()` });
+  await executor
+    .update(restoreState)
+    .set({ restoreGeneration: sql`gen_random_uuid()`, restoredAt: sql`now()` });
 }

@@ -7,7 +7,7 @@ import { getRestoreGeneration, listReadableLogs } from './logs';
 import { pushRecords } from './push-records';
 import { readRecordPage } from './read-records';
 
-/** Fits a full batch in which every note has the maximum length in 4-byte characters. */
+/** Fits a full batch in which every text has the maximum length in 6-byte JSON escapes. */
 export const MAX_PUSH_BODY_BYTES = 16 * 1024 * 1024;
 
 function createForbiddenLogError(): HttpError {

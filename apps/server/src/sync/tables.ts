@@ -8,6 +8,7 @@ import {
   pgTable,
   primaryKey,
   text,
+  timestamp,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
@@ -60,6 +61,8 @@ export const restoreState = pgTable(
   {
     isSingleton: boolean().primaryKey().default(true),
     restoreGeneration: uuid().notNull().defaultRandom(),
+    /** Null until the first restore. */
+    restoredAt: timestamp({ withTimezone: true }),
   },
   () => [check('restore_state_has_one_row', sql`is_singleton`)],
 );

@@ -23,11 +23,17 @@ const UPSERT_RECORDS = {
       UPDATE sync_counters SET sync_version = sync_version + $3 FROM members
       WHERE owner_id = $1 AND $2::uuid = ANY (members.ids)
       RETURNING sync_version - $3 AS previous_version, members.ids AS member_ids
+    ), caller AS (
+      -- After a restore, a caregiver's phone returns the records of every member, in any order.
+      SELECT $1 = $2 OR EXISTS (
+        SELECT FROM restore_state WHERE restored_at > now() - interval '30 days'
+      ) AS is_trusted
     ), written AS (
       INSERT INTO records AS stored (owner_id, id, type, baby_id, occurred_at, payload, created_by,
         created_at, updated_at, updated_by_client_id, deleted_at, sync_version)
       SELECT $1, id, type, "babyId", "occurredAt", payload,
-        CASE WHEN "createdBy" = ANY (member_ids) THEN "createdBy" END,
+        CASE WHEN NOT (SELECT is_trusted FROM caller) THEN $2
+          WHEN "createdBy" = ANY (member_ids) THEN "createdBy" END,
         "createdAt", "updatedAt", "updatedByClientId", "deletedAt", previous_version + row_number() OVER ()
       FROM counter, json_to_recordset($4) AS pushed (id uuid, type text, "babyId" uuid,
         "occurredAt" bigint, payload json, "createdBy" uuid, "createdAt" bigint, "updatedAt" bigint,
@@ -46,6 +52,10 @@ const UPSERT_RECORDS = {
         -- A caregiver cannot overwrite the parent's own records, or delete or restore a baby.
         AND ($1 = $2 OR (stored.baby_id IS NOT NULL
           AND (stored.type <> 'baby' OR coalesce(stored.deleted_at, excluded.deleted_at) IS NULL)))
+        -- Nor can a caregiver hide an entry by moving it to a missing or deleted baby.
+        AND ((SELECT is_trusted FROM caller) OR excluded.baby_id = stored.baby_id OR (
+          SELECT type = 'baby' AND deleted_at IS NULL FROM records
+          WHERE owner_id = $1 AND id = excluded.baby_id))
       RETURNING id
     )
     SELECT to_json(array(SELECT id FROM written)) AS "writtenIds", member_ids AS "memberIds" FROM counter`,

@@ -1,0 +1,1 @@
+ALTER TABLE "restore_state" ADD COLUMN "restored_at" timestamp with time zone;
