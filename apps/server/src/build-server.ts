@@ -1,6 +1,5 @@
-import { HOUR_MS, MAX_SOCKET_FRAME_BYTES, MINUTE_MS } from '@baby-tracker/domain';
+import { HOUR_MS, MINUTE_MS } from '@baby-tracker/domain';
 import rateLimit from '@fastify/rate-limit';
-import websocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance } from 'fastify';
 
 import { registerAccountRoutes } from './accounts/account-routes';
@@ -15,14 +14,18 @@ import { registerCaregiverRoutes } from './caregivers/caregiver-routes';
 import type { Config } from './config';
 import { createDatabase } from './database/database';
 import { deleteExpiredUsage } from './database/usage-counters';
+import { registerConnectionDraining } from './http/connection-draining';
 import { registerErrorHandlers } from './http/error-handling';
+import { registerHealthRoute } from './http/health-route';
 import { HttpError } from './http/http-error';
+import { registerJsonParser } from './http/json-parser';
 import { logSerializers } from './http/log-serializers';
 import { registerRepeatingTask } from './http/repeating-task';
 import { createRouter } from './http/router';
 import { createMailer } from './mail/mailer';
 import { SocketHub } from './realtime/socket-hub';
 import { registerSocketRoute } from './realtime/socket-route';
+import { registerSocketServer } from './realtime/socket-server';
 import type { Clock, ServerContext } from './server-context';
 import { initializeRestoreGeneration } from './sync/logs';
 import { registerSyncRoutes } from './sync/sync-routes';
@@ -74,7 +77,9 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
   const context = await createContext(app, dependencies);
 
   registerErrorHandlers(app);
-  await app.register(websocket, { options: { maxPayload: MAX_SOCKET_FRAME_BYTES } });
+  registerJsonParser(app);
+  registerConnectionDraining(app);
+  await registerSocketServer(app);
   await app.register(rateLimit, {
     max: config.REQUESTS_PER_MINUTE,
     timeWindow: MINUTE_MS,
@@ -91,11 +96,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
   registerCallRoutes(router, context);
   registerArticleRoutes(app);
   registerSocketRoute(app, context, await startPresenceTracker(app, context));
-
-  app.get('/health', { logLevel: 'warn' }, async () => {
-    await context.database.$client.query('SELECT 1');
-    return { status: 'ok' };
-  });
+  registerHealthRoute(app, context);
 
   registerRepeatingTask(app, {
     name: 'delete expired rows',

@@ -14,8 +14,8 @@ test('parseConfig refuses a short secret', () => {
   );
 });
 
-test('parseConfig does not quote an invalid value', () => {
-  expect(() => parseConfig({ DATABASE_URL: 'mysql://user:hunter2@host' })).not.toThrow('hunter2');
+test.each(['DATABASE_URL', 'SMTP_URL'])('parseConfig does not quote an invalid %s', (name) => {
+  expect(() => parseConfig({ [name]: 'mysql://user:hunter2@host' })).not.toThrow('hunter2');
 });
 
 const REQUIRED_VARIABLES = {
@@ -30,6 +30,9 @@ test.each([
   [{ GOOGLE_PLAY_PRIVATE_KEY: 'text' }, 'GOOGLE_PLAY_PRIVATE_KEY must be a private key'],
   [{ TURN_URLS: 'turn:localhost' }, 'TURN_SECRET is required with TURN_URLS'],
   [{ TURN_URLS: 'localhost:3478' }, 'TURN_URLS must be comma-separated URLs'],
+  [{ TRUSTED_PROXIES: 'true' }, 'TRUSTED_PROXIES must be comma-separated IP addresses'],
+  [{ TRUSTED_PROXIES: '0.0.0.0/0' }, 'TRUSTED_PROXIES must be comma-separated IP addresses'],
+  [{ REQUESTS_PER_MINUTE: '0' }, 'REQUESTS_PER_MINUTE must be at least 1'],
   [{ TURN_RELAY_ONLY: 'true' }, 'TURN_URLS is required with TURN_RELAY_ONLY'],
 ])('parseConfig refuses %o', (variables, expectedMessage) => {
   expect(() => parseConfig({ ...REQUIRED_VARIABLES, ...variables })).toThrow(expectedMessage);

@@ -1,4 +1,5 @@
 import { createPrivateKey, type KeyObject } from 'node:crypto';
+import { isIP } from 'node:net';
 
 import * as v from 'valibot';
 
@@ -44,10 +45,21 @@ const privateKeySchema = v.pipe(
   v.custom<KeyObject>((key) => key !== null, 'must be a private key in PEM format'),
 );
 
+const listSchema = v.pipe(
+  v.string(),
+  v.transform((text) => text.split(',').map((item) => item.trim())),
+);
+
+/** Refuses the prefix length 0, which would let every client choose its IP address. */
+function isIpRange(text: string): boolean {
+  const [, address = '', prefixLength = '1'] = /^([^/]+)(?:\/([1-9]\d*))?$/.exec(text) ?? [];
+  const ipVersion = isIP(address);
+  return ipVersion !== 0 && Number(prefixLength) <= (ipVersion === 4 ? 32 : 128);
+}
+
 function createIceUrlsSchema(scheme: 'stun' | 'turn'): v.GenericSchema<string, string[]> {
   return v.pipe(
-    v.string(),
-    v.transform((text) => text.split(',').map((url) => url.trim())),
+    listSchema,
     v.everyItem(
       (url) => new RegExp(`^${scheme}s?:[^\\s/]+$`).test(url),
       `must be comma-separated URLs like ${scheme}:host:3478`,
@@ -63,8 +75,16 @@ const environmentSchema = v.object(
     SERVER_SECRET: secretSchema,
     HOST: v.optional(v.string(), '127.0.0.1'),
     PORT: v.optional(integerSchema, '3000'),
-    TRUSTED_PROXIES: v.optional(v.string()),
-    REQUESTS_PER_MINUTE: v.optional(integerSchema, '3000'),
+    TRUSTED_PROXIES: v.optional(
+      v.pipe(
+        listSchema,
+        v.everyItem(isIpRange, 'must be comma-separated IP addresses or CIDR ranges'),
+      ),
+    ),
+    REQUESTS_PER_MINUTE: v.optional(
+      v.pipe(integerSchema, v.minValue(1, 'must be at least 1')),
+      '3000',
+    ),
     LOG_LEVEL: v.optional(
       v.picklist(
         ['debug', 'info', 'warn', 'error', 'silent'],

@@ -24,6 +24,16 @@ test('the display name is stored trimmed', async () => {
   expect(body.displayName).toBe('Sam');
 });
 
+test('a response with account data forbids caching', async () => {
+  const { token } = await server.createAccount();
+
+  const { headers } = await fetch(server.url + getProfileEndpoint.path, {
+    headers: { authorization: `Bearer ${token}` },
+  });
+
+  expect(headers.get('cache-control')).toBe('no-store');
+});
+
 test('deleting an account deletes its records and no others', async () => {
   const [account, otherParent] = await Promise.all([
     server.createAccount(),

@@ -29,6 +29,8 @@ export function registerAccountRoutes(router: Router, context: ServerContext): v
   router.addEndpoint(deleteAccountEndpoint, async ({ session }) => {
     await withdrawFromOpenCall(context, session.profile);
     await deleteAccount(context, session.profile);
+    // After a restore, the operator repeats the deletion from this log line.
+    context.logger.info({ accountId: session.profile.id }, 'account deleted');
     return {};
   });
 }

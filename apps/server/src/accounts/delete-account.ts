@@ -8,7 +8,7 @@ import { profiles } from './tables';
 import { deleteAccountRecords } from '../sync/delete-account-records';
 
 export async function deleteAccount(
-  { database, socketHub }: ServerContext,
+  { database, socketHub }: Pick<ServerContext, 'database' | 'socketHub'>,
   { id, email }: Profile,
 ): Promise<void> {
   const sharings = await database.transaction(async (transaction) => {
@@ -27,5 +27,10 @@ export async function deleteAccount(
     ownerId,
     caregiverId ?? ownerId,
   ]);
-  await socketHub.sendToAccounts([...new Set(affectedAccountIds)], { type: 'account_changed' });
+  // One event for each account, because the IDs of many inviters would not fit in one notification.
+  await Promise.all(
+    [...new Set(affectedAccountIds)].map((accountId) =>
+      socketHub.sendToAccounts([accountId], { type: 'account_changed' }),
+    ),
+  );
 }

@@ -3,7 +3,7 @@ import { pgEnum, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 export const roleEnum = pgEnum('role', ROLES);
 
-/** Every other table references this one, so deleting a profile deletes the account's rows. */
+/** Deleting a profile cascades. `deleteAccount` clears the tables that have no foreign key to it. */
 export const profiles = pgTable('profiles', {
   id: uuid().primaryKey().defaultRandom(),
   email: text().notNull().unique(),

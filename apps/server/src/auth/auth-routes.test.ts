@@ -10,9 +10,10 @@ import {
 } from '@baby-tracker/domain';
 import { startServerForFile } from '@baby-tracker/test/support/server-fixture';
 import { createUniqueEmail } from '@baby-tracker/test/support/test-server';
+import { eq } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
 
-import { SESSION_LIFETIME_MS } from './sessions';
+import { MAX_EXPIRED_SESSIONS_PER_ACCOUNT, SESSION_LIFETIME_MS } from './sessions';
 import {
   FAILURE_LIMIT_BY_ADDRESS,
   MAX_ATTEMPTS_PER_CODE,
@@ -69,7 +70,7 @@ test('spaces in a pasted code are ignored', async () => {
   expect(status).toBe(200);
 });
 
-test('known and unknown addresses get the same answer', async () => {
+test('known and unknown addresses get the same response', async () => {
   const account = await server.createAccount();
 
   expect(await requestCode(account.email)).toEqual(await requestCode(createUniqueEmail()));
@@ -92,7 +93,7 @@ test('a code expires after 10 minutes', async () => {
   expect(body.message).toBe('Code invalid or expired');
 });
 
-test('the right code is accepted as the fifth attempt', async () => {
+test('the correct code is accepted as the fifth attempt', async () => {
   const signIn = await receiveCode();
   await sendWrongCodes(signIn, MAX_ATTEMPTS_PER_CODE - 1);
 
@@ -101,7 +102,7 @@ test('the right code is accepted as the fifth attempt', async () => {
   expect(status).toBe(200);
 });
 
-test('the right code is refused as the sixth attempt', async () => {
+test('the correct code is refused as the sixth attempt', async () => {
   const signIn = await receiveCode();
   await sendWrongCodes(signIn, MAX_ATTEMPTS_PER_CODE);
 
@@ -189,6 +190,19 @@ test('using a session extends it', async () => {
   const { status } = await server.sendRequest(account, getProfileEndpoint);
 
   expect(status).toBe(200);
+});
+
+test('a sign-in deletes the expired sessions of its account above the limit', async () => {
+  const email = createUniqueEmail();
+  for (let index = 0; index < MAX_EXPIRED_SESSIONS_PER_ACCOUNT + 3; index += 1) {
+    await server.createAccount({ email });
+  }
+  server.clock.advanceBy(SESSION_LIFETIME_MS);
+
+  const { id } = await server.createAccount({ email });
+
+  const sessionCount = await server.database.$count(sessions, eq(sessions.accountId, id));
+  expect(sessionCount).toBe(MAX_EXPIRED_SESSIONS_PER_ACCOUNT + 1);
 });
 
 test('signing out revokes the token', async () => {

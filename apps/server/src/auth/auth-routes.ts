@@ -15,10 +15,10 @@ import { issueSignInCode, redeemSignInCode } from './sign-in-codes';
 import { buildSignInMail } from './sign-in-mail';
 
 export function registerAuthRoutes(router: Router, context: ServerContext): void {
-  // This route never reads `profiles`, so its answer and timing are the same for every address.
+  // This route never reads `profiles`, so its response and timing are the same for every address.
   router.addEndpoint(requestCodeEndpoint, async ({ input, ipAddress }) => {
-    const issue = await issueSignInCode(context, input.email, ipAddress);
-    if (issue.status === 'rate_limited') {
+    const issuance = await issueSignInCode(context, input.email, ipAddress);
+    if (issuance.status === 'rate_limited') {
       throw new HttpError(
         429,
         'rate_limited',
@@ -26,7 +26,7 @@ export function registerAuthRoutes(router: Router, context: ServerContext): void
       );
     }
     try {
-      await context.mailer.sendMail(buildSignInMail(input.email, issue.code));
+      await context.mailer.sendMail(buildSignInMail(input.email, issuance.code));
     } catch (error) {
       context.logger.error({ err: error }, 'sending the sign-in mail failed');
       throw new HttpError(

@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 
 import { DAY_MS, type Profile } from '@baby-tracker/domain';
-import { eq } from 'drizzle-orm';
+import { and, desc, eq, inArray, lte } from 'drizzle-orm';
 
 import type { Executor } from '../database/database';
 import type { ServerContext } from '../server-context';
@@ -11,6 +11,8 @@ export const SESSION_LIFETIME_MS = 90 * DAY_MS;
 /** The expiry slides at most once in this interval, so that most requests write nothing. */
 const SESSION_RENEWAL_INTERVAL_MS = DAY_MS;
 const TOKEN_BYTE_COUNT = 32;
+/** An expired session's phone still holds the log, and needs the row to learn of a deletion. */
+export const MAX_EXPIRED_SESSIONS_PER_ACCOUNT = 10;
 
 export interface Session {
   tokenHash: string;
@@ -37,29 +39,41 @@ export function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
 }
 
+async function deleteExcessSessions(
+  executor: Executor,
+  accountId: string,
+  now: number,
+): Promise<void> {
+  const excessTokenHashes = executor
+    .select({ tokenHash: sessions.tokenHash })
+    .from(sessions)
+    .where(and(eq(sessions.accountId, accountId), lte(sessions.expiresAt, new Date(now))))
+    .orderBy(desc(sessions.expiresAt))
+    .offset(MAX_EXPIRED_SESSIONS_PER_ACCOUNT);
+  await executor.delete(sessions).where(inArray(sessions.tokenHash, excessTokenHashes));
+}
+
 /** Returns the session token. Only its hash is stored. */
 export async function createSession(
   executor: Executor,
   accountId: string,
   now: number,
 ): Promise<string> {
+  await deleteExcessSessions(executor, accountId, now);
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
-  await executor
-    .insert(sessions)
-    .values({
-      tokenHash: hashToken(token),
-      accountId,
-      expiresAt: new Date(now + SESSION_LIFETIME_MS),
-    });
+  await executor.insert(sessions).values({
+    tokenHash: hashToken(token),
+    accountId,
+    expiresAt: new Date(now + SESSION_LIFETIME_MS),
+  });
   return token;
 }
 
-export async function authenticateToken(
+export async function authenticateTokenHash(
   { clock, database }: ServerContext,
-  token: string,
+  tokenHash: string,
 ): Promise<Authentication> {
   const now = clock.getNow();
-  const tokenHash = hashToken(token);
   const result = await database.$client.query<{ expiresAt: Date; profile: Profile | null }>({
     ...SELECT_SESSION,
     values: [tokenHash],

@@ -20,14 +20,14 @@ export const SEND_LIMIT_BY_ADDRESS: UsageLimit = { maxCount: 6, windowMs: HOUR_M
 /** A maternity ward or a mobile carrier puts many parents behind one IP address. */
 export const SEND_LIMIT_BY_IP: UsageLimit = { maxCount: 60, windowMs: HOUR_MS };
 
-type CodeIssue = { status: 'issued'; code: string } | { status: 'rate_limited' };
+type CodeIssuance = { status: 'issued'; code: string } | { status: 'rate_limited' };
 type CodeCheck = 'valid' | 'invalid' | 'rate_limited';
 
 export async function issueSignInCode(
   { config, clock, database }: ServerContext,
   email: string,
   ipAddress: string,
-): Promise<CodeIssue> {
+): Promise<CodeIssuance> {
   const now = clock.getNow();
   const isAllowed =
     (await consumeUsage(

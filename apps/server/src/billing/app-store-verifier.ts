@@ -14,7 +14,7 @@ const GRACE_PERIOD_STATUS = 4;
 const UNKNOWN_TRANSACTION_STATUS_CODES = [400, 404];
 
 interface AppStoreSettings {
-  /** Asked in order, until one knows the transaction. */
+  /** Queried in order, until one returns the transaction. */
   apiUrls: string[];
   bundleId: string;
   issuerId: string;

@@ -1,18 +1,24 @@
 import {
   getEntitlementEndpoint,
   HELPLINE_PLANS,
+  HOUR_MS,
   listPlansEndpoint,
   purchaseSubscriptionEndpoint,
   restoreSubscriptionEndpoint,
 } from '@baby-tracker/domain';
 
+import { createKeyedHash } from '../auth/keyed-hash';
+import { consumeUsage, type UsageLimit } from '../database/usage-counters';
 import { HttpError } from '../http/http-error';
 import type { Router } from '../http/router';
 import type { ServerContext } from '../server-context';
 import { getEntitlement, getStoredEntitlement } from './entitlements';
 import { redeemPurchase, type PurchaseRefusal } from './redeem-purchase';
 
-/** With any other refusal, a restore has simply found nothing to restore. */
+/** Each purchase or restore request spends the stores' API quota, which all accounts share. */
+export const VERIFICATION_LIMIT: UsageLimit = { maxCount: 60, windowMs: HOUR_MS };
+
+/** Any other refusal means that there is nothing to restore. */
 const RESTORE_REFUSALS: PurchaseRefusal[] = ['unavailable', 'not_configured', 'in_use', 'pending'];
 
 function createRefusalError(refusal: PurchaseRefusal): HttpError {
@@ -48,6 +54,20 @@ function createRefusalError(refusal: PurchaseRefusal): HttpError {
   }
 }
 
+async function enforceVerificationLimit(
+  { clock, config, database }: ServerContext,
+  accountId: string,
+): Promise<void> {
+  const usageKey = createKeyedHash(config, 'verifications-by-account', accountId);
+  if (!(await consumeUsage(database, usageKey, VERIFICATION_LIMIT, clock.getNow()))) {
+    throw new HttpError(
+      429,
+      'rate_limited',
+      'Too many tries. If you were charged, tap Restore purchase in an hour.',
+    );
+  }
+}
+
 export function registerBillingRoutes(router: Router, context: ServerContext): void {
   router.addEndpoint(listPlansEndpoint, () => Promise.resolve({ plans: HELPLINE_PLANS }));
 
@@ -56,6 +76,7 @@ export function registerBillingRoutes(router: Router, context: ServerContext): v
   );
 
   router.addEndpoint(purchaseSubscriptionEndpoint, async ({ input, session: { profile } }) => {
+    await enforceVerificationLimit(context, profile.id);
     const redemption = await redeemPurchase(context, profile.id, input);
     if (redemption !== 'granted') {
       throw createRefusalError(redemption);
@@ -64,6 +85,7 @@ export function registerBillingRoutes(router: Router, context: ServerContext): v
   });
 
   router.addEndpoint(restoreSubscriptionEndpoint, async ({ input, session: { profile } }) => {
+    await enforceVerificationLimit(context, profile.id);
     const redemptions = await Promise.all(
       input.purchases.map((purchase) => redeemPurchase(context, profile.id, purchase)),
     );

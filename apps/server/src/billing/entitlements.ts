@@ -23,7 +23,7 @@ function listRows({ database }: ServerContext, accountId: string): Promise<Entit
     .orderBy(desc(entitlements.expiresAt));
 }
 
-/** Leaves `row` as it is if its store cannot be asked. */
+/** Leaves `row` as it is if its store is unavailable or not configured. */
 async function refreshRow(context: ServerContext, row: EntitlementRow): Promise<void> {
   const verification = await catchStoreFailure(
     context.logger,
@@ -49,7 +49,7 @@ function isRefreshDue(row: EntitlementRow, now: number): boolean {
   return now >= (row.isActive ? row.expiresAt : row.verifiedAt + INACTIVE_REFRESH_INTERVAL_MS);
 }
 
-/** Asks no store. */
+/** Sends no store request. */
 export async function getStoredEntitlement(
   context: ServerContext,
   accountId: string,
@@ -66,7 +66,7 @@ export async function getStoredEntitlement(
   return { isActive: row === activeRow, productId, store, expiresAt, willRenew };
 }
 
-/** Asks the stores about purchases that have reached their expiry, so a renewal takes effect. */
+/** Queries the stores for purchases that have reached their expiry, so a renewal takes effect. */
 export async function getEntitlement(
   context: ServerContext,
   accountId: string,
@@ -77,7 +77,7 @@ export async function getEntitlement(
   return getStoredEntitlement(context, accountId);
 }
 
-/** Asks the stores about every purchase of the account, so a refund takes effect too. */
+/** Queries the stores for every purchase of the account, so a refund takes effect too. */
 export async function refreshEntitlement(
   context: ServerContext,
   accountId: string,

@@ -19,7 +19,7 @@ export type Verification =
   | { status: 'verified'; subscription: StoreSubscription }
   | { status: 'invalid' | 'pending' | 'unavailable' | 'not_configured' };
 
-/** Asks one store. A rejection counts as the status "unavailable". */
+/** Queries one store. A rejection counts as the status "unavailable". */
 export interface PurchaseVerifier {
   /** `purchaseToken` comes from a client and is not trusted. */
   verifyPurchase: (purchaseToken: string) => Promise<Verification>;

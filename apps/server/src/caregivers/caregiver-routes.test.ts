@@ -27,10 +27,9 @@ test('the invitation mail shows the name of the owner as text', async () => {
 test('an invitation does not reveal whether the address has an account', async () => {
   const invitee = await server.createAccount({ displayName: 'Dad' });
 
-  const { body } = await server.sendRequest(owner, inviteCaregiverEndpoint, {
-    email: invitee.email,
-  });
+  await inviteCaregiver(server, owner, invitee.email);
 
+  const { body } = await server.sendRequest(owner, getFamilyEndpoint);
   expect(body.caregivers).toMatchObject([{ accountId: null, displayName: '' }]);
 });
 

@@ -62,6 +62,8 @@ export function registerCaregiverRoutes(router: Router, context: ServerContext):
       .where(and(eq(caregivers.id, input.sharingId), isParticipant))
       .returning();
     if (sharing !== undefined) {
+      // After a restore, the operator ends the sharing again from this log line.
+      context.logger.info({ sharingId: sharing.id }, 'sharing ended');
       await announceSharingChange(sharing);
     }
     return {};

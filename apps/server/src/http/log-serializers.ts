@@ -8,7 +8,10 @@ interface LoggedError {
 }
 
 /** Messages from Drizzle, PostgreSQL and SMTP quote parameters, so only codes and frames are kept. */
-function serializeError(error: Error): LoggedError {
+function serializeError(error: unknown): LoggedError {
+  if (!(error instanceof Error)) {
+    return { type: typeof error, message: '', stack: '' };
+  }
   const stack = error.stack ?? '';
   const messageIndex = stack.indexOf(error.message);
   return {

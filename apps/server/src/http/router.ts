@@ -5,10 +5,11 @@ import {
   type EndpointRequest,
   type EndpointResponse,
 } from '@baby-tracker/domain';
+import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 
-import { authenticateToken, type Session } from '../auth/sessions';
+import { authenticateTokenHash, hashToken, type Session } from '../auth/sessions';
 import type { ServerContext } from '../server-context';
 import { HttpError } from './http-error';
 
@@ -21,6 +22,7 @@ declare module 'fastify' {
 interface EndpointCall<Definition extends Endpoint> {
   input: EndpointRequest<Definition>;
   session: Definition['access'] extends 'public' ? null : Session;
+  /** An IPv6 address is reduced to its /64 prefix, all of which one client can use. */
   ipAddress: string;
 }
 
@@ -42,7 +44,7 @@ async function authorizeRequest(
     return null;
   }
   const token = request.headers.authorization?.replace(/^Bearer /, '') ?? '';
-  const authentication = await authenticateToken(context, token);
+  const authentication = await authenticateTokenHash(context, hashToken(token));
   if (authentication.status === 'account_deleted') {
     throw new HttpError(410, 'account_deleted', 'This account has been deleted.');
   }
@@ -80,11 +82,13 @@ export function createRouter(app: FastifyInstance, context: ServerContext): Rout
         preParsing: async (request) => {
           request.session = await authorizeRequest(context, request, endpoint.access);
         },
-        handler: (request): Promise<unknown> => {
+        handler: (request, reply): Promise<unknown> => {
+          // A phone's HTTP cache would keep the response after sign-out or account deletion.
+          reply.header('cache-control', 'no-store');
           const call = {
             input: parseInput(endpoint, request),
             session: request.session,
-            ipAddress: request.ip,
+            ipAddress: normalizeIP(request.ip),
           };
           return handleCall(call as Parameters<typeof handleCall>[0]);
         },

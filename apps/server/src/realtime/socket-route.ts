@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   clientMessageSchema,
+  MINUTE_MS,
   parseJsonAs,
   SECOND_MS,
   SOCKET_CLOSE_CODES,
@@ -13,7 +14,7 @@ import {
 import type { WebSocket } from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
 
-import { authenticateToken } from '../auth/sessions';
+import { authenticateTokenHash, hashToken } from '../auth/sessions';
 import { joinRoom, leaveRoom, relaySignal } from '../calls/call-rooms';
 import type { PresenceTracker } from '../calls/presence-tracker';
 import type { ServerContext } from '../server-context';
@@ -21,6 +22,20 @@ import type { SocketConnection } from './socket-hub';
 
 export const MAX_MESSAGES_PER_WINDOW = 300;
 const MESSAGE_WINDOW_MS = 10 * SECOND_MS;
+/** Bounds how long a socket outlives its session if the hub's disconnect event is lost. */
+export const SESSION_CHECK_INTERVAL_MS = 10 * MINUTE_MS;
+
+/** The hub and the presence rows hold the role that `connection` authenticated with. */
+async function isSessionCurrent(
+  context: ServerContext,
+  { session }: SocketConnection,
+): Promise<boolean> {
+  const authentication = await authenticateTokenHash(context, session.tokenHash);
+  return (
+    authentication.status === 'authenticated' &&
+    authentication.session.profile.role === session.profile.role
+  );
+}
 
 async function dispatchMessage(
   context: ServerContext,
@@ -50,6 +65,7 @@ function serveSocket(
   let connection: SocketConnection | null = null;
   let messageQueue = Promise.resolve();
   let windowMessageCount = 0;
+  let sessionCheckedAt = 0;
 
   const idleTimer = setTimeout(
     () => socket.close(SOCKET_CLOSE_CODES.idleTimeout),
@@ -63,9 +79,21 @@ function serveSocket(
     socket.send(JSON.stringify(message));
   }
 
+  /** Returns false, having closed the socket, if the session has ended or its role has changed. */
+  async function checkSession(checkedConnection: SocketConnection): Promise<boolean> {
+    sessionCheckedAt = context.clock.getNow();
+    const isCurrent = await isSessionCurrent(context, checkedConnection);
+    if (!isCurrent) {
+      socket.close(SOCKET_CLOSE_CODES.unauthorized);
+    }
+    return isCurrent;
+  }
+
   async function authenticateSocket(message: ClientMessage): Promise<void> {
     const authentication =
-      message.type === 'authenticate' ? await authenticateToken(context, message.token) : null;
+      message.type === 'authenticate'
+        ? await authenticateTokenHash(context, hashToken(message.token))
+        : null;
     if (authentication?.status !== 'authenticated' || socket.readyState !== socket.OPEN) {
       socket.close(SOCKET_CLOSE_CODES.unauthorized);
       return;
@@ -77,8 +105,11 @@ function serveSocket(
       closeSocket: (closeCode) => socket.close(closeCode),
     };
     socket.once('close', context.socketHub.addConnection(connection));
-    await presenceTracker.addConnection(connection);
-    sendMessage({ type: 'authenticated' });
+    // A disconnect event that arrived before `addConnection` has missed this socket.
+    if (await checkSession(connection)) {
+      await presenceTracker.addConnection(connection);
+      sendMessage({ type: 'authenticated' });
+    }
   }
 
   async function handleMessage(text: string): Promise<void> {
@@ -86,11 +117,12 @@ function serveSocket(
       return;
     }
     const message = parseJsonAs(clientMessageSchema, text);
+    const isCheckDue = context.clock.getNow() >= sessionCheckedAt + SESSION_CHECK_INTERVAL_MS;
     if (message === null) {
       socket.close(SOCKET_CLOSE_CODES.invalidMessage, 'Expected a JSON message of a known type');
     } else if (connection === null) {
       await authenticateSocket(message);
-    } else {
+    } else if (!isCheckDue || (await checkSession(connection))) {
       await dispatchMessage(context, connection, message);
     }
   }

@@ -28,7 +28,7 @@ export const socketConnections = pgTable(
   ],
 );
 
-/** Messages on their way to one socket. Delivery deletes the row. */
+/** Messages queued for one socket. Delivery deletes the row. */
 export const socketMessages = pgTable(
   'socket_messages',
   {
