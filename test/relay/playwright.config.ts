@@ -2,4 +2,4 @@ import { defineConfig } from '@playwright/test';
 
 import { baseConfig } from '../e2e/support/base-config';
 
-export default defineConfig(baseConfig, { testMatch: '*.relay.ts' });
+export default defineConfig(baseConfig, { testMatch: '*.e2e.ts' });

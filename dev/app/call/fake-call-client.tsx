@@ -7,8 +7,7 @@ import type {
   VideoViewProps,
 } from '@baby-tracker/mobile/src/services/call-client';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg, { Circle, Ellipse, Rect } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
 
 const SILHOUETTE_COLORS = {
   local: { background: '#B9C7DC', figure: '#6F84A6' },
@@ -18,17 +17,10 @@ const SILHOUETTE_COLORS = {
 function FakeVideoView({ source }: VideoViewProps): ReactNode {
   const { background, figure } = SILHOUETTE_COLORS[source];
   return (
-    <Svg
-      width="100%"
-      height="100%"
-      viewBox="0 0 90 160"
-      preserveAspectRatio="xMidYMid slice"
-      style={StyleSheet.absoluteFill}
-    >
-      <Rect width={90} height={160} fill={background} />
-      <Circle cx={45} cy={68} r={19} fill={figure} />
-      <Ellipse cx={45} cy={148} rx={42} ry={56} fill={figure} />
-    </Svg>
+    <View style={[StyleSheet.absoluteFill, styles.frame, { backgroundColor: background }]}>
+      <View style={[styles.head, { backgroundColor: figure }]} />
+      <View style={[styles.shoulders, { backgroundColor: figure }]} />
+    </View>
   );
 }
 
@@ -89,3 +81,9 @@ export function createFakeCallClient(): CallClient {
     VideoView: FakeVideoView,
   };
 }
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'flex-end' },
+  head: { width: '50%', aspectRatio: 1, marginBottom: '6%', borderRadius: 999 },
+  shoulders: { width: '90%', height: '42%', borderTopLeftRadius: 999, borderTopRightRadius: 999 },
+});
