@@ -77,13 +77,16 @@ test('import questions', async () => {
 });
 
 test('import progress', async () => {
-  // Each step waits for a timeout of 0. Dropping those once the bar has moved holds the screen.
+  // Each step waits for a timeout of 0. Dropping one after the bar has moved stops the import there.
   await phone.page.evaluate(() => {
     const { setTimeout } = window;
-    window.setTimeout = (callback, delayMs) =>
-      delayMs === 0 && document.querySelector('[aria-valuenow]:not([aria-valuenow="0"])')
-        ? 0
-        : setTimeout(callback, delayMs);
+    window.setTimeout = (callback, delayMs) => {
+      if (delayMs !== 0 || !document.querySelector('[aria-valuenow]:not([aria-valuenow="0"])')) {
+        return setTimeout(callback, delayMs);
+      }
+      window.setTimeout = setTimeout;
+      return 0;
+    };
   });
   await pickFiles(phone, {
     'first.csv': HUCKLEBERRY_CSV,

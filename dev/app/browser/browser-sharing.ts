@@ -7,7 +7,7 @@ import {
   type FakeSharing,
 } from '../fakes/fake-sharing';
 
-export const browserSharing: FakeSharing = createFakeSharing(
+export const browserSharing = createFakeSharing(
   browserFiles,
   createDevStore('sharing', NORMAL_SHARING_CONDITIONS),
 );

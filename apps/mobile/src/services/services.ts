@@ -1,4 +1,5 @@
 import type { Article , PumpFrameDecoder } from '@baby-tracker/domain';
+import type { Article, PumpFrameDecoder } from '@baby-tracker/domain';
 import { createContext, use, type ComponentType } from 'react';
 
 import type { AuthClient } from './auth-client';

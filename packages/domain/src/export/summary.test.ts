@@ -26,6 +26,10 @@ test('a highlight without a complete day is today’s figure', () => {
   expect(highlights).toEqual([{ activity: 'diaper', value: '2', label: 'wet today' }]);
 });
 
+test('a highlight of one has a singular noun', () => {
+  expect(buildSummary([buildFeed()], SUMMARY_OPTIONS).highlights[0].label).toBe('breastfeed today');
+});
+
 test('a chart has a gap for an unrecorded day', () => {
   const entries = [buildFeed({ occurredAt: TEST_NOW - 2 * DAY_MS }), buildFeed(), buildFeed()];
 

@@ -85,7 +85,8 @@ function summarizeGrowth(
 function listDailyHighlights(averageRow: SummaryRow, todayRow?: SummaryRow): SummaryHighlight[] {
   return averageRow.cells.flatMap(({ group, values }, index) => {
     const value = (values ?? todayRow?.cells[index]?.values)?.[0];
-    const label = `${group.headlineNoun} ${values === null ? 'today' : 'a day'}`;
+    const noun = value === '1' ? group.headlineNoun.replace(/s$/, '') : group.headlineNoun;
+    const label = `${noun} ${values === null ? 'today' : 'a day'}`;
     return value === undefined ? [] : [{ activity: group.activity, value, label }];
   });
 }

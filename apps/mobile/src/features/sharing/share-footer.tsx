@@ -8,6 +8,7 @@ import { Button, IconButton } from '../../ui/controls/button';
 import { Notice } from '../../ui/feedback/notice';
 import { Row } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
+import { useIsCompact } from '../../ui/theme/theme';
 import { formatEntryCount } from '../entries/format-entry-count';
 import { useFormatter } from '../forms/use-formatter';
 
@@ -19,14 +20,13 @@ interface ShareFooterProps {
 export function ShareFooter({ content, isStale }: ShareFooterProps): ReactNode {
   const { isRunning, failureMessage, writeMail, shareFile } = useExportActions(content);
   const countText = formatEntryCount(content.entries.length, useFormatter());
+  const filesText = useIsCompact() ? '' : ', as a PDF summary and a CSV file';
   const isEmpty = content.entries.length === 0;
   return (
     <>
       {failureMessage === undefined ? (
         <Text variant="caption" color="textMuted" align="center" aria-live="polite">
-          {isEmpty
-            ? 'No entries selected.'
-            : `${countText} for ${content.babyName}, as a PDF summary and a CSV file.`}
+          {isEmpty ? 'No entries selected.' : `${countText} for ${content.babyName}${filesText}.`}
         </Text>
       ) : (
         <Notice tone="danger" message={failureMessage} />

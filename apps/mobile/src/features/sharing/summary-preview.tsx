@@ -10,11 +10,14 @@ import { RADIUS } from '../../ui/theme/tokens';
 
 const MAX_HIGHLIGHT_COUNT = 3;
 const MAX_WIDE_BAR_COUNT = 10;
-const CHART_HEIGHT = 68;
+const CHART_HEIGHTS = { compact: 32, regular: 68 };
+/** Keeps the choices below from moving when the selection changes. */
+const MIN_FRAME_HEIGHTS = { compact: 196, regular: 232 };
 
 function Bars({ activity, title, caption, fractions }: Summary['charts'][number]): ReactNode {
   const { border } = useColors();
   const { accent } = useToneColors(activity);
+  const height = CHART_HEIGHTS[useIsCompact() ? 'compact' : 'regular'];
   return (
     <Row
       accessible
@@ -22,7 +25,8 @@ function Bars({ activity, title, caption, fractions }: Summary['charts'][number]
       aria-label={`Chart of ${title}, ${caption}`}
       gap={fractions.length > MAX_WIDE_BAR_COUNT ? 2 : 12}
       align="flex-end"
-      style={styles.chart}
+      justify="space-around"
+      style={{ height }}
     >
       {fractions.map((fraction, index) => (
         <View
@@ -31,12 +35,18 @@ function Bars({ activity, title, caption, fractions }: Summary['charts'][number]
             styles.bar,
             fraction === null
               ? { backgroundColor: border }
-              : { backgroundColor: accent, height: fraction * CHART_HEIGHT },
+              : { backgroundColor: accent, height: fraction * height },
           ]}
         />
       ))}
     </Row>
   );
+}
+
+function PreviewFrame({ children }: { children: ReactNode }): ReactNode {
+  const { tint } = useToneColors('sleep');
+  const minHeight = MIN_FRAME_HEIGHTS[useIsCompact() ? 'compact' : 'regular'];
+  return <View style={[styles.frame, { minHeight, backgroundColor: tint }]}>{children}</View>;
 }
 
 /** A miniature of the PDF's first page. */
@@ -45,7 +55,7 @@ export function SummaryPreview({ summary }: { summary: Summary }): ReactNode {
   const isCompact = useIsCompact();
   const [chart] = summary.charts;
   return (
-    <View style={[styles.frame, { backgroundColor: colors.sleep.tint }]}>
+    <PreviewFrame>
       <View
         style={[
           styles.page,
@@ -86,16 +96,16 @@ export function SummaryPreview({ summary }: { summary: Summary }): ReactNode {
           ))
         )}
       </View>
-    </View>
+    </PreviewFrame>
   );
 }
 
 export function EmptyPreview({ message }: { message: string }): ReactNode {
-  const { tint } = useToneColors('sleep');
+  const isCompact = useIsCompact();
   return (
-    <View style={[styles.frame, { backgroundColor: tint }]}>
+    <PreviewFrame>
       <Centered gap={4} style={styles.emptyContent}>
-        <Sticker name="cloud" size={88} />
+        <Sticker name="cloud" size={isCompact ? 64 : 88} />
         <Text variant="heading" role="heading" align="center">
           Nothing to share yet
         </Text>
@@ -103,12 +113,12 @@ export function EmptyPreview({ message }: { message: string }): ReactNode {
           {message}
         </Text>
       </Centered>
-    </View>
+    </PreviewFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { minHeight: 232, borderRadius: RADIUS.card, overflow: 'hidden' },
+  frame: { borderRadius: RADIUS.card, overflow: 'hidden' },
   page: {
     flexGrow: 1,
     gap: 12,
@@ -117,7 +127,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: 12,
     borderTopRightRadius: 12,
   },
-  chart: { height: CHART_HEIGHT },
-  bar: { flex: 1, minHeight: 3, borderRadius: 5 },
+  bar: { flex: 1, maxWidth: 48, minHeight: 3, borderRadius: 5 },
   emptyContent: { padding: 20 },
 });
