@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
 
 import { DAY_MS } from '@baby-tracker/domain';
-import Papa from 'papaparse';
 
 import { buildBottle, buildDiaper, buildFeed, TEST_NOW } from '../support/build-entries';
 import { createParent } from './support/accounts';
 import { expect, test } from './support/fixtures';
+import { parseCsvRows } from '../support/parse-csv-rows';
 
 /** Wide enough for the dev panel, which shows the composed mail beside the app. */
 const PANEL_OPTIONS = {
@@ -18,7 +18,7 @@ async function downloadCsvRows(phone) {
     phone.page.waitForEvent('download'),
     phone.tapButton(/^Download .*\.csv$/),
   ]);
-  return Papa.parse(await readFile(await download.path(), 'utf8'), { header: true }).data;
+  return parseCsvRows(await readFile(await download.path(), 'utf8'));
 }
 
 test('acceptance 11: the CSV of 3 days of bottles has only those rows', async ({

@@ -4,7 +4,6 @@ import {
   createFakeSharing,
   NORMAL_SHARING_CONDITIONS,
   type Attachment,
-  type FakeSharing,
 } from '../fakes/fake-sharing';
 
 export const browserSharing = createFakeSharing(

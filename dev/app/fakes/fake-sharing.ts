@@ -24,7 +24,7 @@ interface Outbox {
   sharedFile: Attachment | null;
 }
 
-export interface FakeSharing {
+interface FakeSharing {
   conditions: StoreApi<SharingConditions>;
   outbox: StoreApi<Outbox>;
   services: Pick<Services, 'mailComposer' | 'pdfPrinter' | 'shareSheet'>;

@@ -7,8 +7,8 @@ import {
 } from '@baby-tracker/test/screens/render-app';
 import { buildBaby, buildBottle, TEST_NOW } from '@baby-tracker/test/support/build-entries';
 import { buildRecord } from '@baby-tracker/test/support/build-record';
+import { parseCsvRows } from '@baby-tracker/test/support/parse-csv-rows';
 import { screen } from '@testing-library/react-native';
-import Papa from 'papaparse';
 
 const TWIN_ID = '00000000-0000-4000-8000-0000000000b2';
 const BOTTLES = [buildBottle(), buildBottle({ occurredAt: TEST_NOW - 10 * DAY_MS, amountMl: 60 })];
@@ -20,7 +20,7 @@ async function openShare(appOptions = {}) {
 }
 
 function parseAttachedCsv({ outbox }) {
-  return Papa.parse(outbox.getState().mail.attachments[1].text, { header: true }).data;
+  return parseCsvRows(outbox.getState().mail.attachments[1].text);
 }
 
 test('the composer opens with the summary, a PDF and a CSV file', async () => {
