@@ -1,10 +1,15 @@
-import { acceptInvitationEndpoint, inviteCaregiverEndpoint } from '@baby-tracker/domain';
+import {
+  acceptInvitationEndpoint,
+  getFamilyEndpoint,
+  inviteCaregiverEndpoint,
+} from '@baby-tracker/domain';
 
 import type { TestAccount, TestServer } from './test-server';
 
 /** Returns the ID of the sharing. */
 export async function inviteCaregiver(server: TestServer, owner: TestAccount, email: string) {
-  const { body } = await server.sendRequest(owner, inviteCaregiverEndpoint, { email });
+  await server.sendRequest(owner, inviteCaregiverEndpoint, { email });
+  const { body } = await server.sendRequest(owner, getFamilyEndpoint);
   return body.caregivers.find((sharing) => sharing.email === email).id;
 }
 

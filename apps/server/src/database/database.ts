@@ -23,7 +23,18 @@ export function createDatabase(
   // An "error" event without a listener ends the process. The pool listens only to idle clients.
   pool.on('connect', (client) => client.on('error', onConnectionError));
   pool.on('error', onConnectionError);
-  return drizzle({ client: pool, casing: 'snake_case' });
+  const casing = 'snake_case';
+  const database: Database = drizzle({ client: pool, casing });
+  // Drizzle never releases a client whose BEGIN fails, so lost connections would exhaust the pool.
+  database.transaction = async (runQueries, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle({ client, casing }).transaction(runQueries, config);
+    } finally {
+      client.release();
+    }
+  };
+  return database;
 }
 
 export async function migrateDatabase(databaseUrl: string): Promise<void> {

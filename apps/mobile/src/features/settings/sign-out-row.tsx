@@ -3,6 +3,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactNode } from 'react';
 
 import { countUnsyncedRecords } from '../../database/sync-repository';
+import type { ApiResult } from '../../services/network';
 import { useOverlays } from '../../ui/feedback/overlays';
 import { ListRow } from '../../ui/layout/list';
 import { useAccount } from '../account/use-account';
@@ -11,8 +12,8 @@ import { useSessionStore } from '../session/session-store';
 const REVOKE_TIMEOUT_MS = 5 * SECOND_MS;
 
 export function SignOutRow(): ReactNode {
-  const { api, profile, store, sync, token } = useAccount();
-  const { endSession } = useSessionStore();
+  const { api, isExpired, profile, store, sync, token } = useAccount();
+  const { endSession, retainedSessions } = useSessionStore();
   const { askConfirmation } = useOverlays();
   const [isSigningOut, setIsSigningOut] = useState(false);
 
@@ -34,15 +35,25 @@ export function SignOutRow(): ReactNode {
     );
   }
 
+  async function releaseDatabase(revocation: ApiResult<unknown>): Promise<void> {
+    // A server that refuses the token may have lost the account in a restore.
+    const mayBeOnlyCopy = isExpired === true || revocation.status === 'refused';
+    // The count is read again, because logging is possible until the screens have closed.
+    if (!mayBeOnlyCopy && (await countUnsynced()) === 0) {
+      return store.closeAndDelete();
+    }
+    if (revocation.status !== 'ok') {
+      await retainedSessions.addSession({ token, profile });
+    }
+    return store.close();
+  }
+
   async function signOut(): Promise<void> {
     setIsSigningOut(true);
     await sync.requestSync();
     if (await confirmSignOut()) {
-      await api.sendRequest(signOutEndpoint, {}, REVOKE_TIMEOUT_MS);
-      // The count is read again, because logging is possible until the screens have closed.
-      await endSession(token, async () =>
-        (await countUnsynced()) === 0 ? store.closeAndDelete() : store.close(),
-      );
+      const revocation = await api.sendRequest(signOutEndpoint, {}, REVOKE_TIMEOUT_MS);
+      await endSession(token, () => releaseDatabase(revocation));
     }
     setIsSigningOut(false);
   }
