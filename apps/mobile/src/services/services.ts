@@ -1,4 +1,3 @@
-import type { Article , PumpFrameDecoder } from '@baby-tracker/domain';
 import type { Article, PumpFrameDecoder } from '@baby-tracker/domain';
 import { createContext, use, type ComponentType } from 'react';
 
