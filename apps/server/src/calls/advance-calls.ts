@@ -7,7 +7,7 @@ import {
   type CallState,
   type Profile,
 } from '@baby-tracker/domain';
-import { eq, exists, type SQL } from 'drizzle-orm';
+import { count, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Executor, Transaction } from '../database/database';
 import { socketConnections } from '../realtime/tables';
@@ -35,17 +35,18 @@ const stateColumns = {
 };
 
 function selectSnapshots(executor: Executor, condition: SQL): Promise<CallSnapshot[]> {
-  const parentSockets = executor
-    .select()
+  // With EXISTS and a long queue, PostgreSQL would scan every socket instead of using the index.
+  const parentSocketCount = executor
+    .select({ count: count() })
     .from(socketConnections)
     .where(eq(socketConnections.accountId, callRequests.parentId));
-  const participants = executor
-    .select()
+  const participantCount = executor
+    .select({ count: count() })
     .from(callParticipants)
     .where(eq(callParticipants.callId, callRequests.id));
   const presence = {
-    isParentConnected: exists(parentSockets).mapWith(Boolean),
-    isRoomOccupied: exists(participants).mapWith(Boolean),
+    isParentConnected: sql<boolean>`${parentSocketCount} > 0`,
+    isRoomOccupied: sql<boolean>`${participantCount} > 0`,
   };
   return executor
     .select({ callId: callRequests.id, state: stateColumns, presence })

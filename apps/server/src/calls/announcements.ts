@@ -14,7 +14,10 @@ export async function announceCallChange(
   ]);
 }
 
-/** Tells the waiting parents to refetch their positions. */
+/**
+ * Tells the waiting parents to refetch their positions and whether a consultant is online.
+ * Other parents are not told, because every connected phone would then send a request at once.
+ */
 export async function announceQueueChange({ database, socketHub }: ServerContext): Promise<void> {
   const waitingCalls = await database
     .select({ parentId: callRequests.parentId })

@@ -1,10 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import { getHelplineEndpoint, SOCKET_CLOSE_CODES } from '@baby-tracker/domain';
+import {
+  getHelplineEndpoint,
+  SOCKET_CLOSE_CODES,
+  updateProfileEndpoint,
+} from '@baby-tracker/domain';
 import {
   connectAccount,
   createConnectedCall,
   createConsultant,
+  createWaitingCall,
   startServerForTest,
 } from '@baby-tracker/test/support/server-helpline';
 import { eq } from 'drizzle-orm';
@@ -13,9 +18,32 @@ import { expect, test } from 'vitest';
 import { INSTANCE_LEASE_MS } from './presence-tracker';
 import { serverInstances, socketConnections } from '../realtime/tables';
 
-test('a parent without a subscription learns that a consultant came online', async () => {
+/** Removes and returns every message that was published for `account` before this call. */
+async function drainMessages(server, account) {
+  // Events keep their order, so this one arrives last.
+  await server.sendRequest(account, updateProfileEndpoint, { displayName: 'Sam' });
+  await account.receiveMessage('account_changed');
+  return account.messages.splice(0);
+}
+
+async function createWaitingParent(server) {
+  const { parent } = await createWaitingCall(server);
+  await drainMessages(server, parent);
+  return parent;
+}
+
+test('a parent outside the queue receives no message when a consultant comes online', async () => {
   const server = await startServerForTest();
   const parent = await connectAccount(server, await server.createAccount());
+
+  await createConsultant(server);
+
+  expect(await drainMessages(server, parent)).toEqual([]);
+});
+
+test('a waiting parent learns that a consultant came online', async () => {
+  const server = await startServerForTest();
+  const parent = await createWaitingParent(server);
 
   await createConsultant(server);
 
@@ -24,9 +52,9 @@ test('a parent without a subscription learns that a consultant came online', asy
   expect(body.isConsultantOnline).toBe(true);
 });
 
-test('a parent learns that the last consultant went offline', async () => {
+test('a waiting parent learns that the last consultant went offline', async () => {
   const server = await startServerForTest();
-  const parent = await connectAccount(server, await server.createAccount());
+  const parent = await createWaitingParent(server);
   const consultant = await createConsultant(server);
   await parent.receiveMessage('helpline_changed');
 

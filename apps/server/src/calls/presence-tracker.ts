@@ -9,7 +9,8 @@ import type { SocketConnection } from '../realtime/socket-hub';
 import { serverInstances, socketConnections } from '../realtime/tables';
 import type { ServerContext } from '../server-context';
 import { advanceCall, advanceOpenCalls } from './advance-calls';
-import { announceAvailabilityChange, isConsultantOnline } from './availability';
+import { announceQueueChange } from './announcements';
+import { isConsultantOnline } from './availability';
 import { leaveRoom } from './call-rooms';
 import { findOpenCall } from './read-calls';
 import { callParticipants } from './tables';
@@ -43,7 +44,7 @@ async function removeConnections(
     connections.some(({ role }) => role === 'consultant') &&
     !(await isConsultantOnline(context))
   ) {
-    await announceAvailabilityChange(context);
+    await announceQueueChange(context);
   }
 }
 
@@ -70,7 +71,7 @@ export class PresenceTracker {
       .insert(socketConnections)
       .values({ id, instanceId, accountId: profile.id, role: profile.role });
     if (isFirstConsultant) {
-      await announceAvailabilityChange(context);
+      await announceQueueChange(context);
     }
     const openCall = await findOpenCall(context.database, profile);
     if (openCall !== null) {

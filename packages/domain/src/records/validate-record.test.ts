@@ -114,4 +114,10 @@ describe('data of a newer app', () => {
 
     expect(validateRecord(record)).toEqual(buildRejection('unknown payload fields exceed'));
   });
+
+  test('applies the length limit to a field named like a member of Object.prototype', () => {
+    const record = extendDiaperPayload({ toString: 'x'.repeat(MAX_UNKNOWN_FIELDS_LENGTH) });
+
+    expect(validateRecord(record)).toEqual(buildRejection('unknown payload fields exceed'));
+  });
 });

@@ -56,7 +56,9 @@ function preserveUnknownFields(
   record: SyncRecord,
   knownFields: Record<string, unknown>,
 ): RecordValidation {
-  const unknownFields = Object.entries(record.payload).filter(([key]) => !(key in knownFields));
+  const unknownFields = Object.entries(record.payload).filter(
+    ([key]) => !Object.hasOwn(knownFields, key),
+  );
   if (unknownFields.length === 0) {
     // The fields keep their order, so the phone recognizes its own record when it pulls it back.
     return {

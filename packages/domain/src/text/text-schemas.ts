@@ -11,15 +11,20 @@ export function cleanText(text: string): string {
   return text.replace(UNSTORABLE_CHARACTERS, '');
 }
 
+/** A code point is one or two UTF-16 units, so most texts are decided without counting. */
+function isWithinLength(text: string, maxLength: number): boolean {
+  return (
+    text.length <= maxLength ||
+    (text.length <= 2 * maxLength && Array.from(text).length <= maxLength)
+  );
+}
+
 /** Cleans and trims user text. `maxLength` counts code points, so an emoji counts once. */
 export function createTextSchema(maxLength: number): v.GenericSchema<string> {
   return v.pipe(
     v.string(),
     v.transform((text) => cleanText(text).trim()),
-    v.check(
-      (text) => text.length <= maxLength || Array.from(text).length <= maxLength,
-      `Use ${maxLength} characters or fewer`,
-    ),
+    v.check((text) => isWithinLength(text, maxLength), `Use ${maxLength} characters or fewer`),
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useAvailabilityPolling } from './use-availability-polling';
 import { useHelpline } from './use-helpline';
 import { useIsOnline } from '../../services/use-is-online';
 import { MotherAndBaby } from '../../ui/art/mother-and-baby';
@@ -18,6 +19,7 @@ const ILLUSTRATION_SIZE = { min: 96, max: 160 };
 function AvailabilityLabel(): ReactNode {
   const { data, isSuccess } = useHelpline();
   const isOnline = useIsOnline();
+  useAvailabilityPolling();
   if (!isSuccess || !isOnline) {
     return (
       <Text variant="captionStrong" color="bottle">
