@@ -1,9 +1,9 @@
 export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 
-export const ML_PER_OZ = 29.5735;
-export const KG_PER_LB = 0.453592;
-export const CM_PER_IN = 2.54;
+const ML_PER_OZ = 29.5735;
+const KG_PER_LB = 0.453592;
+const CM_PER_IN = 2.54;
 export const OZ_PER_LB = 16;
 
 export type VolumeUnit = 'ml' | 'oz';
