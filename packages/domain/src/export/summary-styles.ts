@@ -1,6 +1,5 @@
-/** The light theme's colors, with fonts that both phones have. iOS takes its margins from the printer. */
+/** The light theme's colors, with fonts that both phones have. `PdfPrinter` sets the page margins. */
 export const SUMMARY_STYLES = `
-@page { margin: 36pt; }
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { color: #2B1F2E; font: 11px/15px -apple-system, Roboto, Helvetica, Arial, sans-serif; }
 h1, h2, .highlight b { font-family: Georgia, 'Noto Serif', serif; font-weight: 400; }

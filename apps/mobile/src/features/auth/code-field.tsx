@@ -46,7 +46,6 @@ export function CodeField({ value, onChange, error }: FieldBinding<string>): Rea
           {...focusProps}
           label="Sign-in code"
           autoFocus
-          caretHidden
           inputMode="numeric"
           autoComplete="one-time-code"
           textContentType="oneTimeCode"
@@ -69,5 +68,6 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
   },
   // iOS delivers no touches to a view whose opacity is 0.01 or less.
+  // The opacity also hides the caret, because `caretHidden` disables Android's paste menu.
   input: { opacity: 0.02, color: 'transparent' },
 });

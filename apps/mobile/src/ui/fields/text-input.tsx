@@ -24,6 +24,8 @@ export function TextInput({ label, variant = 'body', style, ...props }: TextInpu
   return (
     <NativeTextInput
       aria-label={label}
+      // The iOS decimal pad has no return key. With this hint, it gets a Done button above it.
+      enterKeyHint={props.inputMode === 'decimal' ? 'done' : undefined}
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       placeholderTextColor={colors.textMuted}
