@@ -2,7 +2,12 @@ import { TEST_REGION } from '@baby-tracker/test/support/build-entries';
 import { describe, expect, test } from 'vitest';
 
 import { createFormatter } from '../format';
-import { describeTrendAverage, describeTrendChange, describeTrendDay } from './describe-trend';
+import {
+  describeAveragePart,
+  describeTrendChange,
+  describeTrendDay,
+  formatTrendAverage,
+} from './describe-trend';
 import type { TrendDay, TrendSeries, TrendValue } from './trend-series';
 
 const METRIC = createFormatter(TEST_REGION, 'metric');
@@ -53,7 +58,7 @@ describe('describeTrendDay', () => {
   });
 });
 
-describe('describeTrendAverage', () => {
+describe('formatTrendAverage', () => {
   test.each([
     ['pumpVolume', 318.25, '318 ml', METRIC],
     ['bottleVolume', 318.25, '10.8 oz', IMPERIAL],
@@ -63,19 +68,24 @@ describe('describeTrendAverage', () => {
   ] as const)('formats %s of %d as "%s"', (metric, total, expected, formatter) => {
     const series = buildSeries({ metric, average: { total, parts: [] } });
 
-    expect(describeTrendAverage(series, formatter)?.title).toBe(expected);
-  });
-
-  test('rounds the parts', () => {
-    const average: TrendValue = { total: 6, parts: [{ id: 'wet', amount: 5.333 }] };
-
-    const description = describeTrendAverage(buildSeries({ metric: 'diapers', average }), METRIC);
-
-    expect(description?.detail).toBe('5.3 wet');
+    expect(formatTrendAverage(series, formatter)).toBe(expected);
   });
 
   test('returns null without an average', () => {
-    expect(describeTrendAverage(buildSeries(), METRIC)).toBeNull();
+    expect(formatTrendAverage(buildSeries(), METRIC)).toBeNull();
+  });
+});
+
+describe('describeAveragePart', () => {
+  test('rounds the amount', () => {
+    const average: TrendValue = { total: 6, parts: [{ id: 'wet', amount: 5.333 }] };
+    const series = buildSeries({ metric: 'diapers', average });
+
+    expect(describeAveragePart(series, 'wet', METRIC)).toBe('5.3 wet');
+  });
+
+  test('returns only the label without an average', () => {
+    expect(describeAveragePart(buildSeries(), 'left', METRIC)).toBe('Left');
   });
 });
 

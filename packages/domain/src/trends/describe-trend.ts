@@ -39,9 +39,9 @@ const PREVIOUS_PERIOD_LABELS: Record<TrendDayCount, string> = {
 };
 
 export interface TrendDescription {
-  /** "318 ml", "8.5 feeds", "1h 34m" or "Not recorded". */
+  /** "318 ml", "8 feeds", "1h 34m" or "Not recorded". */
   title: string;
-  /** "7 breast · 1.5 bottle". Empty for a metric without parts. */
+  /** "7 breast · 1 bottle". Empty for a metric without parts. */
   detail: string;
 }
 
@@ -81,6 +81,14 @@ function formatTotal(metric: TrendMetric, total: number, formatter: Formatter): 
   return `${amountText} ${quantity.noun}${total === 1 ? '' : 's'}`;
 }
 
+function formatPart(
+  metric: TrendMetric,
+  { id, amount }: TrendValue['parts'][number],
+  formatter: Formatter,
+): string {
+  return `${formatAmount(metric, amount, formatter)} ${TREND_PART_LABELS[id].toLowerCase()}`;
+}
+
 /** Omits parts of 0, and an unsplit volume that would only repeat the total. */
 function formatParts(
   metric: TrendMetric,
@@ -91,12 +99,7 @@ function formatParts(
   if (nonZeroParts.every(({ id }) => id === 'unsplit')) {
     return '';
   }
-  return joinDetails(
-    nonZeroParts.map(
-      ({ id, amount }) =>
-        `${formatAmount(metric, amount, formatter)} ${TREND_PART_LABELS[id].toLowerCase()}`,
-    ),
-  );
+  return joinDetails(nonZeroParts.map((part) => formatPart(metric, part, formatter)));
 }
 
 interface TrendChartUnit {
@@ -144,22 +147,28 @@ export function describeTrendDay(
     : { title: totalText, detail: formatParts(metric, value.parts, formatter) };
 }
 
-/** Describes the average of one day. Returns null if `average` is null. */
-export function describeTrendAverage(
+/** "318 ml", "8.5 feeds". Returns null if `average` is null. */
+export function formatTrendAverage(
   { metric, average }: TrendSeries,
   formatter: Formatter,
-): TrendDescription | null {
-  if (average === null) {
-    return null;
-  }
-  const roundedParts = average.parts.map(({ id, amount }) => ({
-    id,
-    amount: roundAmount(metric, amount, formatter),
-  }));
-  return {
-    title: formatTotal(metric, roundAmount(metric, average.total, formatter), formatter),
-    detail: formatParts(metric, roundedParts, formatter),
-  };
+): string | null {
+  return average && formatTotal(metric, roundAmount(metric, average.total, formatter), formatter);
+}
+
+/** "173 ml left", or only "Left" if `average` is null. */
+export function describeAveragePart(
+  { metric, average }: TrendSeries,
+  partId: TrendPartId,
+  formatter: Formatter,
+): string {
+  const part = average?.parts.find(({ id }) => id === partId);
+  return part === undefined
+    ? TREND_PART_LABELS[partId]
+    : formatPart(
+        metric,
+        { ...part, amount: roundAmount(metric, part.amount, formatter) },
+        formatter,
+      );
 }
 
 /** "24 ml more than last week", "1.5 fewer than last week". Returns null if `change` is null. */

@@ -7,10 +7,12 @@ import {
   TEST_NOW,
   TEST_REGION,
 } from '@baby-tracker/test/support/build-entries';
+import { SUMMARY_OPTIONS } from '@baby-tracker/test/support/summary-options';
 import { describe, expect, test } from 'vitest';
 
+import { buildSummary } from '../export';
 import type { EntryContent } from '../records';
-import { DAY_MS, HOUR_MS } from '../time';
+import { DAY_MS, getTrailingDateRange, HOUR_MS } from '../time';
 import {
   calculateTrends,
   getTrendQueryRange,
@@ -190,6 +192,23 @@ describe('average', () => {
     const entries = [buildPastSession(2, 400), buildPastSession(1, 100), buildPastSession(1, null)];
 
     expect(getTrends(entries).pumpVolume.average?.total).toBe(400);
+  });
+
+  test('of the volume equals that of the shared summary', () => {
+    const entries = [
+      buildPastSession(0, 40),
+      buildPastSession(1, 100),
+      buildPastSession(2, 60),
+      buildPastSession(2, null),
+      buildPastSession(5, 200),
+      buildDiaper({ occurredAt: TEST_NOW - 4 * DAY_MS }),
+    ];
+    const dateRange = getTrailingDateRange(TODAY, 7);
+
+    const { averageRow } = buildSummary(entries, { ...SUMMARY_OPTIONS, dateRange });
+
+    const pumpCell = averageRow.cells.find(({ group }) => group.activity === 'pump');
+    expect(pumpCell?.values).toEqual([`${getTrends(entries).pumpVolume.average?.total} ml`]);
   });
 
   test('of the volume includes a session of 0 ml', () => {

@@ -1,4 +1,5 @@
 import {
+  describeAveragePart,
   getTrendChartUnit,
   roundToDecimals,
   TREND_PART_LABELS,
@@ -77,9 +78,14 @@ export function buildBarStacks(
   return hasOverlappingParts(series) ? parts.map((part) => [part]) : [parts];
 }
 
-export function buildLegendItems(series: TrendSeries, colors: Colors): LegendItem[] {
+/** The label of each part includes its average. */
+export function buildLegendItems(
+  series: TrendSeries,
+  colors: Colors,
+  formatter: Formatter,
+): LegendItem[] {
   const partItems = listPartIds(series).map((partId) => ({
-    label: TREND_PART_LABELS[partId],
+    label: describeAveragePart(series, partId, formatter),
     color: getPartColor(partId, colors),
   }));
   return [...partItems, ...new Set(series.days.flatMap((day) => getDayMarker(day) ?? []))];
@@ -121,10 +127,8 @@ export function buildFigureRows(
       ticks: buildFigures(series, formatter, (value) => getPartAmount(value, partId)),
     }));
   }
-  // "sessions" is wider than the gutter.
-  const heading =
-    series.metric === 'pumpSessions'
-      ? 'times'
-      : getTrendChartUnit(series.metric, formatter.units).label;
-  return [{ heading, color: tone, ticks: buildFigures(series, formatter, ({ total }) => total) }];
+  const ticks = buildFigures(series, formatter, ({ total }) => total);
+  const heading = getTrendChartUnit(series.metric, formatter.units).label;
+  // Session counts stand below the volumes, and "3×" needs no heading.
+  return [series.metric === 'pumpSessions' ? { ticks } : { heading, color: tone, ticks }];
 }

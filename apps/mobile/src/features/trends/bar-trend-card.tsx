@@ -1,5 +1,6 @@
 import {
   describeTrendDay,
+  formatTrendAverage,
   hasTrendData,
   joinDetails,
   type TrendDay,
@@ -19,7 +20,7 @@ import { Legend } from '../../ui/charts/legend';
 import { useColors } from '../../ui/theme/theme';
 import { useFormatter } from '../forms/use-formatter';
 
-const CHART_HEIGHT = 116;
+const CHART_HEIGHT = 108;
 
 interface BarTrendCardProps {
   period: TrendPeriod;
@@ -43,6 +44,7 @@ export function BarTrendCard({ period, series, secondarySeries }: BarTrendCardPr
     yAxis: buildBarAxis(stacks, formatter.formatNumber),
   };
   const figureSeries = secondarySeries ? [series, secondarySeries] : [series];
+  const secondaryAverage = secondarySeries && formatTrendAverage(secondarySeries, formatter);
 
   function describeDay(day: TrendDay): ColumnDescription {
     const { title, detail } = describeTrendDay(series.metric, day, formatter);
@@ -63,7 +65,8 @@ export function BarTrendCard({ period, series, secondarySeries }: BarTrendCardPr
   return (
     <TrendCard
       {...cardProps}
-      headline={<TrendHeadline series={series} secondarySeries={secondarySeries} />}
+      headline={<TrendHeadline series={series} />}
+      caption={secondaryAverage && `${secondaryAverage} a day`}
       days={series.days}
       describeDay={describeDay}
     >
@@ -84,10 +87,9 @@ export function BarTrendCard({ period, series, secondarySeries }: BarTrendCardPr
           {...axes}
           stacks={stacks}
           markers={series.days.map((day) => getDayMarker(day)?.marker ?? null)}
-          outlineColor={colors[tone].strong}
         />
       </ColumnChart>
-      <Legend items={buildLegendItems(series, colors)} />
+      <Legend items={buildLegendItems(series, colors, formatter)} />
     </TrendCard>
   );
 }

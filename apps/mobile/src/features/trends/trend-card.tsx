@@ -34,6 +34,8 @@ function DailyFigures<Day>({ days, describeDay }: DailyFiguresProps<Day>): React
 }
 
 interface TrendCardProps<Day> extends DailyFiguresProps<Day>, MetricStyle {
+  /** Shown beside `label`. */
+  caption?: string | null;
   headline: ReactNode;
   /** The chart and its legend. */
   children: ReactNode;
@@ -44,25 +46,29 @@ export function TrendCard<Day>({
   label,
   icon,
   tone,
+  caption,
   headline,
   children,
   ...figuresProps
 }: TrendCardProps<Day>): ReactNode {
   const [showsFigures, setShowsFigures] = useState(false);
-  const toggleLabel = showsFigures ? 'Chart' : 'Daily figures';
   return (
     <Card gap={8}>
-      <Row wraps justify="space-between" style={styles.header}>
-        <CardLabel icon={icon} tone={tone} label={label} />
+      <Row>
+        <Row wraps flex={1} style={styles.title}>
+          <CardLabel icon={icon} tone={tone} label={label} />
+          {Boolean(caption) && (
+            <Text variant="caption" color="textMuted">
+              {caption}
+            </Text>
+          )}
+        </Row>
         <Touchable
-          label={`${toggleLabel}: ${label}`}
+          label={`${showsFigures ? 'Chart' : 'Daily figures'}: ${label}`}
           onPress={() => setShowsFigures(!showsFigures)}
           style={styles.toggle}
         >
-          <Icon glyph={showsFigures ? ChartColumns : List} size={15} color="textMuted" />
-          <Text variant="caption" color="textMuted">
-            {toggleLabel}
-          </Text>
+          <Icon glyph={showsFigures ? ChartColumns : List} size={18} color="textMuted" />
         </Touchable>
       </Row>
       {headline}
@@ -72,7 +78,15 @@ export function TrendCard<Day>({
 }
 
 const styles = StyleSheet.create({
-  toggle: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: TOUCH_TARGET.minimum },
-  header: { marginVertical: -14, rowGap: 0 },
+  title: { rowGap: 0 },
+  // The negative margin lets the target overlap the card's padding.
+  toggle: {
+    width: TOUCH_TARGET.minimum,
+    height: TOUCH_TARGET.minimum,
+    margin: -14,
+    marginLeft: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   day: { paddingVertical: 10, borderTopWidth: 1 },
 });

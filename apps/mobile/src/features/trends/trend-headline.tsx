@@ -1,8 +1,7 @@
 import {
-  describeTrendAverage,
   describeTrendChange,
   describeTrendDay,
-  joinDetails,
+  formatTrendAverage,
   type TrendSeries,
 } from '@baby-tracker/domain';
 import type { ReactNode } from 'react';
@@ -34,15 +33,13 @@ interface TrendHeadlineProps {
   series: TrendSeries;
   /** Names what the figure measures, where it is not a daily total: "between feeds". */
   suffix?: string;
-  /** A second average, shown before the parts of the first. */
-  secondarySeries?: TrendSeries;
 }
 
 /** The average and its change. Until a day is complete, today's figure stands in. */
-export function TrendHeadline({ series, suffix, secondarySeries }: TrendHeadlineProps): ReactNode {
+export function TrendHeadline({ series, suffix }: TrendHeadlineProps): ReactNode {
   const formatter = useFormatter();
-  const average = describeTrendAverage(series, formatter);
-  if (average === null) {
+  const averageText = formatTrendAverage(series, formatter);
+  if (averageText === null) {
     const today = series.days.find(
       ({ isToday, value, hasMissingVolume }) => isToday && value !== null && !hasMissingVolume,
     );
@@ -58,17 +55,11 @@ export function TrendHeadline({ series, suffix, secondarySeries }: TrendHeadline
       </Column>
     );
   }
-  const secondaryAverage = secondarySeries && describeTrendAverage(secondarySeries, formatter);
   return (
-    <Column accessible gap={2}>
-      <Row wraps justify="space-between" align="baseline" gap={2}>
-        <Figure title={average.title} suffix={suffix ?? 'a day'} />
-        <Caption text={describeTrendChange(series, formatter)} />
-      </Row>
-      <Caption
-        text={joinDetails([secondaryAverage && `${secondaryAverage.title} a day`, average.detail])}
-      />
-    </Column>
+    <Row accessible wraps justify="space-between" align="baseline" gap={2}>
+      <Figure title={averageText} suffix={suffix ?? 'a day'} />
+      <Caption text={describeTrendChange(series, formatter)} />
+    </Row>
   );
 }
 

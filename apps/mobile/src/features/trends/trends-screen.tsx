@@ -65,7 +65,7 @@ const TrendCards = memo(function TrendCards({ period, trends, rhythm }: TrendsDa
         <BarTrendCard key={metric} period={period} series={trends[metric]} />
       ))}
       <Text variant="caption" color="textMuted" align="center">
-        Today’s bar is dashed until the day ends. Averages count only complete days.
+        Averages leave out today, days with nothing logged and days with a missing volume.
       </Text>
     </>
   );

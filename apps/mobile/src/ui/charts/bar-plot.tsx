@@ -1,7 +1,6 @@
-import { DashPathEffect, Path } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { StackedBar, useBarPath, type RoundedCorners } from 'victory-native';
+import { StackedBar, type RoundedCorners } from 'victory-native';
 
 import { buildValueAxis, getColumnCount, type Axis } from './axis';
 import { ChartText, getAxisPercent } from './axis-labels';
@@ -9,9 +8,9 @@ import { Plot, type PlotAxes, type PlotGeometry } from './plot';
 
 const BAR_WIDTH_RATIO = 0.68;
 const MAX_CORNER_RADIUS = 7;
-const PARTIAL_BAR_OPACITY = 0.3;
+const PARTIAL_BAR_OPACITY = 0.35;
 const MARKER_WIDTH = 20;
-const INTERVAL_COUNT = 4;
+const INTERVAL_COUNT = 3;
 
 export interface BarSeries {
   color: string;
@@ -47,7 +46,6 @@ interface BarStackProps {
   /** The bar's distance from the center of its column and its width, both in columns. */
   offset: number;
   widthRatio: number;
-  outlineColor: string;
 }
 
 function BarStack({
@@ -56,38 +54,23 @@ function BarStack({
   columnCount,
   offset,
   widthRatio,
-  outlineColor,
 }: BarStackProps): ReactNode {
   const lastIndex = columnCount - 1;
   const barWidth = (widthRatio * (chartBounds.right - chartBounds.left)) / columnCount;
   const radius = Math.min(MAX_CORNER_RADIUS, barWidth / 3);
-  const { path: outlinePath } = useBarPath(
-    projectPoints(
-      [{ x: lastIndex + offset, y: getStackTotal(stack, lastIndex) }].filter(({ y }) => y > 0),
-    ),
-    chartBounds,
-    0,
-    buildCorners(radius, radius),
-    barWidth,
-  );
   return (
-    <>
-      <StackedBar
-        points={stack.map(({ values }) =>
-          projectPoints(values.map((y, index) => ({ x: index + offset, y }))),
-        )}
-        colors={stack.map(({ color }) => color)}
-        chartBounds={chartBounds}
-        barWidth={barWidth}
-        barOptions={({ isTop, isBottom, datumIndex }) => ({
-          roundedCorners: buildCorners(isTop ? radius : 0, isBottom ? radius : 0),
-          opacity: datumIndex === lastIndex ? PARTIAL_BAR_OPACITY : 1,
-        })}
-      />
-      <Path path={outlinePath} style="stroke" strokeWidth={1} color={outlineColor}>
-        <DashPathEffect intervals={[3, 2]} />
-      </Path>
-    </>
+    <StackedBar
+      points={stack.map(({ values }) =>
+        projectPoints(values.map((y, index) => ({ x: index + offset, y }))),
+      )}
+      colors={stack.map(({ color }) => color)}
+      chartBounds={chartBounds}
+      barWidth={barWidth}
+      barOptions={({ isTop, isBottom, datumIndex }) => ({
+        roundedCorners: buildCorners(isTop ? radius : 0, isBottom ? radius : 0),
+        opacity: datumIndex === lastIndex ? PARTIAL_BAR_OPACITY : 1,
+      })}
+    />
   );
 }
 
@@ -96,11 +79,10 @@ interface BarPlotProps extends PlotAxes {
   stacks: BarSeries[][];
   /** A character above each column's bars, or null. */
   markers: (string | null)[];
-  outlineColor: string;
 }
 
-/** Bars for a `ColumnChart`. The last column is still in progress, so it is pale and dashed. */
-export function BarPlot({ stacks, markers, outlineColor, xAxis, yAxis }: BarPlotProps): ReactNode {
+/** Bars for a `ColumnChart`. The last column is still in progress, so it is pale. */
+export function BarPlot({ stacks, markers, xAxis, yAxis }: BarPlotProps): ReactNode {
   const widthRatio = BAR_WIDTH_RATIO / stacks.length;
   return (
     <>
@@ -114,7 +96,6 @@ export function BarPlot({ stacks, markers, outlineColor, xAxis, yAxis }: BarPlot
               columnCount={getColumnCount(xAxis)}
               offset={(stackIndex - (stacks.length - 1) / 2) * widthRatio}
               widthRatio={widthRatio}
-              outlineColor={outlineColor}
             />
           ))
         }

@@ -128,8 +128,8 @@ export function ColumnChart<Day extends { date: string }>({
         </Scrubber>
       </Row>
       <HorizontalLabels axis={xAxis} ticks={xAxis.ticks} />
-      {figureRows.map((row) => (
-        <HorizontalLabels key={row.heading} axis={xAxis} {...row} />
+      {figureRows.map((row, index) => (
+        <HorizontalLabels key={index} axis={xAxis} {...row} />
       ))}
       {isTouched && (
         <View style={[styles.readout, { backgroundColor: tint }]}>

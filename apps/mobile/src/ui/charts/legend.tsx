@@ -7,11 +7,10 @@ import { RADIUS } from '../theme/tokens';
 
 export type LegendItem = { label: string } & ({ color: string } | { marker: string });
 
-/** Hidden from screen readers, for which the chart names each value in words. */
 export function Legend({ items }: { items: LegendItem[] }): ReactNode {
   return (
     items.length > 0 && (
-      <Row aria-hidden wraps gap={4}>
+      <Row accessible wraps gap={4}>
         {items.map((item) => (
           <Row key={item.label} gap={4} style={styles.item}>
             {'color' in item ? (
