@@ -82,6 +82,11 @@ test('a manual pump session', async ({ server, openPhone }) => {
 test('a session of a paired pump', async ({ server, openPhone }) => {
   const phone = await openPhone({ account: await createParent(server, { sampleDayCount: 44 }) });
   await pairPump(phone);
+  await phone.tapButton('Pump');
+  await phone.getText(/starts by itself/).waitFor();
+  await captureScreen(phone, 'pump', 'paired-idle');
+
+  await phone.tapButton('Minimize');
   await switchPumpOn(phone);
   await phone.advanceClock(18 * MINUTE_MS);
   await phone.getText('18:00').waitFor();
@@ -155,6 +160,11 @@ test('pairing without Bluetooth or a pump', async ({ server, openPhone }) => {
 
   await phone.getText('No pump found').waitFor({ timeout: 20 * SECOND_MS });
   await captureScreen(phone, 'pump-pairing', 'nothing-found');
+
+  await phone.setDevState('pump', { isScanFailing: true });
+  await phone.tapButton('Search again');
+  await phone.getText('We couldn’t search').waitFor();
+  await captureScreen(phone, 'pump-pairing', 'scan-failed');
 });
 
 test('pairing a pump', async ({ server, openPhone }) => {

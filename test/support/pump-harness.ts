@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import {
   applyRecordChange,
   INITIAL_PUMP_STATE,
-  listOpenPumpSessionIds,
   parseJsonAs,
   pumpStateSchema,
   reducePumpEvent,
@@ -27,6 +26,11 @@ export function createPumpHarness() {
     return state;
   }
 
+  /** Keeps the records, as a sign-out and a sign-in do. */
+  function resetState() {
+    stateJson = JSON.stringify(INITIAL_PUMP_STATE);
+  }
+
   function listSessions() {
     return [...sessionsById.values()];
   }
@@ -41,15 +45,12 @@ export function createPumpHarness() {
   }
 
   function dispatchEvent(event: PumpEvent, now: number) {
-    const state = getState();
-    const openIds = listOpenPumpSessionIds(state);
-    const storedSessions = listSessions().filter(({ id }) => openIds.includes(id));
-    const context = { now, accountId, newSessionId: randomUUID(), storedSessions };
-    const transition = reducePumpEvent(state, event, context);
+    const context = { now, accountId, newSessionId: randomUUID(), storedSessions: listSessions() };
+    const transition = reducePumpEvent(getState(), event, context);
     transition.changes.forEach(applyChange);
     stateJson = JSON.stringify(transition.state);
     return transition.changes;
   }
 
-  return { accountId, getState, listSessions, applyChange, dispatchEvent };
+  return { accountId, getState, resetState, listSessions, applyChange, dispatchEvent };
 }

@@ -10,6 +10,7 @@ import { PanelButton, PanelSection } from '../panel/panel-controls';
 const TOGGLES = [
   { field: 'isInRange', label: 'In range' },
   { field: 'isDiscoverable', label: 'Discoverable' },
+  { field: 'isScanFailing', label: 'Scan fails' },
   { field: 'isRefusingConnections', label: 'Refuses connections' },
 ] as const;
 

@@ -10,6 +10,8 @@ export interface PumpSimulatorState {
   isInRange: boolean;
   /** While false, a scan finds nothing. */
   isDiscoverable: boolean;
+  /** While true, a scan fails. */
+  isScanFailing: boolean;
   /** While true, each new connection attempt fails. */
   isRefusingConnections: boolean;
   frameFormat: PumpFrameFormat;
@@ -21,6 +23,7 @@ export const INITIAL_PUMP_SIMULATOR_STATE: PumpSimulatorState = {
   availability: 'ready',
   isInRange: true,
   isDiscoverable: true,
+  isScanFailing: false,
   isRefusingConnections: false,
   frameFormat: 'bytes',
   lastSwitchFrame: null,

@@ -35,6 +35,13 @@ function isReachable({ availability, isInRange }: PumpSimulatorState): boolean {
   return availability === 'ready' && isInRange;
 }
 
+function getScanResult(state: PumpSimulatorState): 'found' | 'not_found' | 'failed' {
+  if (state.isScanFailing) {
+    return 'failed';
+  }
+  return isReachable(state) && state.isDiscoverable ? 'found' : 'not_found';
+}
+
 /** Reports the selected value asynchronously, as a native module does, and then each change. */
 function watchValue<Value>(
   store: StoreApi<PumpSimulatorState>,
@@ -111,15 +118,13 @@ export function createPumpSimulator(
   }
 
   function startScan(listener: PumpScanListener): () => void {
-    return watchValue(
-      store,
-      (state) => isReachable(state) && state.isDiscoverable,
-      (isFound) => {
-        if (isFound) {
-          listener.onPumpFound(SIMULATED_PUMP);
-        }
-      },
-    );
+    return watchValue(store, getScanResult, (result) => {
+      if (result === 'found') {
+        listener.onPumpFound(SIMULATED_PUMP);
+      } else if (result === 'failed') {
+        listener.onScanFailed();
+      }
+    });
   }
 
   function openLink(deviceId: string, listener: PumpLinkListener): () => void {

@@ -345,6 +345,36 @@ describe('a frame of an unknown session', () => {
   });
 });
 
+describe('pairing again after a sign-out during a session', () => {
+  beforeEach(() => {
+    sendFrame('on', 0);
+    harness.resetState();
+    dispatchEvent(PAIRED_EVENT, 3);
+  });
+
+  test('continues the stored session', () => {
+    sendFrame('on', 0, { phoneMinute: 3 });
+    sendFrame('off', 9);
+
+    expect(listSessionMinutes()).toEqual([[0, 9]]);
+  });
+
+  test('keeps the end that the parent has saved meanwhile', () => {
+    harness.applyChange(buildUpdateChange(getFirstSession(), { payload: { endedAt: getTime(2) } }));
+
+    sendFrame('on', 0, { phoneMinute: 3 });
+    sendFrame('off', 9);
+
+    expect(listSessionMinutes()).toEqual([[0, 2]]);
+  });
+
+  test('saves a later session apart from the stored one', () => {
+    sendFrame('on', 120, { sessionNo: 2 });
+
+    expect(harness.listSessions()).toHaveLength(2);
+  });
+});
+
 test('a slow pump clock does not lengthen a session that the parent stops', () => {
   sendFrame('on', -60, { phoneMinute: 0 });
 

@@ -20,7 +20,7 @@ export interface PumpContext {
   accountId: string;
   /** An unused record ID, taken if the event starts a session. */
   newSessionId: string;
-  /** The records of `listOpenPumpSessionIds(state)`. A record that is absent counts as deleted. */
+  /** The latest records and those of `listOpenPumpSessionIds`. An absent one counts as deleted. */
   storedSessions: readonly StoredSession[];
 }
 

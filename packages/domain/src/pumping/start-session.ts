@@ -1,5 +1,5 @@
 import { buildCreateChange, type RecordChange } from '../records';
-import { DAY_MS, SECOND_MS } from '../time';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../time';
 import { BLANK_SESSION_PAYLOAD } from './pump-session';
 import { getLastFrameTime, type OpenSession, type PumpState } from './pump-state';
 import { findEarlyOffTs, type ReceivedFrame } from './session-matching';
@@ -12,6 +12,8 @@ import {
 
 /** Bounds the records that are read for each event when a pump never sends "off". */
 const MAX_OPEN_SESSION_COUNT = 10;
+/** A record starts at the phone's time if the pump's clock was ahead, so the two can differ. */
+const START_TOLERANCE_MS = 5 * MINUTE_MS;
 
 function createOpenSession(frame: ReceivedFrame, { now, newSessionId }: PumpContext): OpenSession {
   const pumpTime = frame.ts * SECOND_MS;
@@ -55,6 +57,23 @@ function addOpenSession(state: PumpState, session: OpenSession): PumpState {
   return evictedSession === undefined ? nextState : closeSession(nextState, evictedSession);
 }
 
+/** A sign-out deletes the state, so the first session that a state sees can have a record already. */
+function findExistingRecordId(
+  state: PumpState,
+  { deviceId, startedAt }: OpenSession,
+  { storedSessions }: PumpContext,
+): string | undefined {
+  if (state.openSessions.length > 0 || deviceId in state.closedRangesByDeviceId) {
+    return undefined;
+  }
+  return storedSessions.find(
+    ({ occurredAt, payload }) =>
+      payload.deviceId === deviceId &&
+      Math.abs(occurredAt - startedAt) <= START_TOLERANCE_MS &&
+      (payload.endedAt === null || payload.endedAt > startedAt),
+  )?.id;
+}
+
 /** Creates the session of an "on" or "tick" frame that matches no known session. */
 export function startSession(
   state: PumpState,
@@ -62,6 +81,11 @@ export function startSession(
   context: PumpContext,
 ): PumpTransition {
   const session = createOpenSession(frame, context);
+
+  const recordId = findExistingRecordId(state, session, context);
+  if (recordId !== undefined) {
+    return { state: addOpenSession(state, { ...session, recordId }), changes: [] };
+  }
 
   const offTs = findEarlyOffTs(state, session);
   if (offTs !== null) {

@@ -1,7 +1,10 @@
 import type { Timer } from '../entries';
 import { describeFeedTimer, getFeedTimerSeconds } from '../feeding';
 import { formatStopwatch, joinDetails, type Formatter } from '../format';
-import type { Baby } from '../records';
+import type { Baby, Entry } from '../records';
+
+/** A paired pump has no timer record: its unfinished session is what runs. */
+type RunningRecord = Timer | Entry<'pump_session'>;
 
 /** The app is suspended behind the lock screen, so the system counts up from `zeroTime`. */
 type LockScreenStopwatch =
@@ -29,7 +32,7 @@ function getFeedStopwatch({ occurredAt, payload }: Timer<'feed_timer'>): LockScr
     : { status: 'running', zeroTime: segmentStartedAt - leftMs - rightMs };
 }
 
-function getTimerStatus(timer: Timer): TimerStatus {
+function getTimerStatus(timer: RunningRecord): TimerStatus {
   const stopwatch = { status: 'running', zeroTime: timer.occurredAt } as const;
   switch (timer.type) {
     case 'feed_timer':
@@ -40,6 +43,7 @@ function getTimerStatus(timer: Timer): TimerStatus {
         stopwatch: getFeedStopwatch(timer),
       };
     case 'pump_timer':
+    case 'pump_session':
       return { activity: 'pump', title: 'Pumping', sideInitial: '', stopwatch };
     case 'sleep_timer':
       return { activity: 'sleep', title: 'Sleeping', sideInitial: '', stopwatch };
@@ -48,7 +52,7 @@ function getTimerStatus(timer: Timer): TimerStatus {
 
 /** Returns one item for each of `timers`, in their order. No item depends on the current time. */
 export function buildLockScreenContents(
-  timers: readonly Timer[],
+  timers: readonly RunningRecord[],
   babies: readonly Baby[],
   { formatTime }: Formatter,
 ): LockScreenContent[] {

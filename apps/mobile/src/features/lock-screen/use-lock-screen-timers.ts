@@ -5,6 +5,7 @@ import type { LockScreenTimer } from '../../services/lock-screen';
 import { COLORS } from '../../ui/theme/tokens';
 import { useStoredBabies } from '../babies/babies-provider';
 import { useFormatter } from '../forms/use-formatter';
+import { useRunningPumps } from '../pumping/use-running-pumps';
 import { useActiveTimers } from '../timers/use-timers';
 
 function addColors(content: LockScreenContent): LockScreenTimer {
@@ -20,13 +21,13 @@ export function useLockScreenTimers(): LockScreenTimer[] | undefined {
   const formatter = useFormatter();
   const babies = useStoredBabies();
   const feedTimers = useActiveTimers('feed_timer');
-  const pumpTimers = useActiveTimers('pump_timer');
+  const pumps = useRunningPumps();
   const sleepTimers = useActiveTimers('sleep_timer');
   return useMemo(() => {
-    if (!babies || !feedTimers || !pumpTimers || !sleepTimers) {
+    if (!babies || !feedTimers || !pumps || !sleepTimers) {
       return undefined;
     }
-    const timers = [...feedTimers, ...pumpTimers, ...sleepTimers];
+    const timers = [...feedTimers, ...pumps, ...sleepTimers];
     return buildLockScreenContents(timers, babies, formatter).map(addColors);
-  }, [babies, feedTimers, formatter, pumpTimers, sleepTimers]);
+  }, [babies, feedTimers, formatter, pumps, sleepTimers]);
 }

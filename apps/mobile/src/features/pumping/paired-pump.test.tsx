@@ -83,6 +83,21 @@ describe('pairing', () => {
     expect(screen.getByText('No pump found')).toBeOnTheScreen();
   });
 
+  test('a failed scan is explained', async () => {
+    await openPairing({ isScanFailing: true });
+
+    expect(screen.getByText('We couldn’t search')).toBeOnTheScreen();
+  });
+
+  test('a failed scan can be repeated', async () => {
+    const { pumpConditions } = await openPairing({ isScanFailing: true });
+    pumpConditions.setState({ isScanFailing: false });
+
+    await pressButton('Search again');
+
+    expect(screen.getByText('1 pump nearby')).toBeOnTheScreen();
+  });
+
   test('a pump that is found twice is listed once', async () => {
     const { pumpConditions } = await openPairing();
 
@@ -142,6 +157,22 @@ test('a session continues after the app is killed, with its banner on other tabs
   await pressControl('tab', 'History');
 
   expect(screen.getByRole('button', { name: /^Pump is running/ })).toHaveTextContent(/05:00/);
+});
+
+test('the lock screen shows the running session', async () => {
+  const { lockScreen } = await runPairedPump(2 * MINUTE_MS);
+
+  expect(lockScreen.getState().timers).toMatchObject([
+    { title: 'Pumping', stopwatch: { status: 'running', zeroTime: TEST_NOW } },
+  ]);
+});
+
+test('switching the pump off clears the lock screen', async () => {
+  const { lockScreen, pump } = await runPairedPump(2 * MINUTE_MS);
+
+  await runAndFlush(pump.switchOff);
+
+  expect(lockScreen.getState().timers).toEqual([]);
 });
 
 test('the volume prompt returns after the app is killed, and saves the volume', async () => {

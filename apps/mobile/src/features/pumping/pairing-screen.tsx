@@ -17,7 +17,9 @@ const UNAVAILABLE_MESSAGES: Record<Exclude<PumpAvailability, 'ready'>, PairingMe
   bluetooth_off: {
     icon: BluetoothOff,
     title: 'Bluetooth is off',
-    message: 'Turn it on in your phone’s settings, so your pump can log sessions for you.',
+    // The settings link opens this app's page, which has no Bluetooth switch.
+    message:
+      'Your pump needs it. Turn it on in your phone’s quick controls, or from the main page of Settings.',
   },
   permission_denied: {
     icon: Bluetooth,

@@ -112,6 +112,23 @@ test('a launch an hour after a kill ends the session at its last stored frame', 
   expect(await listDurationSeconds()).toEqual([300]);
 });
 
+test('a repeated "on" of a finished session is ignored after a relaunch', async () => {
+  const { pump, pumpConditions, services, store, stopController, listDurationSeconds } =
+    await createRunningFixture();
+  const onFrame = pumpConditions.getState().lastSwitchFrame;
+  pump.switchOff();
+  await vi.advanceTimersByTimeAsync(HOUR_MS);
+  stopController();
+  const controller = createPumpController(
+    await AccountStore.open(services, store.accountId),
+    services,
+  );
+
+  await controller.dispatchEvent({ type: 'frame_received', frame: onFrame });
+
+  expect(await listDurationSeconds()).toEqual([300]);
+});
+
 test('an "off" that a full disk refused is saved once there is space', async () => {
   const { phone, pump, listDurationSeconds } = await createRunningFixture();
   phone.setState({ diskFault: 'full' });

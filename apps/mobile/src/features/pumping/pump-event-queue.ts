@@ -1,7 +1,5 @@
 import {
-  INITIAL_PUMP_STATE,
   listOpenPumpSessionIds,
-  pumpStateSchema,
   reducePumpEvent,
   SECOND_MS,
   type PumpEvent,
@@ -11,17 +9,12 @@ import {
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { readPumpState, writePumpState } from './pump-state-storage';
 import type { AccountStore } from '../../database/account-store';
-import type { LocalValue } from '../../database/local-value';
+import { listRecentPumpSessions } from '../../database/pump-session-queries';
 import { selectRecordsByKey } from '../../database/record-rows';
 import type { StoreWriter } from '../../database/store-writer';
 import type { Services } from '../../services/services';
-
-const PUMP_STATE: LocalValue<PumpState> = {
-  key: 'pumpState',
-  schema: pumpStateSchema,
-  defaultValue: INITIAL_PUMP_STATE,
-};
 
 /** Limits disk flushes if a pump ticks more often than its profile specifies. */
 const LAST_SEEN_WRITE_INTERVAL_MS = 20 * SECOND_MS;
@@ -72,7 +65,7 @@ export function createPumpEventQueue(
   { clock, createId }: Pick<Services, 'clock' | 'createId'>,
 ): PumpEventQueue {
   const status = createStore<PumpStatus>(() => ({
-    pumpState: store.getValue(PUMP_STATE),
+    pumpState: readPumpState(store),
     hasWriteFailure: false,
   }));
   const queuedEvents: QueuedEvent[] = [];
@@ -84,15 +77,18 @@ export function createPumpEventQueue(
   ): Promise<PumpState> {
     const { accountId } = store;
     const { pumpState } = status.getState();
-    const storedSessions = await selectRecordsByKey<'pump_session'>(
+    const openSessions = await selectRecordsByKey<'pump_session'>(
       writer.transaction,
       listOpenPumpSessionIds(pumpState).map((id) => ({ ownerId: accountId, id })),
     );
+    const recentSessions = await listRecentPumpSessions(writer.transaction, accountId);
+    const storedSessions = [...openSessions, ...recentSessions];
     const context = { now: receivedAt, accountId, newSessionId: createId(), storedSessions };
     const transition = reducePumpEvent(pumpState, event, context);
-    if (isWriteDue(event, transition, store.getValue(PUMP_STATE))) {
+    const storedState = readPumpState(store);
+    if (isWriteDue(event, transition, storedState)) {
       await writer.applyChanges(transition.changes);
-      await writer.setValue(PUMP_STATE, transition.state);
+      await writePumpState(writer, transition.state, storedState);
     }
     return transition.state;
   }

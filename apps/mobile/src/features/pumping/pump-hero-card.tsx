@@ -15,6 +15,7 @@ import { CardLabel, HeroCard } from '../../ui/layout/card';
 import { Row } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
 import { openEntryForm } from '../entries/entry-kinds';
+import { useTrackedTypes } from '../entries/use-tracked-types';
 import { useFormatter } from '../forms/use-formatter';
 import { Stopwatch } from '../timers/stopwatch';
 
@@ -73,6 +74,7 @@ export function PumpHeroCard(): ReactNode {
   const pumps = useRunningPumps();
   const lastSession = useLastPumpSession();
   const { startPump, stopPump } = useRunningPumpActions();
+  const tracksBottles = useTrackedTypes().includes('bottle');
   if (pumps === undefined || lastSession === undefined) {
     return null;
   }
@@ -101,14 +103,16 @@ export function PumpHeroCard(): ReactNode {
               onPress={startPump}
             />
           )}
-          <Button
-            label="Bottle"
-            accessibilityLabel="Log a bottle"
-            icon={BottleIcon}
-            variant="surface"
-            tone="bottle"
-            onPress={() => openEntryForm('bottle')}
-          />
+          {tracksBottles && (
+            <Button
+              label="Bottle"
+              accessibilityLabel="Log a bottle"
+              icon={BottleIcon}
+              variant="surface"
+              tone="bottle"
+              onPress={() => openEntryForm('bottle')}
+            />
+          )}
         </Row>
       </HeroCard>
     </DoubleTapGuard>

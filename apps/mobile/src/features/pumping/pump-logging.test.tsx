@@ -101,3 +101,17 @@ test('a session left running for hours ends with the duration entered in the for
     { payload: { endedAt: occurredAt + 20 * MINUTE_MS } },
   ]);
 });
+
+test('the main pump card has no bottle button while bottles are hidden', async () => {
+  await renderApp();
+  await pressButton('Settings');
+  await pressButton(/^What you track/);
+  await pressControl('switch', 'Breastfeed');
+  await pressControl('switch', 'Bottle');
+
+  await pressButton('Back');
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: 'Start pumping' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Log a bottle' })).toBeNull();
+});

@@ -2,6 +2,7 @@ import { buildUpdateChange, type Timer } from '@baby-tracker/domain';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 
+import { usePumpState } from './pump-provider';
 import { useRunningPumpLabel } from './use-running-pump-label';
 import { useRunningPumpActions, type RunningPump } from './use-running-pumps';
 import { useServices } from '../../services/services';
@@ -80,12 +81,18 @@ export function RunningReadout({ pump }: { pump: RunningPump }): ReactNode {
 }
 
 export function IdleReadout(): ReactNode {
+  const isPumpConnected = usePumpState(({ linkStatus }) => linkStatus === 'connected');
   return (
     <>
       <ReadoutTitle icon={PumpIcon} title="Ready when you are" />
       <Text variant={useIsCompact() ? 'timerCompact' : 'timer'} color="textMuted">
         00:00
       </Text>
+      {isPumpConnected && (
+        <Text variant="caption" color="textMuted" align="center">
+          Switch your pump on and this starts by itself.
+        </Text>
+      )}
     </>
   );
 }

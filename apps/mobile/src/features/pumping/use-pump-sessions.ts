@@ -5,19 +5,19 @@ import {
   type EntryTotals,
 } from '@baby-tracker/domain';
 
+import { listRecentPumpSessions } from '../../database/pump-session-queries';
 import { findRecord } from '../../database/record-queries';
 import { useToday } from '../../services/use-clock';
 import { useAccount } from '../account/use-account';
 import { useLocalQuery } from '../account/use-local-query';
-import { useEntries, useEntriesByDate } from '../entries/use-entries';
-
-const RECENT_SESSION_COUNT = 20;
+import { useEntriesByDate } from '../entries/use-entries';
 
 export type PumpSession = Entry<'pump_session'>;
 
 /** Newest first. */
 export function useRecentPumpSessions(): PumpSession[] | undefined {
-  return useEntries({ types: ['pump_session'], limit: RECENT_SESSION_COUNT });
+  const { reader, accountId } = useAccount().store;
+  return useLocalQuery(['recent-pump-sessions'], () => listRecentPumpSessions(reader, accountId));
 }
 
 /** Returns the latest session that has ended, or null if there is none. */

@@ -9,6 +9,7 @@ import {
   stopPumpTimer,
   type Timer,
 } from '@baby-tracker/domain';
+import { useMemo } from 'react';
 
 import { usePumpController } from './pump-provider';
 import { useRecentPumpSessions, type PumpSession } from './use-pump-sessions';
@@ -29,7 +30,10 @@ export type RunningPump = Timer<'pump_timer'> | PumpSession;
 export function useRunningPumps(): RunningPump[] | undefined {
   const timers = useActiveTimers('pump_timer');
   const sessions = useRecentPumpSessions();
-  return timers && sessions && [...timers, ...sessions.filter(isPumpSessionRunning)];
+  return useMemo(
+    () => timers && sessions && [...timers, ...sessions.filter(isPumpSessionRunning)],
+    [sessions, timers],
+  );
 }
 
 interface RunningPumpActions {
