@@ -30,9 +30,14 @@ const MEDICINE_REMINDER = {
 };
 
 /** A content belongs to Mia unless it has a `babyId`. */
-function buildRecords({ babies = [MIA, LEO], entries = [], timers = [] }) {
+function buildRecords({ babies = [MIA, LEO], entries = [], timers = [], hiddenTypes = [] }) {
   const wrapContent = (content) => buildRecord(OWNER_ID, content, content);
-  return { babies, entries: entries.map(wrapContent), timers: timers.map(wrapContent) };
+  return {
+    babies,
+    entries: entries.map(wrapContent),
+    timers: timers.map(wrapContent),
+    hiddenTypes,
+  };
 }
 
 function planReminder(reminder, contents) {
@@ -103,6 +108,20 @@ describe('planReminders', () => {
 
   test('leaves out the reminder of a missing baby', () => {
     expect(planReminder(FEED_REMINDER, { babies: [LEO], entries: [buildFeed()] })).toBeUndefined();
+  });
+
+  test.each([
+    [['feed', 'bottle'], FEED_REMINDER],
+    [['pump_session'], PUMP_REMINDER],
+    [['medicine'], MEDICINE_REMINDER],
+  ])('leaves out the reminder of the hidden types %j', (hiddenTypes, reminder) => {
+    expect(planReminder(reminder, { hiddenTypes })).toBeUndefined();
+  });
+
+  test('targets the bottle form once breastfeeding is hidden', () => {
+    const contents = { entries: [buildFeed()], hiddenTypes: ['feed'] };
+
+    expect(planReminder(FEED_REMINDER, contents).notification.target.entryType).toBe('bottle');
   });
 
   test('leaves out the pump reminder when no baby is left', () => {

@@ -1,5 +1,5 @@
 import type { Formatter } from '../format';
-import type { TimerType } from '../records';
+import type { EntryType, TimerType } from '../records';
 import { HOUR_MS } from '../time';
 import {
   getSubjectId,
@@ -12,6 +12,7 @@ import {
   describeSubject,
   getEntrySubject,
   isSubjectAvailable,
+  type ReminderEntry,
   type ReminderRecords,
 } from './reminder-subjects';
 
@@ -48,9 +49,20 @@ function buildNotificationBody(type: ReminderType, lastTimeText: string): string
   }
 }
 
+/** Returns the type of `lastEntry`, or the other way of feeding if that type is hidden. */
+function getTargetType(
+  lastEntry: ReminderEntry,
+  hiddenTypes: readonly EntryType[],
+): ReminderTarget['entryType'] {
+  if (!hiddenTypes.includes(lastEntry.type)) {
+    return lastEntry.type;
+  }
+  return lastEntry.type === 'feed' ? 'bottle' : 'feed';
+}
+
 function planReminder(
   { subject, intervalHours }: Reminder,
-  { babies, entries, timers }: ReminderRecords,
+  { babies, entries, timers, hiddenTypes }: ReminderRecords,
   { formatRelativeTime }: Formatter,
 ): ReminderOutcome {
   const { type, babyId } = subject;
@@ -69,14 +81,17 @@ function planReminder(
       fireTime,
       title: describeSubject(subject, babies),
       body: buildNotificationBody(type, formatRelativeTime(lastEntry.occurredAt, fireTime)),
-      target: { entryType: lastEntry.type, ...(babyId !== null && { babyId }) },
+      target: {
+        entryType: getTargetType(lastEntry, hiddenTypes),
+        ...(babyId !== null && { babyId }),
+      },
     },
   };
 }
 
 /**
  * Counts each reminder from the start of its subject's last entry. A notification stays in the plan
- * after its `fireTime`, until the next entry. The reminders of a missing baby are left out.
+ * after its `fireTime`, until the next entry. A missing baby or a hidden activity has no reminder.
  */
 export function planReminders(
   reminders: readonly Reminder[],
@@ -84,7 +99,7 @@ export function planReminders(
   formatter: Formatter,
 ): PlannedReminder[] {
   return reminders
-    .filter(({ subject }) => isSubjectAvailable(subject, records.babies))
+    .filter(({ subject }) => isSubjectAvailable(subject, records))
     .map((reminder) => ({ ...reminder, ...planReminder(reminder, records, formatter) }));
 }
 

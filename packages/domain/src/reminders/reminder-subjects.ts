@@ -1,5 +1,5 @@
 import type { Timer } from '../entries';
-import { filterByType, type Baby, type Entry } from '../records';
+import { filterByType, type Baby, type Entry, type EntryType } from '../records';
 import { getSubjectId, type Reminder, type ReminderSubject, type ReminderTarget } from './reminder';
 
 export type ReminderEntry = Entry<ReminderTarget['entryType']>;
@@ -10,6 +10,8 @@ export interface ReminderRecords {
   /** The recent entries of every baby, newest first. */
   entries: ReminderEntry[];
   timers: Timer[];
+  /** The entry types that are switched off on this phone. */
+  hiddenTypes: EntryType[];
 }
 
 /** A bottle counts as a feed. */
@@ -23,16 +25,24 @@ export function getEntrySubject(entry: ReminderEntry): ReminderSubject {
     : { type: 'feed', babyId };
 }
 
-/** Pumping belongs to the parent, but cannot be logged without a baby. */
-export function isSubjectAvailable({ babyId }: ReminderSubject, babies: readonly Baby[]): boolean {
-  return babies.some(({ id }) => babyId === null || babyId === id);
+/** Whether the subject can be logged. Pumping belongs to the parent, but needs a baby too. */
+export function isSubjectAvailable(
+  { type, babyId }: ReminderSubject,
+  { babies, hiddenTypes }: ReminderRecords,
+): boolean {
+  const entryTypes: EntryType[] = type === 'feed' ? ['feed', 'bottle'] : [type];
+  return (
+    entryTypes.some((entryType) => !hiddenTypes.includes(entryType)) &&
+    babies.some(({ id }) => babyId === null || babyId === id)
+  );
 }
 
 /** Lists each baby's feeds, pumping, and every medicine that is recent or has a reminder. */
 export function listReminderSubjects(
   reminders: readonly Reminder[],
-  { babies, entries }: ReminderRecords,
+  records: ReminderRecords,
 ): ReminderSubject[] {
+  const { babies, entries } = records;
   // An imported dose can lack a name.
   const doses = filterByType(entries, 'medicine').filter(({ payload }) => payload.name !== '');
   const subjects: ReminderSubject[] = [
@@ -42,7 +52,7 @@ export function listReminderSubjects(
     ...reminders.map(({ subject }) => subject),
   ];
   const subjectsById = new Map(subjects.map((subject) => [getSubjectId(subject), subject]));
-  return [...subjectsById.values()].filter((subject) => isSubjectAvailable(subject, babies));
+  return [...subjectsById.values()].filter((subject) => isSubjectAvailable(subject, records));
 }
 
 /** "Mia’s next feed", "Your next pump" or "Vitamin D for Mia". */

@@ -30,6 +30,7 @@ function ReminderSections({
   records: ReminderRecords;
 }): ReactNode {
   const subjects = listReminderSubjects(plan, records);
+  const feedingSubjects = subjects.filter(({ type }) => type !== 'medicine');
 
   function renderCard(subject: ReminderSubject): ReactNode {
     return (
@@ -43,20 +44,22 @@ function ReminderSections({
 
   return (
     <>
-      <Section title="Feeds and pumping">
-        {subjects.filter(({ type }) => type !== 'medicine').map(renderCard)}
-      </Section>
-      <Section title="Medicine and vitamins">
-        {subjects.filter(({ type }) => type === 'medicine').map(renderCard)}
-        <ListGroup>
-          <ListRow
-            icon={Plus}
-            title="Log a medicine"
-            detail="It shows here after its first dose"
-            onPress={() => startLogging('medicine')}
-          />
-        </ListGroup>
-      </Section>
+      {feedingSubjects.length > 0 && (
+        <Section title="Feeds and pumping">{feedingSubjects.map(renderCard)}</Section>
+      )}
+      {!records.hiddenTypes.includes('medicine') && (
+        <Section title="Medicine and vitamins">
+          {subjects.filter(({ type }) => type === 'medicine').map(renderCard)}
+          <ListGroup>
+            <ListRow
+              icon={Plus}
+              title="Log a medicine"
+              detail="It shows here after its first dose"
+              onPress={() => startLogging('medicine')}
+            />
+          </ListGroup>
+        </Section>
+      )}
     </>
   );
 }

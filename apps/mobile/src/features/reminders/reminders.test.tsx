@@ -189,6 +189,17 @@ describe('cancelling', () => {
     expect(listFireHours(app)).toEqual([2]);
   });
 
+  test('hiding an activity cancels its reminder only', async () => {
+    const app = await turnOnFeedReminder();
+    await pressControl('switch', /^Your next pump/);
+    await pressButton('Back');
+    await pressButton(/^What you track/);
+
+    await pressControl('switch', 'Pump');
+
+    expect(listFireHours(app)).toEqual([2]);
+  });
+
   test('signing out cancels the reminders', async () => {
     const app = await turnOnFeedReminder();
     await pressButton('Back');
