@@ -5,7 +5,7 @@ import { expect, test } from '../e2e/support/fixtures';
 test('the intake card, warning signs and stool color advice', async ({ server, openPhone }) => {
   const phone = await openPhone({ account: await createParent(server, { sampleDayCount: 5 }) });
   await phone.getButton('Warning signs').waitFor();
-  await captureScreen(phone, 'intake-card', 'full', phone.getButton('Warning signs'));
+  await captureScreen(phone, 'intake-card', 'full', phone.getText(/^Guide: 8/));
 
   await phone.tapButton('Warning signs');
   await phone.getText('Get emergency help now').waitFor();

@@ -60,6 +60,7 @@ test('unknown route and crash', async ({ server, openPhone }) => {
 
   await phone.tapButton('Back to the app');
   await phone.getText('Either side').waitFor();
+  await phone.getText(/^No entries yet/).waitFor();
   await phone.setDevState('phone', { diskFault: 'unreadable' });
   await phone.tapButton('Bottle');
   await phone.getText('Something went wrong').waitFor();

@@ -14,6 +14,17 @@ test('today without entries', async ({ server, openPhone }) => {
   await phone.openTab('History');
   await phone.getButton('Log the first one').waitFor();
   await captureScreen(phone, 'history', 'empty');
+
+  await phone.tapButton('Log the first one');
+  await phone.tapButton('Left');
+  await phone.getButton(/^Diapers:/).waitFor();
+  await captureScreen(phone, 'today', 'first-timer');
+});
+
+test('today in the first week', async ({ server, openPhone }) => {
+  const phone = await openPhone({ account: await createParent(server, { sampleDayCount: 3 }) });
+  await phone.getText('Is Mia getting enough?').waitFor();
+  await captureScreen(phone, 'today', 'first-week');
 });
 
 test('today with six weeks of entries', async ({ server, openPhone }) => {

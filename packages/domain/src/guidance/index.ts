@@ -1,3 +1,4 @@
+export * from './day-of-life';
 export * from './doctor-advice';
 export * from './guidance-sources';
 export * from './intake-guidance';

@@ -51,6 +51,26 @@ test('the intake card shows the change from birth weight', async () => {
   expect(screen.getByLabelText('5% below birth weight, 3.23 kg on Jan 8')).toBeOnTheScreen();
 });
 
+test('the intake card leaves out diapers when they are not tracked', async () => {
+  await renderApp({ baby: BABY_ON_DAY_3 });
+  await pressButton('Settings');
+  await pressButton(/^What you track/);
+
+  await pressControl('switch', /^Diaper/);
+  await pressButton('Back');
+  await pressButton('Back');
+
+  expect(screen.getAllByLabelText(/Guide: /)).toEqual([screen.getByLabelText(/^Feeds: /)]);
+});
+
+test('the intake card comes before the totals of the day in the first two weeks', async () => {
+  await renderApp({ baby: BABY_ON_DAY_3, contents: [buildFeed()] });
+
+  const [firstTitle] = screen.getAllByText(/^Diapers$|getting enough/);
+
+  expect(firstTitle).toHaveTextContent('Is Mia getting enough?');
+});
+
 test('the intake card disappears when the baby turns six weeks old', async () => {
   const app = await renderApp({ baby: { birthDate: '2026-11-28' } });
   expect(screen.getByText(/day 42 of life$/)).toBeOnTheScreen();

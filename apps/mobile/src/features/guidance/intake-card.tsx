@@ -25,9 +25,11 @@ import { RADIUS, TYPOGRAPHY } from '../../ui/theme/tokens';
 import { useBabies } from '../babies/babies-provider';
 import { ENTRY_KINDS } from '../entries/entry-kinds';
 import { useEntries } from '../entries/use-entries';
+import { useTrackedTypes } from '../entries/use-tracked-types';
 import { useFormatter } from '../forms/use-formatter';
 
 const MIN_TILE_WIDTH = 76;
+const COUNTED_TYPES = ['feed', 'bottle', 'diaper'] as const;
 
 interface CountTileProps {
   label: string;
@@ -87,9 +89,10 @@ function WeightRow({ baby, entries }: { baby: Baby; entries: GrowthEntry[] }): R
 }
 
 function IntakeSummary({ baby, guidance }: { baby: Baby; guidance: IntakeGuidance }): ReactNode {
+  const trackedTypes = useTrackedTypes();
   const endTime = useCurrentMinute() + MINUTE_MS;
   const entries = useEntries({
-    types: ['feed', 'bottle', 'diaper'],
+    types: COUNTED_TYPES,
     startTime: endTime - DAY_MS,
     endTime,
   });
@@ -110,15 +113,21 @@ function IntakeSummary({ baby, guidance }: { baby: Baby; guidance: IntakeGuidanc
         </Text>
       </Column>
       <Row wraps align="stretch">
-        <CountTile
-          label="Feeds"
-          count={feedCount}
-          guideText={`${usualFeedCount.min}–${usualFeedCount.max}`}
-        />
-        <CountTile label="Wet" count={wetCount} guideText={`${minWetCount}+`} />
-        <CountTile label="Dirty" count={dirtyCount} guideText={`${minDirtyCount}+`} />
+        {(trackedTypes.includes('feed') || trackedTypes.includes('bottle')) && (
+          <CountTile
+            label="Feeds"
+            count={feedCount}
+            guideText={`${usualFeedCount.min}–${usualFeedCount.max}`}
+          />
+        )}
+        {trackedTypes.includes('diaper') && (
+          <>
+            <CountTile label="Wet" count={wetCount} guideText={`${minWetCount}+`} />
+            <CountTile label="Dirty" count={dirtyCount} guideText={`${minDirtyCount}+`} />
+          </>
+        )}
       </Row>
-      <WeightRow baby={baby} entries={growthEntries} />
+      {trackedTypes.includes('growth') && <WeightRow baby={baby} entries={growthEntries} />}
       <Column>
         <Text variant="caption" color="textMuted">
           The guide is for healthy, full-term babies. {note}
@@ -137,11 +146,16 @@ function IntakeSummary({ baby, guidance }: { baby: Baby; guidance: IntakeGuidanc
   );
 }
 
-/** Shown only in the active baby's first six weeks. */
+/** Shown only in the active baby's first six weeks, and only if something that it counts is tracked. */
 export function IntakeCard(): ReactNode {
   const { activeBaby } = useBabies();
   const guidance = getIntakeGuidance(activeBaby.payload.birthDate, useToday());
-  return guidance && <IntakeSummary key={activeBaby.id} baby={activeBaby} guidance={guidance} />;
+  const trackedTypes = useTrackedTypes();
+  const hasCounts = COUNTED_TYPES.some((type) => trackedTypes.includes(type));
+  return (
+    hasCounts &&
+    guidance && <IntakeSummary key={activeBaby.id} baby={activeBaby} guidance={guidance} />
+  );
 }
 
 const styles = StyleSheet.create({

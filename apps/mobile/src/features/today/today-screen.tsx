@@ -1,4 +1,4 @@
-import { calculateTotals, ENTRY_TYPES } from '@baby-tracker/domain';
+import { calculateTotals, ENTRY_TYPES, getDayOfLife, type EntryTotals } from '@baby-tracker/domain';
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Settings from 'lucide-react-native/icons/settings';
@@ -28,33 +28,47 @@ import { GrowthCard } from '../growth/growth-card';
 import { IntakeCard } from '../guidance/intake-card';
 import { LockScreenOffer } from '../lock-screen/lock-screen-offer';
 import { SleepCard } from '../sleep/sleep-card';
+import { useActiveTimers } from '../timers/use-timers';
 
-function DaySummary(): ReactNode {
-  const today = useToday();
-  const isCompact = useIsCompact();
-  const trackedTypes = useTrackedTypes();
+/** Until this day of life, intake is a parent's main question and comes before the day's totals. */
+const LAST_INTAKE_PRIORITY_DAY = 14;
+
+/** Returns whether the active baby has neither an entry nor a running timer. */
+function useIsLogEmpty(): boolean | undefined {
+  const { activeBaby } = useBabies();
   const latestEntry = useLatestEntry(ENTRY_TYPES);
-  const entries = useEntriesByDate(ENTRY_TYPES, { firstDate: today, lastDate: today });
-  if (latestEntry === undefined || entries === undefined) {
-    return null;
+  const feedTimers = useActiveTimers('feed_timer');
+  const pumpTimers = useActiveTimers('pump_timer');
+  const sleepTimers = useActiveTimers('sleep_timer');
+  if (latestEntry === undefined || !feedTimers || !pumpTimers || !sleepTimers) {
+    return undefined;
   }
-  if (latestEntry === null) {
-    return (
-      <EmptyState
-        illustration={!isCompact && <MotherAndBaby size={170} />}
-        title="No entries yet — tap a button to log the first one."
-      >
-        <Button
-          label="Import from another app"
-          icon={Download}
-          variant="tinted"
-          size="minimum"
-          onPress={() => router.navigate('/import')}
-        />
-      </EmptyState>
-    );
-  }
-  const totals = calculateTotals(entries);
+  const hasTimer = [...feedTimers, ...pumpTimers, ...sleepTimers].some(
+    ({ babyId }) => babyId === null || babyId === activeBaby.id,
+  );
+  return latestEntry === null && !hasTimer;
+}
+
+function EmptyLog(): ReactNode {
+  const isCompact = useIsCompact();
+  return (
+    <EmptyState
+      illustration={!isCompact && <MotherAndBaby size={170} />}
+      title="No entries yet — tap a button to log the first one."
+    >
+      <Button
+        label="Import from another app"
+        icon={Download}
+        variant="tinted"
+        size="minimum"
+        onPress={() => router.navigate('/import')}
+      />
+    </EmptyState>
+  );
+}
+
+function DayTotals({ totals }: { totals: EntryTotals }): ReactNode {
+  const trackedTypes = useTrackedTypes();
   return (
     <>
       <StatGrid>
@@ -64,6 +78,25 @@ function DaySummary(): ReactNode {
         <GrowthCard />
       </StatGrid>
       <DayTimeline totals={totals} />
+    </>
+  );
+}
+
+function DaySummary(): ReactNode {
+  const { activeBaby } = useBabies();
+  const today = useToday();
+  const entries = useEntriesByDate(ENTRY_TYPES, { firstDate: today, lastDate: today });
+  const isLogEmpty = useIsLogEmpty();
+  if (entries === undefined || isLogEmpty === undefined) {
+    return null;
+  }
+  const dayOfLife = getDayOfLife(activeBaby.payload.birthDate, today);
+  const isIntakeFirst = !isLogEmpty && dayOfLife <= LAST_INTAKE_PRIORITY_DAY;
+  return (
+    <>
+      {isIntakeFirst && <IntakeCard />}
+      {isLogEmpty ? <EmptyLog /> : <DayTotals totals={calculateTotals(entries)} />}
+      {!isIntakeFirst && <IntakeCard />}
     </>
   );
 }
@@ -95,7 +128,6 @@ export function TodayScreen(): ReactNode {
       <ConnectionNotice />
       <InvitationNotice />
       <DaySummary />
-      <IntakeCard />
     </Screen>
   );
 }
