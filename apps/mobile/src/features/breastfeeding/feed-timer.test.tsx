@@ -46,6 +46,20 @@ test('a timer resumes on its side after the app is killed', async () => {
   expect(screen.getByRole('button', { name: /^Feeding on the left/ })).toHaveTextContent(/12:00/);
 });
 
+test('a timer stopped at 0 seconds saves no feed', async () => {
+  const { server } = await runLeftTimer(0);
+
+  await pressButton('Stop');
+
+  expect([...server.listRecords('feed_timer'), ...server.listRecords('feed')]).toEqual([]);
+});
+
+test('the first timer replaces "No entries yet"', async () => {
+  await runLeftTimer(MINUTE_MS);
+
+  expect(screen.queryByText(/^No entries yet/)).toBeNull();
+});
+
 test('a running timer shows on other tabs', async () => {
   await runLeftTimer(MINUTE_MS);
 

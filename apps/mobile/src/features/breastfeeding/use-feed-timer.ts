@@ -1,6 +1,7 @@
 import {
   buildUpdateChange,
   exceedsSideLimit,
+  getFeedTimerSeconds,
   startFeedTimer,
   stopFeedTimer,
   toggleFeedTimerSide,
@@ -41,14 +42,17 @@ interface FeedTimerActions {
   startFeed: (baby: RecordKey, side: Side) => Promise<void>;
   updateFeedTimers: (timers: FeedTimer[], update: FeedTimerUpdate) => Promise<void>;
   toggleSide: (timer: FeedTimer, side: Side) => Promise<void>;
-  /** Resolves to whether the feed was saved. A side over the limit opens the form instead. */
+  /**
+   * Resolves to whether the timer has ended. A side over the limit opens the form instead, and a
+   * timer at 0 seconds is discarded, because saving it would change the last feed and the next side.
+   */
   stopFeed: (timer: FeedTimer) => Promise<boolean>;
 }
 
 export function useFeedTimerActions(): FeedTimerActions {
   const { clock } = useServices();
   const { runWrite } = useWrites();
-  const { startTimer, finishTimer } = useTimerActions();
+  const { startTimer, finishTimer, discardTimer } = useTimerActions();
 
   async function updateFeedTimers(timers: FeedTimer[], update: FeedTimerUpdate): Promise<void> {
     const now = clock.getNow();
@@ -72,7 +76,11 @@ export function useFeedTimerActions(): FeedTimerActions {
     toggleSide: (timer, side) =>
       updateFeedTimers([timer], (storedTimer, now) => toggleFeedTimerSide(storedTimer, side, now)),
     async stopFeed(timer) {
-      const feed = stopFeedTimer(timer, clock.getNow());
+      const now = clock.getNow();
+      if (getFeedTimerSeconds(timer.payload, now) === 0) {
+        return discardTimer(timer);
+      }
+      const feed = stopFeedTimer(timer, now);
       if (exceedsSideLimit(feed.payload)) {
         openEntryForm('feed', timer);
         return false;
