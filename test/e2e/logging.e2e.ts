@@ -164,3 +164,20 @@ test('an error stays in view in the space that a keyboard leaves', async ({
   await expect(phone.getText('Enter an amount up to 500 ml')).toBeInViewport({ ratio: 1 });
   await expect(phone.getByRole('textbox', 'Add a note')).toHaveValue('Kept');
 });
+
+test('the diaper buttons keep their position after a save on a small phone', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone({ account: await createParent(server) });
+  await phone.page.setViewportSize({ width: 320, height: 568 });
+  await phone.tapButton('Diaper');
+  const wetButton = phone.getByRole('radio', 'Wet');
+  await wetButton.hover();
+  const expectedBox = await wetButton.boundingBox();
+
+  await wetButton.click();
+  await phone.getText('1-day streak').waitFor();
+
+  await expect.poll(() => wetButton.boundingBox()).toEqual(expectedBox);
+});

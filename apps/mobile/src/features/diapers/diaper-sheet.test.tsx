@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@baby-tracker/domain';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@baby-tracker/domain';
 import { pressButton, pressControl, renderApp } from '@baby-tracker/test/screens/render-app';
 import { buildDiaper, TEST_NOW } from '@baby-tracker/test/support/build-entries';
 import { screen } from '@testing-library/react-native';
@@ -44,6 +44,17 @@ test('a color is added to the saved diaper', async () => {
   await pressButton('Save changes');
 
   expect(server.listRecords('diaper')).toMatchObject([{ payload: { color: 'green' } }]);
+});
+
+test('a diaper is saved at the earlier time chosen before its kind', async () => {
+  const { server } = await renderApp();
+  await pressButton('Diaper');
+  await pressButton('It was earlier');
+  await pressButton('30 min ago');
+
+  await pressControl('radio', 'Wet');
+
+  expect(server.listRecords('diaper')).toMatchObject([{ occurredAt: TEST_NOW - 30 * MINUTE_MS }]);
 });
 
 test('Undo removes a diaper even after a correction', async () => {

@@ -8,6 +8,7 @@ import {
 } from '@baby-tracker/domain';
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
@@ -24,14 +25,16 @@ import { useAnnouncement } from '../../ui/feedback/use-announcement';
 import { FormField } from '../../ui/fields/form-field';
 import { NoteField } from '../../ui/fields/text-field';
 import { playSuccessHaptic } from '../../ui/haptics';
-import { Row } from '../../ui/layout/stacks';
+import { Column, Row } from '../../ui/layout/stacks';
 import { useCloseScreen } from '../../ui/layout/use-close-screen';
 import { useDiscardGuard } from '../../ui/layout/use-discard-guard';
+import { useIsCompact } from '../../ui/theme/theme';
 import { useWrites } from '../account/use-writes';
 import { EditorSheet } from '../entries/editor-sheet';
 import { DeleteEntryButton } from '../entries/entry-form';
 import { useRouteRecord } from '../entries/use-entries';
 import { useEntryEditor } from '../entries/use-entry-editor';
+import { TimeChooser } from '../forms/time-chooser';
 import { StoolColorAdvice } from '../guidance/stool-color-advice';
 
 const detailsSchema = v.omit(PAYLOAD_SCHEMAS.diaper, ['kind']);
@@ -46,7 +49,9 @@ function DiaperForm({
 }): ReactNode {
   const { saveChanges } = useWrites();
   const editor = useEntryEditor({ type: 'diaper', entry });
-  const date = getLocalDate(editor.getStartTime(useCurrentMinute()), useRegionSettings().timeZone);
+  const isCompact = useIsCompact();
+  const time = editor.getStartTime(useCurrentMinute());
+  const date = getLocalDate(time, useRegionSettings().timeZone);
   const form = useForm({
     resolver: valibotResolver(detailsSchema),
     defaultValues: { color: entry?.payload.color ?? null, note: entry?.payload.note ?? '' },
@@ -55,6 +60,7 @@ function DiaperForm({
   const [status, setStatus] = useState<string>();
   const [firstUndoChanges, setFirstUndoChanges] = useState<RecordChange[] | null>(null);
   const [showsDetails, setShowsDetails] = useState(entry !== null);
+  const [isChoosingTime, setIsChoosingTime] = useState(false);
   const isDirty = form.formState.isDirty || editor.isDirty;
   const closeScreen = useCloseScreen();
   const closeAfterSave = useDiscardGuard(isDirty);
@@ -70,6 +76,7 @@ function DiaperForm({
       form.reset(details);
       setFirstUndoChanges((changes) => changes ?? undoChanges);
       setSavedKind(kind);
+      setIsChoosingTime(false);
       if (savedKind !== undefined && savedKind !== kind) {
         setStatus(`Changed to ${DIAPER_KIND_LABELS[kind]}`);
       }
@@ -117,7 +124,15 @@ function DiaperForm({
         </Row>
       }
     >
-      <StickerBoard baby={editor.baby} date={date} diaperId={editor.id} status={status} />
+      {isChoosingTime ? (
+        <TimeChooser
+          time={time}
+          onChange={editor.setStartTime}
+          onClose={() => setIsChoosingTime(false)}
+        />
+      ) : (
+        <StickerBoard baby={editor.baby} date={date} diaperId={editor.id} status={status} />
+      )}
       <KindButtons selectedKind={savedKind} onSelect={saveDiaper} />
       {showsDetails && (
         <>
@@ -138,22 +153,34 @@ function DiaperForm({
         </>
       )}
       {entry === null && (
-        <Row wraps justify="center">
+        // A save replaces one button with another of the same size, so the kind buttons do not move.
+        <Row>
           {!showsDetails && (
-            <Chip
-              label="Color or note"
-              accessibilityLabel="Add a color or note"
-              icon={Pencil}
-              onPress={() => setShowsDetails(true)}
-            />
+            <Column flex={1}>
+              <Chip
+                label="Color or note"
+                accessibilityLabel="Add a color or note"
+                icon={isCompact ? undefined : Pencil}
+                onPress={() => setShowsDetails(true)}
+              />
+            </Column>
           )}
-          {savedKind && (
-            <Chip
-              label="Add another"
-              icon={Plus}
-              onPress={() => (isDirty ? saveDiaper(savedKind, onRestart) : onRestart())}
-            />
-          )}
+          <Column flex={1}>
+            {savedKind ? (
+              <Chip
+                label="Add another"
+                icon={isCompact ? undefined : Plus}
+                onPress={() => (isDirty ? saveDiaper(savedKind, onRestart) : onRestart())}
+              />
+            ) : (
+              <Chip
+                label="It was earlier"
+                icon={isCompact ? undefined : Clock}
+                isSelected={isChoosingTime}
+                onPress={() => setIsChoosingTime(!isChoosingTime)}
+              />
+            )}
+          </Column>
         </Row>
       )}
     </EditorSheet>

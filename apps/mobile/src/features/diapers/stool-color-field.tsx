@@ -26,7 +26,7 @@ export function StoolColorField({
   onChange,
   children,
 }: FieldBinding<string | null> & { children?: ReactNode }): ReactNode {
-  const { border } = useColors();
+  const { textMuted } = useColors();
   return (
     <Field isActive>
       <Row wraps role="radiogroup" aria-label="Color">
@@ -39,7 +39,7 @@ export function StoolColorField({
             isSelected={id === value}
             leading={
               <View
-                style={[styles.swatch, { backgroundColor: SWATCHES[id], borderColor: border }]}
+                style={[styles.swatch, { backgroundColor: SWATCHES[id], borderColor: textMuted }]}
               />
             }
             onPress={() => onChange(id === value ? null : id)}
@@ -52,5 +52,5 @@ export function StoolColorField({
 }
 
 const styles = StyleSheet.create({
-  swatch: { width: 20, height: 20, marginLeft: -4, borderWidth: 1.5, borderRadius: RADIUS.pill },
+  swatch: { width: 20, height: 20, marginLeft: -4, borderWidth: 1, borderRadius: RADIUS.pill },
 });
