@@ -11,7 +11,10 @@ import {
 const FEED_HOURS = [0.6, 3.6, 6.4, 8.7, 11, 13, 16, 18.3, 20.8];
 const BOTTLE_INDEX = 4;
 const PUMP_INDEXES = [2, 4, 8];
+/** After these feeds the baby sleeps until shortly before the next one. */
 const SLEEP_INDEXES = [0, 1, 3, 5, 6, 8];
+const NAP_INDEXES = [2, 4];
+const NAP_MINUTES = 65;
 const DIAPER_KINDS: (DiaperKind | null)[] = [
   'wet',
   null,
@@ -77,11 +80,19 @@ function createPumpSession(
   };
 }
 
+function createSleep(feedTime: number, durationMinutes: number): EntryContent {
+  return {
+    type: 'sleep',
+    occurredAt: feedTime + 32 * MINUTE_MS,
+    payload: { durationSeconds: durationMinutes * 60, note: '' },
+  };
+}
+
 /** A feed, and the diaper, pump session and sleep that follow it. */
 function createFeedCycle(day: SampleDay, feedHour: number, index: number): EntryContent[] {
   const feedTime = getZonedTime(
     day.date,
-    Math.round(feedHour * 60) + day.getRandomInteger(-18, 18),
+    Math.round(feedHour * 60) + day.getRandomInteger(-8, 8),
     day.timeZone,
   );
   const entries = [createFeed(day, index, feedTime)];
@@ -98,12 +109,10 @@ function createFeedCycle(day: SampleDay, feedHour: number, index: number): Entry
   }
   if (SLEEP_INDEXES.includes(index)) {
     const minutesToNextFeed = Math.round(((FEED_HOURS[index + 1] ?? 24.6) - feedHour) * 60);
-    const durationSeconds = (minutesToNextFeed - day.getRandomInteger(75, 95)) * 60;
-    entries.push({
-      type: 'sleep',
-      occurredAt: feedTime + 36 * MINUTE_MS,
-      payload: { durationSeconds, note: '' },
-    });
+    entries.push(createSleep(feedTime, minutesToNextFeed - day.getRandomInteger(50, 60)));
+  }
+  if (NAP_INDEXES.includes(index)) {
+    entries.push(createSleep(feedTime, NAP_MINUTES));
   }
   return entries;
 }

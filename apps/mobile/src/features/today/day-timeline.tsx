@@ -109,7 +109,7 @@ export function DayTimeline({ totals }: { totals: EntryTotals }): ReactNode {
 const styles = StyleSheet.create({
   track: { height: 24, marginTop: 2, marginBottom: 17, borderRadius: 6 },
   block: { position: 'absolute', top: 0, bottom: 0, minWidth: 5, borderRadius: 3 },
-  sleep: { top: 3, bottom: 3, borderRadius: 5 },
+  sleep: { borderRadius: 5 },
   dot: { position: 'absolute', top: 29, width: 6, height: 6, borderRadius: RADIUS.pill },
   nowLine: { position: 'absolute', top: -2, width: 2, height: 38, borderRadius: RADIUS.pill },
   hour: { width: '25%' },
