@@ -4,10 +4,11 @@ import { expect, test } from 'vitest';
 
 import { createFormatter } from '../format';
 import type { VolumeUnit } from '../units';
-import { bottleFieldSchemas, selectRecentAmounts } from './bottle-form';
+import { bottleFormSchema, selectRecentAmounts } from './bottle-form';
 
 function parseAmount(text: string, unit: VolumeUnit): number {
-  return v.parse(bottleFieldSchemas.amountMl, { text, unit, storedValue: null });
+  const amountMl = { text, unit, storedValue: null, decimalSeparator: '.' };
+  return v.parse(bottleFormSchema, { amountMl, content: 'formula', note: '' }).amountMl;
 }
 
 test('a 4 oz bottle is stored as 118.29 ml', () => {

@@ -6,8 +6,8 @@ import { createQuantityInput } from '../units';
 
 function buildValues(leftText, rightText) {
   return {
-    leftSeconds: { text: leftText, unit: 'min', storedValue: null },
-    rightSeconds: { text: rightText, unit: 'min', storedValue: null },
+    leftSeconds: { text: leftText, unit: 'min', storedValue: null, decimalSeparator: '.' },
+    rightSeconds: { text: rightText, unit: 'min', storedValue: null, decimalSeparator: '.' },
     lastSide: 'right',
     note: '',
   };
