@@ -6,6 +6,7 @@ export const TEST_REGION = {
   locale: 'en-US',
   timeZone: 'America/New_York',
   uses24HourClock: false,
+  usesImperialUnits: false,
 };
 
 type Overrides<Type extends RecordType> = Partial<Payload<Type>> & { occurredAt?: number | string };

@@ -6,7 +6,7 @@ import { shallow } from 'zustand/shallow';
 import type { Clock } from '../services/clock';
 
 function readRegionSettings(): RegionSettings {
-  const [{ languageTag }] = getLocales();
+  const [{ languageTag, measurementSystem }] = getLocales();
   const [{ timeZone, uses24hourClock }] = getCalendars();
   const localeDefaults = new Intl.DateTimeFormat(languageTag, {
     hour: 'numeric',
@@ -15,6 +15,8 @@ function readRegionSettings(): RegionSettings {
     locale: languageTag,
     timeZone: timeZone ?? localeDefaults.timeZone,
     uses24HourClock: uses24hourClock ?? localeDefaults.hour12 === false,
+    // The UK system measures milk in milliliters, and its fluid ounce is not the app's.
+    usesImperialUnits: measurementSystem === 'us',
   };
 }
 

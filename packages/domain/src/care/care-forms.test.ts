@@ -9,7 +9,7 @@ import {
 } from './care-forms';
 
 function buildTemperatureValues(text, unit) {
-  return { celsius: { text, unit, storedValue: null }, note: '' };
+  return { celsius: { text, unit, storedValue: null, decimalSeparator: '.' }, note: '' };
 }
 
 test('a medicine needs no dose', () => {

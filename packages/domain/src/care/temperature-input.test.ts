@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { changeTemperatureUnit, stepTemperatureInput } from './temperature-input';
 
 function buildInput(text, unit) {
-  return { text, unit, storedValue: null };
+  return { text, unit, storedValue: null, decimalSeparator: '.' };
 }
 
 test('the first step of a blank field gives 37 °C in its unit', () => {
@@ -11,7 +11,9 @@ test('the first step of a blank field gives 37 °C in its unit', () => {
 });
 
 test('a step is a tenth of a degree', () => {
-  expect(stepTemperatureInput(buildInput('37,5', '°C'), -1, ',').text).toBe('37,4');
+  const input = { ...buildInput('37,5', '°C'), decimalSeparator: ',' };
+
+  expect(stepTemperatureInput(input, -1, ',').text).toBe('37,4');
 });
 
 test('changing the unit converts a valid reading', () => {

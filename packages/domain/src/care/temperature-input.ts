@@ -23,7 +23,6 @@ export function stepTemperatureInput(
   return stepQuantityInput(input, {
     step: direction * STEP_DEGREES,
     limits: TEMPERATURE_LIMITS_CELSIUS,
-    decimalSeparator,
   });
 }
 
@@ -36,5 +35,5 @@ export function changeTemperatureUnit(
   const celsius = getQuantityValue(input);
   return celsius !== null && isWithinLimits(celsius, TEMPERATURE_LIMITS_CELSIUS)
     ? createQuantityInput(celsius, unit, decimalSeparator)
-    : { text: input.text, unit, storedValue: null };
+    : { ...input, unit, storedValue: null };
 }

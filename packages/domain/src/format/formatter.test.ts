@@ -15,6 +15,20 @@ function normalizeSpaces(text: string): string {
 
 describe('times', () => {
   test.each([
+    ['00:59-05:00', '12:59 AM'],
+    ['01:06-05:00', '1:06 AM CDT'],
+    ['01:06-06:00', '1:06 AM CST'],
+    ['02:00-06:00', '2:00 AM'],
+  ])('on the night that clocks go back in Chicago, %s is %s', (clockTime, expected) => {
+    const { formatTime } = createFormatter(
+      { ...TEST_REGION, timeZone: 'America/Chicago' },
+      'metric',
+    );
+
+    expect(normalizeSpaces(formatTime(Date.parse(`2026-11-01T${clockTime}`)))).toBe(expected);
+  });
+
+  test.each([
     ['15:05', '3:05 PM'],
     ['00:05', '12:05 AM'],
   ])('the 12-hour clock shows %s as %s', (clockTime, expected) => {

@@ -1,4 +1,11 @@
-import { addDays, getLocalDate, getUtcMidnight, HOUR_MS, type LocalDate } from '../time';
+import {
+  addDays,
+  getLocalDate,
+  getUtcMidnight,
+  HOUR_MS,
+  isRepeatedWallClockTime,
+  type LocalDate,
+} from '../time';
 import {
   DISPLAY_UNITS,
   getDisplayValue,
@@ -12,6 +19,8 @@ export interface RegionSettings {
   locale: string;
   timeZone: string;
   uses24HourClock: boolean;
+  /** Decides the units until there is a baby, whose own setting then applies. */
+  usesImperialUnits: boolean;
 }
 
 export interface Formatter extends RegionSettings {
@@ -20,7 +29,7 @@ export interface Formatter extends RegionSettings {
   decimalSeparator: string;
   /** "1,234.5", with at most three decimals. */
   formatNumber: (value: number) => string;
-  /** "3:05 PM" or "15:05". */
+  /** "3:05 PM" or "15:05". A time in the hour that clocks repeat names its zone: "1:06 AM CST". */
   formatTime: (time: number) => string;
   /** An axis label for `hour` (0 to 23): "6 AM" or "06:00". */
   formatHour: (hour: number) => string;
@@ -70,12 +79,18 @@ export function createFormatter(region: RegionSettings, units: UnitSystem): Form
   const { locale, timeZone, uses24HourClock } = region;
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 3 });
   const hourOptions = uses24HourClock ? TIME_OPTIONS_24_HOUR : HOUR_OPTIONS_12_HOUR;
-  const formatTime = createLazyDateFormat(locale, { ...hourOptions, minute: '2-digit', timeZone });
+  const timeOptions = { ...hourOptions, minute: '2-digit', timeZone } as const;
+  const formatPlainTime = createLazyDateFormat(locale, timeOptions);
+  const formatZonedTime = createLazyDateFormat(locale, { ...timeOptions, timeZoneName: 'short' });
   const formatUtcHour = createLazyDateFormat(locale, { ...hourOptions, timeZone: 'UTC' });
   const monthDayOptions = { month: 'short', day: 'numeric' } as const;
   const formatMonthDay = createLocalDateFormat(locale, monthDayOptions);
   const formatDate = createLocalDateFormat(locale, { ...monthDayOptions, year: 'numeric' });
   const formatWeekdayDate = createLocalDateFormat(locale, { ...monthDayOptions, weekday: 'short' });
+
+  function formatTime(time: number): string {
+    return isRepeatedWallClockTime(time, timeZone) ? formatZonedTime(time) : formatPlainTime(time);
+  }
 
   function formatRelativeDate(date: LocalDate, today: LocalDate): string {
     if (date === today) {

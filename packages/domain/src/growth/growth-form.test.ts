@@ -5,11 +5,11 @@ import type { QuantityInput, WeightInput } from '../units';
 import { createGrowthFormSchema, getGrowthOccurredAt, type GrowthFormInput } from './growth-form';
 
 function buildKgInput(text: string): WeightInput {
-  return { unit: 'kg', text, ouncesText: '', storedKg: null };
+  return { unit: 'kg', text, ouncesText: '', storedKg: null, decimalSeparator: '.' };
 }
 
 function buildCmInput(text: string): QuantityInput {
-  return { unit: 'cm', text, storedValue: null };
+  return { unit: 'cm', text, storedValue: null, decimalSeparator: '.' };
 }
 
 function parseForm(overrides: Partial<GrowthFormInput>) {

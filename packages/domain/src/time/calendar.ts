@@ -38,6 +38,15 @@ export function getZonedTime(date: LocalDate, minuteOfDay: number, timeZone: str
   return wallClockTime - (isAfterTransition ? offsetAfter : offsetBefore);
 }
 
+/** Returns whether clocks in `timeZone` show the wall-clock time of `time` twice, because they go back. */
+export function isRepeatedWallClockTime(time: number, timeZone: string): boolean {
+  const shiftMs = getUtcOffsetMs(time - DAY_MS, timeZone) - getUtcOffsetMs(time + DAY_MS, timeZone);
+  return (
+    shiftMs > 0 &&
+    getUtcOffsetMs(time - shiftMs, timeZone) !== getUtcOffsetMs(time + shiftMs, timeZone)
+  );
+}
+
 export function getTimeRange({ firstDate, lastDate }: DateRange, timeZone: string): TimeRange {
   return {
     startTime: getZonedTime(firstDate, 0, timeZone),

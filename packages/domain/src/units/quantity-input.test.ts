@@ -14,7 +14,7 @@ import {
 import type { Unit } from './units';
 
 function buildInput(text: string, unit: Unit): QuantityInput {
-  return { text, unit, storedValue: null };
+  return { text, unit, storedValue: null, decimalSeparator: '.' };
 }
 
 describe('createQuantityInput', () => {
@@ -51,9 +51,9 @@ describe('stepQuantityInput', () => {
     ['4,1', 'oz', 0.5, '4,5'],
     ['16,5', 'oz', 0.5, '16,9'],
   ] as const)('moves "%s" %s by %d to "%s"', (text, unit, step, expected) => {
-    const options = { step, limits: BOTTLE_LIMITS_ML, decimalSeparator: ',' };
+    const input = { ...buildInput(text, unit), decimalSeparator: ',' };
 
-    expect(stepQuantityInput(buildInput(text, unit), options).text).toBe(expected);
+    expect(stepQuantityInput(input, { step, limits: BOTTLE_LIMITS_ML }).text).toBe(expected);
   });
 });
 
@@ -86,4 +86,11 @@ describe('createRequiredQuantitySchema', () => {
   test.each(['0.1', '16.9'])('accepts the displayed limit of %s oz', (text) => {
     expect(v.safeParse(schema, buildInput(text, 'oz')).success).toBe(true);
   });
+});
+
+test('a limit is stated with the decimal separator of the input', () => {
+  const schema = createRequiredQuantitySchema(BOTTLE_LIMITS_ML, 'an amount');
+  const input = editQuantityText(createQuantityInput(null, 'oz', ','), '20');
+
+  expect(() => v.parse(schema, input)).toThrow('Enter an amount up to 16,9 oz');
 });

@@ -17,6 +17,8 @@ export interface QuantityInput {
   unit: Unit;
   /** The stored metric value that `text` shows rounded. It is null once `text` is edited. */
   storedValue: number | null;
+  /** The device's separator, for a stepped value and for the limits in an error message. */
+  decimalSeparator: string;
 }
 
 export function createQuantityInput(
@@ -28,11 +30,11 @@ export function createQuantityInput(
     storedValue === null
       ? ''
       : formatDecimalInput(getDisplayValue(storedValue, unit), decimalSeparator);
-  return { text, unit, storedValue };
+  return { text, unit, storedValue, decimalSeparator };
 }
 
 export function editQuantityText(input: QuantityInput, text: string): QuantityInput {
-  return { text, unit: input.unit, storedValue: null };
+  return { ...input, text, storedValue: null };
 }
 
 /** Returns the metric value of `input`, or null if its text is blank or not a number. */
@@ -56,20 +58,23 @@ interface QuantityStep {
   /** In the unit of the input. A negative step decreases the value. */
   step: number;
   limits: Limits;
-  decimalSeparator: string;
 }
 
 /** Moves `input` to the next multiple of `step`, within `limits`. */
 export function stepQuantityInput(
   input: QuantityInput,
-  { step, limits, decimalSeparator }: QuantityStep,
+  { step, limits }: QuantityStep,
 ): QuantityInput {
   const stepCount = Math.floor(roundToDecimals((parseDecimal(input.text) ?? 0) / step, 6)) + 1;
   const value = clampToLimits(
     roundToDecimals(stepCount * step, 2),
     getDisplayLimits(limits, input.unit),
   );
-  return editQuantityText(input, formatDecimalInput(value, decimalSeparator));
+  return editQuantityText(input, formatDecimalInput(value, input.decimalSeparator));
+}
+
+function formatLimit(limit: number, { unit, decimalSeparator }: QuantityInput): string {
+  return `${formatDecimalInput(limit, decimalSeparator)} ${unit}`;
 }
 
 function findQuantityError(input: QuantityInput, limits: Limits, noun: string): string | null {
@@ -82,10 +87,10 @@ function findQuantityError(input: QuantityInput, limits: Limits, noun: string): 
   }
   const displayLimits = getDisplayLimits(limits, input.unit);
   if (value > limits.max) {
-    return `Enter ${noun} up to ${displayLimits.max} ${input.unit}`;
+    return `Enter ${noun} up to ${formatLimit(displayLimits.max, input)}`;
   }
   if (value < limits.min) {
-    return `Enter ${noun} of at least ${displayLimits.min} ${input.unit}`;
+    return `Enter ${noun} of at least ${formatLimit(displayLimits.min, input)}`;
   }
   return null;
 }

@@ -47,3 +47,9 @@ describe('optionalWeightSchema', () => {
     expect(v.safeParse(optionalWeightSchema, input).issues).toMatchObject([{ message }]);
   });
 });
+
+test('the limits are stated with the decimal separator of the input', () => {
+  const input = { ...createWeightInput(null, 'kg', ','), text: '31' };
+
+  expect(() => v.parse(optionalWeightSchema, input)).toThrow('between 0,3 and 30 kg');
+});

@@ -16,6 +16,8 @@ export interface WeightInput {
   ouncesText: string;
   /** The stored weight that the texts show rounded. It is null once a text is edited. */
   storedKg: number | null;
+  /** The device's separator, for the numbers in an error message. */
+  decimalSeparator: string;
 }
 
 export function createWeightInput(
@@ -23,18 +25,18 @@ export function createWeightInput(
   unit: WeightUnit,
   decimalSeparator: string,
 ): WeightInput {
+  const input = { unit, text: '', ouncesText: '', storedKg, decimalSeparator };
   if (storedKg === null) {
-    return { unit, text: '', ouncesText: '', storedKg };
+    return input;
   }
   if (unit === 'kg') {
-    return { unit, text: formatDecimalInput(storedKg, decimalSeparator), ouncesText: '', storedKg };
+    return { ...input, text: formatDecimalInput(storedKg, decimalSeparator) };
   }
   const { pounds, ounces } = splitPoundsAndOunces(storedKg);
   return {
-    unit,
+    ...input,
     text: String(pounds),
     ouncesText: formatDecimalInput(ounces, decimalSeparator),
-    storedKg,
   };
 }
 
@@ -58,10 +60,11 @@ export function getWeightKg(input: WeightInput): number | null {
 const MIN_OUNCES = Math.ceil(convertFromMetric(WEIGHT_LIMITS_KG.min, 'lb') * OZ_PER_LB);
 const MAX_POUNDS = Math.floor(convertFromMetric(WEIGHT_LIMITS_KG.max, 'lb'));
 
-const LIMIT_MESSAGES: Record<WeightUnit, string> = {
-  kg: `Enter a weight between ${WEIGHT_LIMITS_KG.min} and ${WEIGHT_LIMITS_KG.max} kg`,
-  lb: `Enter a weight between ${MIN_OUNCES} oz and ${MAX_POUNDS} lb`,
-};
+function formatLimits({ unit, decimalSeparator }: WeightInput): string {
+  return unit === 'kg'
+    ? `${formatDecimalInput(WEIGHT_LIMITS_KG.min, decimalSeparator)} and ${WEIGHT_LIMITS_KG.max} kg`
+    : `${MIN_OUNCES} oz and ${MAX_POUNDS} lb`;
+}
 
 function findWeightError(input: WeightInput): string | null {
   if (isWeightBlank(input)) {
@@ -74,7 +77,9 @@ function findWeightError(input: WeightInput): string | null {
   if (input.text.trim() !== '' && (parseDecimal(input.ouncesText) ?? 0) >= OZ_PER_LB) {
     return `Enter fewer than ${OZ_PER_LB} ounces`;
   }
-  return isWithinLimits(weightKg, WEIGHT_LIMITS_KG) ? null : LIMIT_MESSAGES[input.unit];
+  return isWithinLimits(weightKg, WEIGHT_LIMITS_KG)
+    ? null
+    : `Enter a weight between ${formatLimits(input)}`;
 }
 
 /** Outputs kilograms, or null for a blank field. */

@@ -27,6 +27,12 @@ test('a second baby becomes the active one, with a log of its own', async () => 
   expect(screen.getByText(/^No entries yet/)).toBeOnTheScreen();
 });
 
+test('the first baby starts with imperial units on a US phone', async () => {
+  await renderApp({ baby: null, region: { usesImperialUnits: true } });
+
+  expect(screen.getByRole('radio', { name: /^Imperial/ })).toBeChecked();
+});
+
 test('a name of 41 characters is refused', async () => {
   await openBabyScreen();
 

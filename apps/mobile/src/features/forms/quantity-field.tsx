@@ -7,7 +7,6 @@ import {
 } from '@baby-tracker/domain';
 import type { ReactNode } from 'react';
 
-import { useFormatter } from './use-formatter';
 import { AmountField, type AmountFieldProps } from '../../ui/fields/amount-field';
 import type { FieldBinding } from '../../ui/fields/form-field';
 
@@ -24,7 +23,6 @@ export function QuantityField({
   limits,
   ...props
 }: QuantityFieldProps): ReactNode {
-  const { decimalSeparator } = useFormatter();
   const stepSize = STEPS_BY_UNIT[value.unit] ?? DEFAULT_STEP;
   return (
     <AmountField
@@ -33,7 +31,7 @@ export function QuantityField({
       text={value.text}
       onChangeText={(text) => onChange(editQuantityText(value, text))}
       onStep={(direction) =>
-        onChange(stepQuantityInput(value, { step: direction * stepSize, limits, decimalSeparator }))
+        onChange(stepQuantityInput(value, { step: direction * stepSize, limits }))
       }
     />
   );

@@ -8,8 +8,8 @@ import { createContext, use } from 'react';
 
 import { useRegionSettings } from '../../services/use-clock';
 
-/** The active baby's units. */
-export const UnitSystemContext = createContext<UnitSystem>('metric');
+/** The active baby's units, or null where there is no baby. */
+export const UnitSystemContext = createContext<UnitSystem | null>(null);
 
 // Constructing a formatter is slow on Hermes, so all components share them.
 const formattersByRegion = new WeakMap<RegionSettings, Partial<Record<UnitSystem, Formatter>>>();
@@ -22,5 +22,7 @@ function getFormatter(region: RegionSettings, units: UnitSystem): Formatter {
 }
 
 export function useFormatter(): Formatter {
-  return getFormatter(useRegionSettings(), use(UnitSystemContext));
+  const region = useRegionSettings();
+  const deviceUnits = region.usesImperialUnits ? 'imperial' : 'metric';
+  return getFormatter(region, use(UnitSystemContext) ?? deviceUnits);
 }

@@ -22,7 +22,6 @@ import { NoteField, TextField } from '../../ui/fields/text-field';
 import { playTapHaptic } from '../../ui/haptics';
 import { Column, Row } from '../../ui/layout/stacks';
 import { QuantityField } from '../forms/quantity-field';
-import { useFormatter } from '../forms/use-formatter';
 
 const DURATION_STEPPERS = [
   { label: 'Decrease duration', icon: Minus, stepMinutes: -5 },
@@ -35,13 +34,9 @@ const VOLUME_MODE_OPTIONS: SegmentOption<PumpFormValues['volumeMode']>[] = [
 ];
 
 export function DurationField({ value, onChange, error }: FieldBinding<QuantityInput>): ReactNode {
-  const { decimalSeparator } = useFormatter();
-
   function stepDuration(step: number): void {
     playTapHaptic();
-    onChange(
-      stepQuantityInput(value, { step, limits: PUMP_DURATION_LIMITS_SECONDS, decimalSeparator }),
-    );
+    onChange(stepQuantityInput(value, { step, limits: PUMP_DURATION_LIMITS_SECONDS }));
   }
 
   return (
