@@ -4,6 +4,7 @@ import {
   flushUpdates,
   pressButton,
   renderApp,
+  runAndFlush,
 } from '@baby-tracker/test/screens/render-app';
 import { buildBottle, TEST_NOW } from '@baby-tracker/test/support/build-entries';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -12,6 +13,15 @@ async function openBottleSheet(options) {
   const app = await renderApp(options);
   await pressButton('Bottle');
   return app;
+}
+
+/** Opens a stored bottle, and then receives a version of it with `fields` from another phone. */
+async function openBottleChangedElsewhere(fields) {
+  const { server, profile } = await renderApp({ contents: [buildBottle()] });
+  await pressButton(/^Last feed/);
+  server.storeRecord({ ...server.listRecords('bottle')[0], updatedAt: TEST_NOW, ...fields });
+  await runAndFlush(() => server.sendMessage({ type: 'records_changed', ownerId: profile.id }));
+  return server;
 }
 
 test('acceptance 4: a 4 oz bottle is stored as 118.29 ml and shown as 4 oz', async () => {
@@ -115,4 +125,22 @@ test('closing an edited form asks first', async () => {
   await pressButton('Close');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('an edit from another phone is kept if overwriting it is declined', async () => {
+  const server = await openBottleChangedElsewhere(buildBottle({ amountMl: 150 }));
+  await pressButton('Save bottle');
+
+  await pressButton('Cancel');
+
+  expect(server.listRecords('bottle')).toMatchObject([{ payload: { amountMl: 150 } }]);
+});
+
+test('a bottle deleted on another phone returns after a confirmation', async () => {
+  const server = await openBottleChangedElsewhere({ deletedAt: TEST_NOW });
+  await pressButton('Save bottle');
+
+  await pressButton('Save it anyway');
+
+  expect(server.listRecords('bottle')).toHaveLength(1);
 });

@@ -15,6 +15,7 @@ import {
 } from '@baby-tracker/domain';
 import { useState } from 'react';
 
+import { useConfirmOverwrite } from './use-confirm-overwrite';
 import { useServices } from '../../services/services';
 import { useAccount } from '../account/use-account';
 import { useWrites } from '../account/use-writes';
@@ -64,6 +65,7 @@ export function useEntryEditor<Type extends EntryType>({
   const { babies } = useBabies();
   const routeBaby = useRouteBaby();
   const { saveChanges } = useWrites();
+  const confirmOverwrite = useConfirmOverwrite<Type>();
   const source = entry ?? timer;
   // One ID for the form's lifetime makes a repeated save an edit, not a second entry.
   const [id] = useState(() => entry?.id ?? timer?.payload.entryId ?? createId());
@@ -93,6 +95,9 @@ export function useEntryEditor<Type extends EntryType>({
     const error = occurredAt === stored.time ? undefined : findEntryTimeError(occurredAt, now);
     setTimeError(error);
     if (error !== undefined) {
+      return null;
+    }
+    if (entry !== null && !(await confirmOverwrite(entry))) {
       return null;
     }
     const content = { type, occurredAt, payload: buildPayload(occurredAt) } as EntryContent;
