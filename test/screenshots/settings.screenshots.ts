@@ -19,6 +19,11 @@ test('settings', async () => {
   await captureScreen(phone, 'settings', 'top');
   await captureScreen(phone, 'settings', 'bottom', phone.getButton('Delete account'));
 
+  await phone.tapButton(/^Sign out/);
+  await phone.getText('Sign out?').waitFor();
+  await captureScreen(phone, 'settings', 'sign-out');
+
+  await phone.tapButton('Stay signed in');
   await phone.setAirplaneMode(true);
   await phone.chooseOption(/Imperial/);
   await captureScreen(phone, 'settings', 'offline', phone.getText(/saved on this phone/));

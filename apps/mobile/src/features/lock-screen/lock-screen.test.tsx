@@ -66,6 +66,7 @@ test('signing out clears the lock screen', async () => {
   await pressButton('Settings');
 
   await pressButton(/^Sign out/);
+  await pressButton('Sign out');
 
   expect(listTitles(app)).toEqual([]);
 });

@@ -205,6 +205,7 @@ describe('cancelling', () => {
     await pressButton('Back');
 
     await pressButton(/^Sign out/);
+    await pressButton('Sign out');
 
     expect(listFireHours(app)).toEqual([]);
   });

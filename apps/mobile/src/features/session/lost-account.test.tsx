@@ -52,6 +52,7 @@ test('signing out of a lost account first loses nothing', async () => {
   const app = await renderLostAccount();
   await pressButton('Settings');
   await pressButton(/^Sign out/);
+  await pressButton('Sign out');
 
   await signInToNewAccount(app);
 

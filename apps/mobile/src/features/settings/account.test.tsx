@@ -42,6 +42,7 @@ test('signing out with everything synced removes the database', async () => {
   await pressButton('Settings');
 
   await pressButton(/^Sign out/);
+  await pressButton('Sign out');
 
   expect(listDatabaseFiles(app)).toEqual([]);
 });
@@ -57,6 +58,26 @@ test('signing out with an unsynced entry names the count and keeps the database'
   await pressButton('Sign out anyway');
 
   expect(listDatabaseFiles(app)).toHaveLength(1);
+});
+
+test('declining the sign-out confirmation keeps the session', async () => {
+  await renderApp();
+  await pressButton('Settings');
+  await pressButton(/^Sign out/);
+
+  await pressButton('Stay signed in');
+
+  expect(screen.getByText('Everything is backed up')).toBeOnTheScreen();
+});
+
+test('signing out does not wait for a sync that gets no response', async () => {
+  const { server } = await renderApp();
+  server.handleEndpoint(listLogsEndpoint, () => new Promise(() => undefined));
+  await pressButton('Settings');
+
+  await pressButton(/^Sign out/);
+
+  expect(await screen.findByText('Sign out?')).toBeOnTheScreen();
 });
 
 test('deleting the account removes the database', async () => {
