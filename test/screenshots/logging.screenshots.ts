@@ -2,7 +2,7 @@ import { HOUR_MS, SECOND_MS } from '@baby-tracker/domain';
 
 import { captureScreen } from './capture-screen';
 import { createParent } from '../e2e/support/accounts';
-import { test } from '../e2e/support/fixtures';
+import { expect, test } from '../e2e/support/fixtures';
 
 let phone;
 
@@ -18,6 +18,7 @@ test('breastfeed timer', async () => {
   await phone.tapButton(/^Left,/);
   await phone.advanceClock(592 * SECOND_MS);
   await phone.tapButton('Right, Tap to switch');
+  await phone.getButton('Right, Tap to pause').waitFor();
   await phone.advanceClock(284 * SECOND_MS);
   await phone.getText('14:36').waitFor();
   await captureScreen(phone, 'breastfeed', 'running');
@@ -74,6 +75,10 @@ test('diaper', async () => {
   await phone.getText(/streak$/).waitFor();
   await captureScreen(phone, 'diaper', 'default');
 
+  await phone.tapButton('It was earlier');
+  await captureScreen(phone, 'diaper', 'earlier');
+
+  await phone.tapButton('15 min ago');
   await phone.chooseOption('Wet');
   await phone.getButton('Undo').waitFor();
   await captureScreen(phone, 'diaper', 'saved');
@@ -89,7 +94,9 @@ test('history', async () => {
   await phone.getByRole('heading', 'Today').waitFor();
   await captureScreen(phone, 'history', 'full');
 
+  await phone.dragBy(phone.getButton(/^Bottle/).first(), { x: -160, y: 0 });
   await phone.dragBy(phone.getButton(/^Breastfeed/).first(), { x: -160, y: 0 });
+  await expect(phone.getButton('Delete')).toHaveCount(1);
   await captureScreen(phone, 'history', 'swiped');
 
   await phone.tapButton('Delete');

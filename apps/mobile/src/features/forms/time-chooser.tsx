@@ -8,7 +8,13 @@ import { useCurrentMinute } from '../../services/use-clock';
 import { Chip } from '../../ui/controls/chip';
 import { Column, Row } from '../../ui/layout/stacks';
 
-const SHORTCUT_MINUTES = [5, 15, 30];
+const SHORTCUTS = [
+  { minutes: 5, label: '5 min ago' },
+  { minutes: 15, label: '15 min ago' },
+  { minutes: 30, label: '30 min ago' },
+  { minutes: 60, label: '1 hour ago' },
+  { minutes: 0, label: 'Now' },
+];
 
 interface TimeChooserProps {
   /** The time that the picker opens on. */
@@ -32,14 +38,9 @@ export function TimeChooser({ time, onChange, onClose }: TimeChooserProps): Reac
   return (
     <Column gap={8}>
       <Row wraps justify="center">
-        {SHORTCUT_MINUTES.map((minutes) => (
-          <Chip
-            key={minutes}
-            label={`${minutes} min ago`}
-            onPress={() => chooseMinutesAgo(minutes)}
-          />
+        {SHORTCUTS.map(({ minutes, label }) => (
+          <Chip key={minutes} label={label} onPress={() => chooseMinutesAgo(minutes)} />
         ))}
-        <Chip label="Now" onPress={() => chooseMinutesAgo(0)} />
         <Chip
           label="Another time"
           icon={Calendar}

@@ -6,12 +6,13 @@ import {
   type Entry,
 } from '@baby-tracker/domain';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { HistoryRow } from './history-row';
 import type { HistoryDay } from './read-history-page';
 import { useToday } from '../../services/use-clock';
+import { useSetOpenRow } from '../../ui/controls/swipe-actions';
 import { ListGroup } from '../../ui/layout/list';
 import { Row } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
@@ -59,17 +60,6 @@ function buildItems(day: HistoryDay): HistoryItem[] {
   return [{ kind: 'day', ...day }, ...entryItems];
 }
 
-function renderItem({ item }: { item: HistoryItem }): ReactElement {
-  if (item.kind === 'day') {
-    return <DayHeader {...item} />;
-  }
-  return (
-    <ListGroup isStart={item.isStart} isEnd={item.isEnd}>
-      <HistoryRow entry={item.entry} />
-    </ListGroup>
-  );
-}
-
 export function HistoryList({
   days,
   onEndReached,
@@ -78,6 +68,18 @@ export function HistoryList({
   onEndReached: () => void;
 }): ReactNode {
   const items = useMemo(() => days.flatMap(buildItems), [days]);
+  const setOpenRow = useSetOpenRow();
+  const renderItem = useCallback(
+    ({ item }: { item: HistoryItem }): ReactElement =>
+      item.kind === 'day' ? (
+        <DayHeader {...item} />
+      ) : (
+        <ListGroup isStart={item.isStart} isEnd={item.isEnd}>
+          <HistoryRow entry={item.entry} setOpenRow={setOpenRow} />
+        </ListGroup>
+      ),
+    [setOpenRow],
+  );
   return (
     <FlashList
       data={items}
@@ -86,6 +88,7 @@ export function HistoryList({
       getItemType={(item) => item.kind}
       // A new entry or day at the top must come into view, not be held above it.
       maintainVisibleContentPosition={{ disabled: true }}
+      onScrollBeginDrag={() => setOpenRow(null)}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
       showsVerticalScrollIndicator={false}

@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
-import { SwipeActions, type SwipeAction } from '../../ui/controls/swipe-actions';
+import { SwipeActions, type SetOpenRow, type SwipeAction } from '../../ui/controls/swipe-actions';
 import { ListRow } from '../../ui/layout/list';
 import type { ForegroundColor } from '../../ui/theme/theme';
 import { useAuthorName } from '../caregivers/use-family';
@@ -26,7 +26,13 @@ function findPrompt(entry: Entry): { text: string; color: ForegroundColor } | nu
   return null;
 }
 
-export function HistoryRow({ entry }: { entry: Entry }): ReactNode {
+export function HistoryRow({
+  entry,
+  setOpenRow,
+}: {
+  entry: Entry;
+  setOpenRow: SetOpenRow;
+}): ReactNode {
   const formatter = useFormatter();
   const deleteEntry = useDeleteEntry();
   const authorName = useAuthorName(entry);
@@ -44,7 +50,7 @@ export function HistoryRow({ entry }: { entry: Entry }): ReactNode {
     { label: 'Delete', icon: Trash, tone: 'danger', onPress: () => deleteEntry(entry) },
   ];
   return (
-    <SwipeActions itemKey={entry.id} actions={actions}>
+    <SwipeActions itemKey={entry.id} actions={actions} setOpenRow={setOpenRow}>
       {(isSwiped) => (
         <ListRow
           icon={icon}

@@ -55,7 +55,10 @@ export const STICKER_DRAWINGS = {
       },
     ],
     details: [
-      { path: 'M13 72q28 9 62-2-12 14-33 14-21 0-29-12z', color: '#E6DEFB' },
+      {
+        path: 'M11.4 71.1Q44 79 79 68.8C71.6 78.3 58.8 84 42 84 27.3 84 16.5 79.6 11.4 71.1z',
+        color: '#E6DEFB',
+      },
       { path: 'M37 24q-1-9-9-10M38 24q2-11 11-11', color: '#7DB6EC', strokeWidth: 4 },
     ],
     face: { x: 35, y: 56 },
@@ -70,23 +73,24 @@ export const STICKER_DRAWINGS = {
     ],
     details: [
       { path: 'M21 30q1-5 6-5M79 30q-1-5-6-5', color: '#F6DCC3', strokeWidth: 5 },
-      { path: 'M40 62a10 8 0 1 1 20 0 10 8 0 1 1-20 0z', color: '#F6DCC3' },
-      { path: 'M48.5 58h3', color: '#3A2633', strokeWidth: 3 },
+      {
+        path: 'M25 64a25 17 0 1 1 50 0 25 17 0 1 1-50 0z',
+        color: '#F6DCC3',
+      },
+      { path: 'M46.8 59q3.2-2 6.4 0-1 3.5-3.2 3.5t-3.2-3.5z', color: '#8A5A3C' },
     ],
-    face: { x: 50, y: 56 },
+    face: { x: 50, y: 59 },
   },
   pear: {
     body: [
+      { path: 'M48 22q0-6-3.5-9.5a2 2 0 0 1 3-2.5Q52 15 52 22z', color: '#8A6238' },
       { path: 'M52 20q4-14 21-11-3 15-21 11z', color: '#5FB98C' },
       {
         path: 'M50 20c11 0 15 9 17 19 2 9 14 14 14 29 0 15-14 23-31 23s-31-8-31-23c0-15 12-20 14-29 2-10 6-19 17-19z',
         color: '#C9DE7A',
       },
     ],
-    details: [
-      { path: 'M50 22q0-7-4-11', color: '#8A6238', strokeWidth: 3.5 },
-      { path: 'M40 41q1-7 4-11', color: '#EDF5CD', strokeWidth: 3.5 },
-    ],
+    details: [{ path: 'M40 41q1-7 4-11', color: '#EDF5CD', strokeWidth: 3.5 }],
     face: { x: 50, y: 64 },
   },
   bunny: {
@@ -142,18 +146,18 @@ export const STICKER_DRAWINGS = {
   },
   turtle: {
     body: [
-      { path: 'M20 62h16v12a8 8 0 0 1-16 0zM46 62h16v12a8 8 0 0 1-16 0z', color: '#B5DFA8' },
-      { path: 'M9 60c0-22 13-35 31-35s31 13 31 35q0 8-8 8H17q-8 0-8-8z', color: '#63B894' },
-      { path: 'M52 50a21 19 0 1 1 42 0 21 19 0 1 1-42 0z', color: '#B5DFA8' },
+      { path: 'M14 60h20L24 79c-6 9-21 3-16-7zM86 60H66l10 19c6 9 21 3 16-7z', color: '#A0D293' },
+      { path: 'M11 58c0-27 16-44 39-44s39 17 39 44q0 7-7 7H18q-7 0-7-7z', color: '#63B894' },
+      { path: 'M25 66a25 21 0 1 1 50 0 25 21 0 1 1-50 0z', color: '#B5DFA8' },
     ],
     details: [
       {
-        path: 'M28 40h15l5 11-6 10H28l-6-10zM28 40l-4-6M43 40l4-9M22 51h-8',
+        path: 'M35 44l-4-5 9-13h20l9 13-4 5M40 26l-3-5M60 26l3-5M31 39H20M69 39h11',
         color: '#3F9473',
         strokeWidth: 2.5,
       },
     ],
-    face: { x: 73, y: 48 },
+    face: { x: 50, y: 64 },
   },
   flower: {
     body: [

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -29,16 +29,38 @@ function ActionButton({ label, icon, tone, onPress }: SwipeAction): ReactNode {
   );
 }
 
+type RowRef = RefObject<SwipeableMethods | null>;
+
+/** Closes the row that was open before. Null leaves no row open. */
+export type SetOpenRow = (rowRef: RowRef | null) => void;
+
+/** Returns the function that the rows of one list share, so that at most one of them is open. */
+export function useSetOpenRow(): SetOpenRow {
+  const openRowRef = useRef<RowRef>(null);
+  return useCallback((rowRef) => {
+    if (rowRef !== openRowRef.current) {
+      openRowRef.current?.current?.close();
+    }
+    openRowRef.current = rowRef;
+  }, []);
+}
+
 interface SwipeActionsProps {
   /** Identifies the item, so that a list cell reused for another item starts closed. */
   itemKey: string;
   actions: SwipeAction[];
+  setOpenRow: SetOpenRow;
   /** While the row is swiped, a tap closes it and must do nothing else. */
   children: (isSwiped: boolean) => ReactNode;
 }
 
 /** Reveals `actions` when a row is swiped left. The row must also offer them without the gesture. */
-export function SwipeActions({ itemKey, actions, children }: SwipeActionsProps): ReactNode {
+export function SwipeActions({
+  itemKey,
+  actions,
+  setOpenRow,
+  children,
+}: SwipeActionsProps): ReactNode {
   const { surface } = useColors();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [swipedKey, setSwipedKey] = useState<string | null>(null);
@@ -49,6 +71,11 @@ export function SwipeActions({ itemKey, actions, children }: SwipeActionsProps):
 
   useEffect(() => swipeableRef.current?.reset(), [itemKey]);
 
+  function handleSwipeStart(): void {
+    setSwipedKey(itemKey);
+    setOpenRow(swipeableRef);
+  }
+
   function runAction({ onPress }: SwipeAction): unknown {
     swipeableRef.current?.close();
     return onPress();
@@ -58,7 +85,7 @@ export function SwipeActions({ itemKey, actions, children }: SwipeActionsProps):
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setSwipedKey(itemKey)}
+      onSwipeableOpenStartDrag={handleSwipeStart}
       onSwipeableClose={() => setSwipedKey(null)}
       // The buttons exist only while the row is swiped, which keeps them from screen readers too.
       renderRightActions={() => (

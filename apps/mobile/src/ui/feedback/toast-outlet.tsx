@@ -14,7 +14,13 @@ import { ColorSchemeContext } from '../theme/theme';
 import { COLORS, RADIUS, SCREEN_PADDING, TOUCH_TARGET } from '../theme/tokens';
 
 /** Shows the current toast at the bottom of its parent, while its screen is focused. */
-export function ToastOutlet({ showsErrorsOnly = false }: { showsErrorsOnly?: boolean }): ReactNode {
+export function ToastOutlet({
+  showsErrorsOnly = false,
+  bottomInset = 0,
+}: {
+  showsErrorsOnly?: boolean;
+  bottomInset?: number;
+}): ReactNode {
   const { state, hideToast } = useOverlays();
   const toast = useStore(state, (overlays) => overlays.toast);
   const isFocused = useIsFocused();
@@ -25,7 +31,7 @@ export function ToastOutlet({ showsErrorsOnly = false }: { showsErrorsOnly?: boo
   // A toast is dark in both themes, so it stands out by day and does not glare at night.
   return (
     <ColorSchemeContext value="dark">
-      <Entrance key={message} style={styles.toast}>
+      <Entrance key={message} style={[styles.toast, { marginBottom: bottomInset }]}>
         <Icon
           glyph={isError ? CircleAlert : CircleCheck}
           size={20}

@@ -11,9 +11,12 @@ type FieldRef = RefObject<View | null>;
 export const RevealFieldContext = createContext<(fieldRef: FieldRef) => void>(() => undefined);
 
 export function FormScrollView({
+  bottomInset = 0,
   style,
   children,
 }: {
+  /** The height at the bottom of the view that lies in the safe-area inset. */
+  bottomInset?: number;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }): ReactNode {
@@ -22,26 +25,33 @@ export function FormScrollView({
   const lastFieldRef = useRef<FieldRef>(null);
   const viewportRef = useRef({ top: 0, height: 0 });
 
-  const revealField = useCallback((fieldRef: FieldRef | null) => {
-    lastFieldRef.current = fieldRef;
-    if (contentRef.current === null) {
-      return;
-    }
-    fieldRef?.current?.measureLayout(contentRef.current, (_left, fieldTop, _width, fieldHeight) => {
-      const { top, height } = viewportRef.current;
-      const topThatShowsFieldEnd = fieldTop + fieldHeight + REVEAL_MARGIN - height;
-      scrollViewRef.current?.scrollTo({
-        y: Math.min(fieldTop, Math.max(top, topThatShowsFieldEnd)),
-      });
-    });
-  }, []);
+  const revealField = useCallback(
+    (fieldRef: FieldRef | null) => {
+      lastFieldRef.current = fieldRef;
+      if (contentRef.current === null) {
+        return;
+      }
+      fieldRef?.current?.measureLayout(
+        contentRef.current,
+        (_left, fieldTop, _width, fieldHeight) => {
+          const { top, height } = viewportRef.current;
+          const topThatShowsFieldEnd =
+            fieldTop + fieldHeight + REVEAL_MARGIN + bottomInset - height;
+          scrollViewRef.current?.scrollTo({
+            y: Math.min(fieldTop, Math.max(top, topThatShowsFieldEnd)),
+          });
+        },
+      );
+    },
+    [bottomInset],
+  );
 
   return (
     <ScrollView
       ref={scrollViewRef}
       tabIndex={0}
       style={style}
-      contentContainerStyle={styles.container}
+      contentContainerStyle={[styles.container, { paddingBottom: bottomInset }]}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       alwaysBounceVertical={false}

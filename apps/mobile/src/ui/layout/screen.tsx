@@ -37,13 +37,16 @@ export function Screen({
   const { background } = useColors();
   const insets = useSafeAreaInsets();
   const bottomInset = use(HasTabBarContext) ? 0 : insets.bottom;
+  // With nothing below it, the content scrolls under the home indicator instead of ending above it.
+  const contentInset = isScrollable && !footer && !bottomBar ? bottomInset : 0;
+  const frameInset = bottomInset - contentInset;
 
   useEffect(() => SplashScreen.hide(), []);
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
+      keyboardVerticalOffset={-frameInset}
       style={[styles.fill, { backgroundColor: background }]}
     >
       <View
@@ -51,7 +54,7 @@ export function Screen({
           styles.fill,
           {
             paddingTop: insets.top,
-            paddingBottom: bottomInset,
+            paddingBottom: frameInset,
             paddingLeft: insets.left,
             paddingRight: insets.right,
           },
@@ -60,11 +63,13 @@ export function Screen({
         {Boolean(header) && <View style={styles.header}>{header}</View>}
         <View style={styles.fill}>
           {isScrollable ? (
-            <FormScrollView style={styles.fill}>{children}</FormScrollView>
+            <FormScrollView bottomInset={contentInset} style={styles.fill}>
+              {children}
+            </FormScrollView>
           ) : (
             children
           )}
-          <ToastOutlet />
+          <ToastOutlet bottomInset={contentInset} />
         </View>
         <Footer>{footer}</Footer>
         {bottomBar}
