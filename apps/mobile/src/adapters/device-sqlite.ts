@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { Sqlite, SqliteValue } from '../services/sqlite';
@@ -18,13 +19,32 @@ async function runStatement(
   }
 }
 
+// expo-sqlite shares one connection for each file, counts its opens, and refuses to delete the file
+// until each is closed. A remount opens the file again without a close, as after a crash or when
+// Android recreates the activity, so each file is opened only once here.
+const databasesByFileName = new Map<string, SQLiteDatabase>();
+const mutex = new Mutex();
+
+async function getOrOpenDatabase(fileName: string): Promise<SQLiteDatabase> {
+  const database = databasesByFileName.get(fileName) ?? (await openDatabaseAsync(fileName));
+  databasesByFileName.set(fileName, database);
+  return database;
+}
+
+async function closeDatabase(fileName: string, database: SQLiteDatabase): Promise<void> {
+  if (databasesByFileName.get(fileName) === database) {
+    databasesByFileName.delete(fileName);
+    await database.closeAsync();
+  }
+}
+
 export const deviceSqlite: Sqlite = {
   async openDatabase(fileName) {
-    const database = await openDatabaseAsync(fileName);
+    const database = await mutex.runExclusive(() => getOrOpenDatabase(fileName));
     return {
       runStatement: (sql, parameters) => runStatement(database, sql, parameters),
       runScript: (sql) => database.execAsync(sql),
-      closeConnection: () => database.closeAsync(),
+      closeConnection: () => mutex.runExclusive(() => closeDatabase(fileName, database)),
     };
   },
   deleteDatabase: (fileName) => deleteDatabaseAsync(fileName),
