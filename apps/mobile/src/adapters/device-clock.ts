@@ -8,6 +8,8 @@ import type { Clock } from '../services/clock';
 function readRegionSettings(): RegionSettings {
   const [{ languageTag, measurementSystem }] = getLocales();
   const [{ timeZone, uses24hourClock }] = getCalendars();
+  // On iOS, Hermes accepts a device zone that Foundation does not list, such as "US/Pacific", only
+  // after a format without a `timeZone` option has been constructed in that zone.
   const localeDefaults = new Intl.DateTimeFormat(languageTag, {
     hour: 'numeric',
   }).resolvedOptions();

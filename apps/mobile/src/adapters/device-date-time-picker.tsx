@@ -8,8 +8,13 @@ function getBounds({ minimumTime, maximumTime }: DateTimePickerProps): {
   minimumDate?: Date;
   maximumDate?: Date;
 } {
+  // The library throws if `minimumDate` is after `maximumDate`. A birth date that was entered in
+  // another time zone can be after today.
   return {
-    minimumDate: minimumTime === undefined ? undefined : new Date(minimumTime),
+    minimumDate:
+      minimumTime === undefined
+        ? undefined
+        : new Date(Math.min(minimumTime, maximumTime ?? Infinity)),
     maximumDate: maximumTime === undefined ? undefined : new Date(maximumTime),
   };
 }
@@ -36,6 +41,7 @@ function openAndroidDialog(props: DateTimePickerProps, mode: 'date' | 'time', va
     value,
     is24Hour: props.uses24HourClock,
     onDismiss: props.onClose,
+    onError: props.onClose,
     onValueChange: (_event, date) => {
       if (mode === 'date' && props.mode === 'datetime') {
         openAndroidDialog(props, 'time', date);

@@ -1,4 +1,9 @@
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  NetworkStateType,
+  type NetworkState,
+} from 'expo-network';
 import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
@@ -7,12 +12,13 @@ import type { NetworkStatus, ServerTransport } from '../services/network';
 export function createDeviceNetworkStatus(): NetworkStatus {
   const isOnlineStore = createStore(() => true);
 
-  function applyState({ isConnected }: NetworkState): void {
-    isOnlineStore.setState(isConnected !== false);
+  // An unknown state counts as online, so that requests are still attempted. `isConnected` would not
+  // do: Android reports false for a transport that expo-network does not list, such as USB.
+  function applyState({ type }: NetworkState): void {
+    isOnlineStore.setState(type !== NetworkStateType.NONE);
   }
 
   function refreshState(): void {
-    // An unknown state counts as online, so that requests are still attempted.
     getNetworkStateAsync().then(applyState, () => applyState({}));
   }
 

@@ -1,12 +1,24 @@
 import { File, Paths } from 'expo-file-system';
 import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
-import { printToFileAsync } from 'expo-print';
+import { printToFileAsync, type FilePrintOptions } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { MailComposer, PdfPrinter, ShareSheet } from '../services/sharing';
 
-/** In points. Only iOS reads them: Android follows the page's `@page` rule. */
-const PAGE_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
+const MARGIN_PT = 36;
+
+/** Each platform gets the margins in one form, so that they cannot be applied twice. */
+function buildPrintOptions(html: string): FilePrintOptions {
+  if (Platform.OS === 'ios') {
+    return {
+      html,
+      margins: { top: MARGIN_PT, right: MARGIN_PT, bottom: MARGIN_PT, left: MARGIN_PT },
+    };
+  }
+  // Without `textZoom`, Android scales the document's text by the system font size.
+  return { html: `${html}<style>@page { margin: ${MARGIN_PT}pt; }</style>`, textZoom: 100 };
+}
 
 export const deviceMailComposer: MailComposer = {
   isAvailable: isAvailableAsync,
@@ -22,10 +34,10 @@ export const deviceShareSheet: ShareSheet = {
 export const devicePdfPrinter: PdfPrinter = {
   async printToCache(cachePath, html) {
     // expo-print gives its file a random name, which the recipient would see.
-    const { uri } = await printToFileAsync({ html, margins: PAGE_MARGINS });
+    const { uri } = await printToFileAsync(buildPrintOptions(html));
     const destination = new File(Paths.cache, cachePath);
     destination.parentDirectory.create({ intermediates: true, idempotent: true });
-    await new File(uri).move(destination);
+    await new File(uri).move(destination, { overwrite: true });
     return destination.uri;
   },
 };
