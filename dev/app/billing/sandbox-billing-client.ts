@@ -88,6 +88,8 @@ export function createSandboxBillingClient(
       const isPaid = transaction !== null && transaction.status !== 'pending';
       return resolveIfReachable(isPaid ? [transaction.purchase] : []);
     },
+    hasPendingPurchase: () =>
+      resolveIfReachable(state.getState().transaction?.status === 'pending'),
     listUnfinishedPurchases() {
       const { transaction } = state.getState();
       return resolveIfReachable(transaction?.status === 'unfinished' ? [transaction.purchase] : []);

@@ -24,7 +24,7 @@ export const LAUNCH_OPTIONS = {
   args: [
     '--disable-quic',
     '--disable-background-networking',
-    '--use-fake-device-for-media-stream',
+    '--use-fake-device-for-media-stream=fps=5',
     '--use-fake-ui-for-media-stream',
     '--allow-loopback-in-peer-connection',
   ],

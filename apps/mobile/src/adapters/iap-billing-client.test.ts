@@ -52,6 +52,13 @@ test('listPrices returns the base plan’s price, not a trial’s', async () => 
   expect(price.displayPrice).toBe('$19.99');
 });
 
+test('hasPendingPurchase finds a payment that awaits approval', async () => {
+  const { client, iap } = createClient();
+  iap.getAvailablePurchases.mockResolvedValue([{ ...TRANSACTION, purchaseState: 'pending' }]);
+
+  expect(await client.hasPendingPurchase()).toBe(true);
+});
+
 test('requestPurchase sends the account ID and the base plan’s offer token', async () => {
   const { client, iap } = createClient();
   iap.requestPurchase.mockResolvedValue([TRANSACTION]);

@@ -129,6 +129,10 @@ export function createIapBillingClient(iap: IapModule, store: Store): BillingCli
         purchaseToken ? { store, purchaseToken } : [],
       );
     },
+    async hasPendingPurchase() {
+      const transactions = await listUnfinishedTransactions();
+      return transactions.some(({ purchaseState }) => purchaseState === 'pending');
+    },
     async listUnfinishedPurchases() {
       const transactions = await listUnfinishedTransactions();
       return transactions.flatMap((transaction) => registerTransaction(transaction) ?? []);

@@ -14,6 +14,8 @@ export interface BillingClient {
   requestPurchase: (productId: string, accountId: string) => Promise<PurchaseOutcome>;
   /** Returns the subscriptions of the phone's store account. The store may ask for a password. */
   restorePurchases: () => Promise<Purchase[]>;
+  /** Resolves to true while a payment awaits approval. Only Google Play reports this. */
+  hasPendingPurchase: () => Promise<boolean>;
   /** Returns the paid purchases that `finishPurchase` has not been called for. */
   listUnfinishedPurchases: () => Promise<Purchase[]>;
   /** Call only after the server confirms. Google Play refunds a purchase left unfinished for 3 days. */

@@ -5,6 +5,7 @@ import { AppStack } from '../../ui/layout/app-stack';
 import { useAccount } from '../account/use-account';
 import { BabiesProvider, useStoredBabies } from '../babies/babies-provider';
 import { FeedTimerPrompts } from '../breastfeeding/feed-timer-prompts';
+import { CallHistoryCache } from '../helpline/call-history-cache';
 import { CallNavigator } from '../helpline/call-navigator';
 import { PumpPrompts } from '../pumping/pump-prompts';
 import { ReminderTapHandler } from '../reminders/reminder-tap-handler';
@@ -27,6 +28,7 @@ export function ParentLayout(): ReactNode {
     <BabiesProvider babies={babies} fallback={<Redirect href="/onboarding" />}>
       <AppStack />
       <CallNavigator />
+      <CallHistoryCache />
       <SubscriptionSync />
       <FeedTimerPrompts />
       <PumpPrompts />
