@@ -84,11 +84,6 @@ export const SOURCES = {
     publisher: 'GP Infant Feeding Network (UK)',
     url: 'https://gpifn.org.uk/twins-and-multiples/',
   },
-  healthwiseMultiples: {
-    title: 'Breastfeeding multiple infants',
-    publisher: 'Healthwise',
-    url: 'https://www.medicalrecords.com/conditions/infant-and-toddler-health/breastfeeding-multiple-infants',
-  },
   hrsaHotline: {
     title: 'About the National Maternal Mental Health Hotline',
     publisher: 'US Health Resources and Services Administration',
@@ -113,11 +108,6 @@ export const SOURCES = {
     title: 'Cleaning and sanitising pumps and accessories',
     publisher: 'La Leche League South Africa',
     url: 'https://www.lllsa.org/cleaning-and-sanitising-pumps',
-  },
-  mastitisReview: {
-    title: 'Mastitis: Rapid Evidence Review (abstract)',
-    publisher: 'American Family Physician, 2024',
-    url: 'https://metajournal.com/articles/1753945',
   },
   nhsAlcohol: {
     title: 'Breastfeeding and alcohol',
@@ -174,10 +164,10 @@ export const SOURCES = {
     publisher: 'NHS 111 Wales',
     url: 'https://111.wales.nhs.uk/livewell/pregnancy/babyhealthweightheight/',
   },
-  northsideStorage: {
-    title: 'A New Beginning: storage of breast milk',
-    publisher: 'Northside Hospital',
-    url: 'https://user-1mbmgix.cld.bz/Northside-Hospital-A-New-Beginning/107',
+  overlakeStorage: {
+    title: 'Health library: storing breast milk',
+    publisher: 'Overlake Hospital',
+    url: 'https://healthlibrary.overlakehospital.org/Library/DiseasesConditions/Adult/Bone/90,P02681',
   },
   owhChallenges: {
     title: 'Common breastfeeding challenges',
@@ -188,6 +178,11 @@ export const SOURCES = {
     title: 'Depression during and after pregnancy',
     publisher: 'US Office on Women’s Health',
     url: 'https://www.womenshealth.gov/publications/our-publications/fact-sheet/depression-pregnancy.html',
+  },
+  uiowaMastitis: {
+    title: 'Management of mastitis',
+    publisher: 'University of Iowa Health Care',
+    url: 'https://uihc.org/educational-resources/management-mastitis',
   },
   weightLossReview: {
     title: 'A systematic review of newborn weight loss (abstract)',

@@ -19,7 +19,7 @@ export const MASTITIS: Article = {
     'abscess',
   ],
   suggestedAge: null,
-  sources: [SOURCES.mastitisReview, SOURCES.nhsMedicines, SOURCES.cdcMaternalWarningSigns],
+  sources: [SOURCES.uiowaMastitis, SOURCES.nhsMedicines, SOURCES.cdcMaternalWarningSigns],
   updatedAt: Date.parse('2027-01-08'),
   bodyMarkdown: `
 For a tender, swollen area in one breast: **keep feeding as usual, cool it, and rest**. Don’t massage it hard or try to pump it empty. See a doctor if it gets worse or is no better in 24 hours.

@@ -23,7 +23,7 @@ export const MILK_STORAGE: Article = {
   ],
   suggestedAge: { minDays: 63, maxDays: 76 },
   sources: [
-    SOURCES.northsideStorage,
+    SOURCES.overlakeStorage,
     SOURCES.cdcWorkplace,
     SOURCES.cdcTravel,
     SOURCES.cdcFormula,

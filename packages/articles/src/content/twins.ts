@@ -21,7 +21,6 @@ export const TWINS: Article = {
   suggestedAge: null,
   sources: [
     SOURCES.gpifnTwins,
-    SOURCES.healthwiseMultiples,
     SOURCES.nhsExpressing,
     SOURCES.cdcNewbornBasics,
     SOURCES.cdcFeedingFrequency,
