@@ -1,27 +1,19 @@
 import { acceptInvitationEndpoint, endSharingEndpoint, type Sharing } from '@baby-tracker/domain';
 import type { ReactNode } from 'react';
 
+import { SharingCard } from './sharing-card';
+import { getPersonName, useFamilyUpdate } from './use-family';
 import { Button } from '../../ui/controls/button';
 import { Notice } from '../../ui/feedback/notice';
 import { Row } from '../../ui/layout/stacks';
 import { useServerMutation } from '../account/use-server-query';
-import { SharingCard } from './sharing-card';
-import { getPersonName, useFamilyUpdate } from './use-family';
 
-export function InvitationCard({
-  invitation,
-  children,
-}: {
-  invitation: Sharing;
-  children?: ReactNode;
-}): ReactNode {
+export function InvitationCard({ invitation }: { invitation: Sharing }): ReactNode {
   return (
     <SharingCard
       title={`${getPersonName(invitation)} invited you to log together`}
       detail={invitation.email}
-    >
-      {children}
-    </SharingCard>
+    />
   );
 }
 

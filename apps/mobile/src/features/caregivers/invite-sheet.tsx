@@ -4,6 +4,7 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { useFamilyUpdate } from './use-family';
 import { Button } from '../../ui/controls/button';
 import { FormField } from '../../ui/fields/form-field';
 import { EmailField } from '../../ui/fields/text-field';
@@ -11,7 +12,6 @@ import { Sheet } from '../../ui/layout/sheet';
 import { useDiscardGuard } from '../../ui/layout/use-discard-guard';
 import { Text } from '../../ui/text';
 import { useServerMutation } from '../account/use-server-query';
-import { useFamilyUpdate } from './use-family';
 
 export function InviteSheet(): ReactNode {
   const updateFamily = useFamilyUpdate();
@@ -41,6 +41,12 @@ export function InviteSheet(): ReactNode {
           <EmailField
             {...field}
             error={field.error ?? invitation.error?.message}
+            onChange={(email) => {
+              field.onChange(email);
+              if (invitation.isError) {
+                invitation.reset();
+              }
+            }}
             label="Their e-mail"
             placeholder="them@example.com"
             autoComplete="off"

@@ -7,33 +7,25 @@ import { Column, Row } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
 import { useIsCompact } from '../../ui/theme/theme';
 
-export function SharingCard({
-  title,
-  detail,
-  children,
-}: {
-  title: string;
-  detail: string;
-  children?: ReactNode;
-}): ReactNode {
-  const stickerSize = useIsCompact() ? 52 : 68;
+export function SharingCard({ title, detail }: { title: string; detail: string }): ReactNode {
+  const isCompact = useIsCompact();
+  const stickerSize = isCompact ? 52 : 84;
   return (
     <HeroCard tone="sleep">
-      <Row>
-        <Column flex={1} gap={4}>
-          <Text variant="heading" role="heading">
-            {title}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {detail}
-          </Text>
-        </Column>
+      <Row gap={0}>
         <Sticker name="bear" size={stickerSize} />
-        <View style={{ marginLeft: -stickerSize / 2.5, marginTop: stickerSize / 2 }}>
+        <View style={{ marginLeft: -stickerSize / 4 }}>
           <Sticker name="bunny" size={stickerSize} />
         </View>
       </Row>
-      {children}
+      <Column gap={4}>
+        <Text variant={isCompact ? 'heading' : 'title'} role="heading">
+          {title}
+        </Text>
+        <Text variant={isCompact ? 'caption' : 'body'} color="textMuted">
+          {detail}
+        </Text>
+      </Column>
     </HeroCard>
   );
 }

@@ -20,7 +20,7 @@ interface SharingRowProps {
 function SharingRow({ sharing, actionLabel, confirmEnd }: SharingRowProps): ReactNode {
   const ending = useServerMutation(endSharingEndpoint, useFamilyUpdate());
   const name = getPersonName(sharing);
-  const status = sharing.isAccepted ? sharing.email : `Invited · ${sharing.email}`;
+  const status = sharing.isAccepted ? sharing.email : 'Not accepted yet';
 
   async function endSharing(): Promise<void> {
     if (await confirmEnd()) {
@@ -31,7 +31,7 @@ function SharingRow({ sharing, actionLabel, confirmEnd }: SharingRowProps): Reac
   return (
     <ListRow
       leading={<Avatar name={name} tone={sharing.isAccepted ? 'sleep' : 'neutral'} />}
-      title={name}
+      title={sharing.isAccepted ? name : sharing.email}
       detail={ending.error?.message ?? status}
       detailColor={ending.error ? 'danger' : undefined}
       trailing={

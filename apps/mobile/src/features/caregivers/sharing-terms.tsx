@@ -1,5 +1,6 @@
 import Baby from 'lucide-react-native/icons/baby';
 import Lock from 'lucide-react-native/icons/lock';
+import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 
 import { ListGroup, ListRow } from '../../ui/layout/list';
@@ -11,8 +12,14 @@ export function SharingTerms(): ReactNode {
       <ListRow
         icon={Baby}
         tone="diaper"
-        title="Shared"
-        detail="The babies, their entries and their timers. You can both add and edit them."
+        title="Babies and their entries"
+        detail="You both see, add and edit them."
+      />
+      <ListRow
+        icon={Timer}
+        tone="feed"
+        title="Feed and sleep timers"
+        detail="Start on one phone, stop on the other."
       />
       <ListRow
         icon={Lock}

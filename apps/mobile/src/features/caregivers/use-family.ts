@@ -15,7 +15,6 @@ import { getLocalQueryKey } from '../account/use-local-query';
 import { useLocalValue } from '../account/use-local-value';
 import { getServerQueryKey, useServerQuery } from '../account/use-server-query';
 
-/** The last family that the server sent, which names authors while offline. */
 const CACHED_FAMILY: LocalValue<Family> = {
   key: 'family',
   schema: familySchema,
@@ -37,12 +36,18 @@ export function useFamily(): UseQueryResult<Family, ApiError> {
 
   useEffect(() => {
     if (family !== undefined) {
-      // The cache only supplies names, so a failed write needs no message.
+      // The next response writes the cache again, so a failed write needs no message.
       store.setValue(CACHED_FAMILY, family).catch(() => undefined);
     }
   }, [family, store]);
 
   return query;
+}
+
+/** Returns the last family that the server sent. It is available offline. */
+export function useCachedFamily(): Family {
+  const [family] = useLocalValue(CACHED_FAMILY);
+  return family;
 }
 
 /** Returns the handler for a changed family. It syncs first, which adds or clears the shared log. */
@@ -59,7 +64,7 @@ export function useFamilyUpdate(): () => Promise<void> {
 /** Returns who logged `record`, or null if that was this account or is not known. */
 export function useAuthorName({ createdBy }: Pick<SyncRecord, 'createdBy'>): string | null {
   const { profile } = useAccount();
-  const [{ caregivers, inviters }] = useLocalValue(CACHED_FAMILY);
+  const { caregivers, inviters } = useCachedFamily();
   if (createdBy === null || createdBy === profile.id) {
     return null;
   }
