@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@baby-tracker/domain';
 
 import { captureScreen } from './capture-screen';
-import { createParent } from '../e2e/support/accounts';
+import { addTwin, createParent } from '../e2e/support/accounts';
 import { test } from '../e2e/support/fixtures';
 
 test('sleep timer', async ({ server, openPhone }) => {
@@ -45,4 +45,15 @@ test('first sleep', async ({ server, openPhone }) => {
 
   await phone.tapButton('45m');
   await captureScreen(phone, 'sleep-form', 'filled');
+});
+
+test('sleep of twins', async ({ server, openPhone }) => {
+  const account = await createParent(server, { sampleDayCount: 3 });
+  await addTwin(server, account);
+  const phone = await openPhone({ account });
+  await phone.tapButton('More');
+  await phone.tapButton(/^Sleep,/);
+  await phone.tapButton('Start sleep');
+  await phone.getButton('Stop and save').waitFor();
+  await captureScreen(phone, 'sleep', 'twins');
 });

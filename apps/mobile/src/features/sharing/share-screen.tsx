@@ -7,12 +7,12 @@ import { EmptyPreview, SummaryPreview } from './summary-preview';
 import { TypeChooser } from './type-chooser';
 import { useExportContent } from './use-export-content';
 import { useToday } from '../../services/use-clock';
-import { Chip, ChipScroller } from '../../ui/controls/chip';
 import { StackHeader } from '../../ui/layout/headers';
 import { Screen } from '../../ui/layout/screen';
 import { Column } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
 import { useBabies } from '../babies/babies-provider';
+import { BabyChips } from '../babies/baby-chips';
 import { useTrackedTypes } from '../entries/use-tracked-types';
 import { UnitSystemContext } from '../forms/use-formatter';
 
@@ -27,7 +27,12 @@ function ChoiceGroup({ title, children }: { title: string; children: ReactNode }
   );
 }
 
-function ShareForm({ baby, babyChooser }: { baby: Baby; babyChooser: ReactNode }): ReactNode {
+interface ShareFormProps {
+  baby: Baby;
+  onChangeBaby: (baby: Baby) => void;
+}
+
+function ShareForm({ baby, onChangeBaby }: ShareFormProps): ReactNode {
   const [period, setPeriod] = useState<Period>(7);
   const [types, setTypes] = useState(useTrackedTypes());
   const exportState = useExportContent(baby, getPeriodDates(period, useToday()), types);
@@ -42,7 +47,7 @@ function ShareForm({ baby, babyChooser }: { baby: Baby; babyChooser: ReactNode }
       : 'Choose what to include below.';
   return (
     <Screen header={header} footer={<ShareFooter content={content} isStale={isStale} />}>
-      {babyChooser}
+      <BabyChips babyId={baby.id} onChange={onChangeBaby} />
       {content.entries.length === 0 ? (
         <EmptyPreview message={emptyMessage} />
       ) : (
@@ -62,22 +67,9 @@ export function ShareScreen(): ReactNode {
   const { babies, activeBaby } = useBabies();
   const [babyId, setBabyId] = useState(activeBaby.id);
   const baby = babies.find(({ id }) => id === babyId) ?? activeBaby;
-  const babyChooser = babies.length > 1 && (
-    <ChipScroller label="Baby">
-      {babies.map(({ id, payload }) => (
-        <Chip
-          key={id}
-          role="radio"
-          label={payload.name}
-          isSelected={id === baby.id}
-          onPress={() => setBabyId(id)}
-        />
-      ))}
-    </ChipScroller>
-  );
   return (
     <UnitSystemContext value={baby.payload.units}>
-      <ShareForm baby={baby} babyChooser={babyChooser} />
+      <ShareForm baby={baby} onChangeBaby={({ id }) => setBabyId(id)} />
     </UnitSystemContext>
   );
 }

@@ -11,11 +11,9 @@ import { Row } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
 import { getToneForeground, useColors, useToneColors } from '../../ui/theme/theme';
 import { RADIUS, TOUCH_TARGET } from '../../ui/theme/tokens';
+import { QUICK_TYPES } from '../care/entry-groups';
 import { ENTRY_KINDS } from '../entries/entry-kinds';
 import { useFormatter } from '../forms/use-formatter';
-
-/** Other types are listed only when the dates have an entry of them. */
-const MAIN_TYPES: EntryType[] = ['feed', 'bottle', 'pump_session', 'diaper', 'growth'];
 
 interface TypeChipProps {
   type: EntryType;
@@ -54,7 +52,7 @@ interface TypeChooserProps {
 
 export function TypeChooser({ types, countsByType, onChange }: TypeChooserProps): ReactNode {
   const listedTypes = ENTRY_TYPES.filter(
-    (type) => MAIN_TYPES.includes(type) || type in countsByType,
+    (type) => QUICK_TYPES.includes(type) || type in countsByType,
   );
 
   function toggleType(type: EntryType): void {

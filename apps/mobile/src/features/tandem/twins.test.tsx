@@ -161,6 +161,19 @@ test('"Manual" on the other twin’s timer saves for that twin', async () => {
   expect(getSecondsByBabyId(server)).toEqual({ [leo.id]: [720, 0] });
 });
 
+test('both sleep timers are started on one screen', async () => {
+  const { server } = await renderFamily();
+  await pressButton('More');
+  await pressButton(/^Sleep/);
+  await pressButton('Start sleep');
+
+  await pressControl('radio', 'Leo');
+  await pressButton('Start sleep');
+
+  const babyIds = server.listRecords('sleep_timer').map(({ babyId }) => babyId);
+  expect(new Set(babyIds)).toEqual(new Set([TEST_BABY_ID, leo.id]));
+});
+
 test('an entry can be moved to the other baby', async () => {
   const { server } = await renderFamily({ contents: [buildBottle()] });
   await pressButton(/^Last feed/);
