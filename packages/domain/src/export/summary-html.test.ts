@@ -69,3 +69,9 @@ test('measurements that do not fit the first page follow later', () => {
 
   expect(renderHtml(entries, { dateRange }).match(/37 cm/g)).toHaveLength(8);
 });
+
+test('the header gives the due date of a baby born preterm', () => {
+  const html = renderHtml([buildBottle()], { baby: buildBaby({ dueDate: '2026-12-26' }).payload });
+
+  expect(html).toContain('born Nov 25, 2026 · due Dec 26, 2026');
+});

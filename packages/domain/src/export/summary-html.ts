@@ -15,9 +15,9 @@ const FIRST_PAGE_DAY_COUNT = 14;
 /** Each page gets its own table, because not every printer repeats the header of a split one. */
 const DAYS_PER_PAGE = 35;
 
-function renderHeader({ babyName, ageText, birthDateText, dateRangeText }: Summary): string {
+function renderHeader({ babyName, ageText, birthText, dateRangeText }: Summary): string {
   return `<header>
-    <div><h1>${escapeHtml(babyName)}</h1><p>${escapeHtml(joinDetails([ageText, `born ${birthDateText}`]))}</p></div>
+    <div><h1>${escapeHtml(babyName)}</h1><p>${escapeHtml(joinDetails([ageText, birthText]))}</p></div>
     <div><b>${escapeHtml(dateRangeText)}</b><p class="muted">Logged in ${APP_NAME}</p></div>
   </header>`;
 }
@@ -69,7 +69,7 @@ function renderLatestDays({ averageRow, dayRows }: Summary): string {
   const remarks = [
     averageRows.length > 0 && 'Averages leave out today and days that were not recorded.',
     averageRow.cells.some(({ group }) => group.activity === 'pump') &&
-      'Pumped milk is not counted as intake.',
+      'Pumped milk is the parent’s output, not intake.',
     dayRows.some(({ cells }) => cells.some((cell) => cell.hasMissingVolume)) &&
       '* A session has no volume, so the day is not averaged.',
   ];
@@ -78,17 +78,21 @@ function renderLatestDays({ averageRow, dayRows }: Summary): string {
     <p class="caption">${remarks.filter(Boolean).join(' ')}</p>`;
 }
 
-function renderEarlierGrowth({ growth }: Summary): string {
+/** The heading repeats `babyName`, so that the printed pages of twins can be told apart. */
+function renderLaterSection(title: string, babyName: string, tableHtml: string): string {
+  return `<section><h2>${title} <small>· ${escapeHtml(babyName)}</small></h2>${tableHtml}</section>`;
+}
+
+function renderEarlierGrowth({ babyName, growth }: Summary): string {
   const rows = growth?.rows.slice(FIRST_PAGE_GROWTH_ROW_COUNT) ?? [];
   return rows.length === 0
     ? ''
-    : `<section><h2>Earlier growth</h2>${renderGrowthTable(rows)}</section>`;
+    : renderLaterSection('Earlier growth', babyName, renderGrowthTable(rows));
 }
 
-function renderEarlierDays({ averageRow, dayRows }: Summary): string {
-  return renderEach(
-    splitIntoChunks(dayRows.slice(FIRST_PAGE_DAY_COUNT), DAYS_PER_PAGE),
-    (rows) => `<section><h2>Earlier days</h2>${renderDayTable(rows, averageRow)}</section>`,
+function renderEarlierDays({ babyName, averageRow, dayRows }: Summary): string {
+  return renderEach(splitIntoChunks(dayRows.slice(FIRST_PAGE_DAY_COUNT), DAYS_PER_PAGE), (rows) =>
+    renderLaterSection('Earlier days', babyName, renderDayTable(rows, averageRow)),
   );
 }
 

@@ -1,5 +1,5 @@
 import { joinDetails, type Formatter } from '../format';
-import { filterByType, type EntryContent } from '../records';
+import { filterByType, type EntryContent, type EntryType } from '../records';
 import { getLocalDate } from '../time';
 
 const MAX_LIST_ITEM_COUNT = 10;
@@ -10,6 +10,11 @@ export interface SummaryList {
   items: { label: string; detail: string }[];
   omittedCount: number;
 }
+
+/** The types that the summary shows in its day and growth tables. */
+type TabulatedType = 'feed' | 'bottle' | 'pump_session' | 'diaper' | 'sleep' | 'growth';
+
+type ListBuilder = (entries: readonly EntryContent[], formatter: Formatter) => SummaryList;
 
 interface Occurrence {
   label: string;
@@ -47,10 +52,8 @@ function buildList(title: string, occurrences: Occurrence[], formatter: Formatte
   return { title, items, omittedCount: occurrences.length - items.length };
 }
 
-function buildTemperatureList(
-  readings: EntryContent<'temperature'>[],
-  formatter: Formatter,
-): SummaryList {
+function buildTemperatureList(entries: readonly EntryContent[], formatter: Formatter): SummaryList {
+  const readings = filterByType(entries, 'temperature');
   const maxCelsius = readings.reduce((max, { payload }) => Math.max(max, payload.celsius), 0);
   const occurrences = readings.map(({ payload, occurredAt }) => ({
     label: formatter.formatTemperature(payload.celsius),
@@ -61,20 +64,30 @@ function buildTemperatureList(
   return buildList(joinDetails(['Temperature', maxText]), occurrences, formatter);
 }
 
-/** Lists the types that have no daily total. A type without entries has no list. */
+function createListBuilder<Type extends EntryType>(
+  type: Type,
+  title: string,
+  getLabel: (entry: Extract<EntryContent, { type: Type }>) => string,
+): ListBuilder {
+  return (entries, formatter) =>
+    buildList(title, countOccurrences(filterByType(entries, type), getLabel), formatter);
+}
+
+const LIST_BUILDERS: Record<Exclude<EntryType, TabulatedType>, ListBuilder> = {
+  medicine: createListBuilder('medicine', 'Medicine', ({ payload }) =>
+    joinDetails([payload.name, payload.dose]),
+  ),
+  temperature: buildTemperatureList,
+  solids: createListBuilder('solids', 'Solids', ({ payload }) => payload.food),
+  note: createListBuilder('note', 'Notes', ({ payload }) => payload.note),
+};
+
+/** A type without entries has no list. */
 export function buildSummaryLists(
   entries: readonly EntryContent[],
   formatter: Formatter,
 ): SummaryList[] {
-  const medicines = countOccurrences(filterByType(entries, 'medicine'), ({ payload }) =>
-    joinDetails([payload.name, payload.dose]),
-  );
-  const foods = countOccurrences(filterByType(entries, 'solids'), ({ payload }) => payload.food);
-  const notes = countOccurrences(filterByType(entries, 'note'), ({ payload }) => payload.note);
-  return [
-    buildList('Medicine', medicines, formatter),
-    buildTemperatureList(filterByType(entries, 'temperature'), formatter),
-    buildList('Solids', foods, formatter),
-    buildList('Notes', notes, formatter),
-  ].filter(({ items }) => items.length > 0);
+  return Object.values(LIST_BUILDERS)
+    .map((buildTypeList) => buildTypeList(entries, formatter))
+    .filter(({ items }) => items.length > 0);
 }

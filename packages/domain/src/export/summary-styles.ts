@@ -30,7 +30,7 @@ th[scope=row], thead tr:first-child th:first-child { text-align: left; }
 thead th { vertical-align: bottom; border-bottom: 0; background: var(--tint, #F2EAE1); color: var(--strong); font-weight: 600; }
 th[scope=colgroup] { padding: 5px 5px 0; font-size: 9px; letter-spacing: 0.08em; text-transform: uppercase; }
 .days th[scope=row] { width: 21%; }
-.days tbody { white-space: nowrap; }
+.days tbody, .growth th[scope=row] { white-space: nowrap; }
 .average > * { background: #FBF6F0; font-weight: 700; }
 .list th { white-space: pre-wrap; overflow-wrap: anywhere; }
 .list td { width: 36%; color: #675A68; text-align: right; vertical-align: top; }

@@ -58,9 +58,9 @@ function renderList({ title, items, omittedCount }: SummaryList): string {
 
 /** Plain text in short lines, which needs no monospaced font. */
 export function renderSummaryText(summary: Summary): string {
-  const { babyName, ageText, birthDateText, dateRangeText, averageRow, growth } = summary;
+  const { babyName, ageText, birthText, dateRangeText, averageRow, growth } = summary;
   const paragraphs = [
-    joinLines([joinDetails([babyName, ageText, `born ${birthDateText}`]), dateRangeText]),
+    joinLines([joinDetails([babyName, ageText, birthText]), dateRangeText]),
     growth && renderGrowth(growth),
     hasRecordedCell(averageRow) && renderRow(averageRow),
     ...summary.lists.map(renderList),

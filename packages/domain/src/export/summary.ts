@@ -1,5 +1,6 @@
 import { calculateDailyTotals, calculateTotals } from '../entries';
-import { formatAge, type Formatter } from '../format';
+import { formatAge, joinDetails, type Formatter } from '../format';
+import { getAgeCorrectionDays } from '../growth/corrected-age';
 import { filterByType, type EntryContent, type EntryType, type Payload } from '../records';
 import { countDaysBetween, getTimeRange, type DateRange, type LocalDate } from '../time';
 import { listColumnGroups, type SummaryActivity } from './summary-columns';
@@ -32,7 +33,8 @@ export interface Summary {
   babyName: string;
   /** The age on the last selected date. */
   ageText: string;
-  birthDateText: string;
+  /** "born Nov 25, 2026", followed by the due date if percentiles use a corrected age. */
+  birthText: string;
   dateRangeText: string;
   highlights: SummaryHighlight[];
   charts: SummaryChart[];
@@ -52,6 +54,13 @@ export function formatDateRange({ firstDate, lastDate }: DateRange, formatter: F
   const isSameYear = firstDate.slice(0, 4) === lastDate.slice(0, 4);
   const formatFirstDate = isSameYear ? formatter.formatMonthDay : formatter.formatDate;
   return `${formatFirstDate(firstDate)} to ${formatter.formatDate(lastDate)}`;
+}
+
+function describeBirth(baby: Payload<'baby'>, { formatDate }: Formatter): string {
+  return joinDetails([
+    `born ${formatDate(baby.birthDate)}`,
+    baby.dueDate !== null && getAgeCorrectionDays(baby) > 0 && `due ${formatDate(baby.dueDate)}`,
+  ]);
 }
 
 function selectEntries(
@@ -118,7 +127,7 @@ export function buildSummary(entries: readonly EntryContent[], options: SummaryO
   return {
     babyName: baby.name,
     ageText: formatAge(baby.birthDate, dateRange.lastDate),
-    birthDateText: formatter.formatDate(baby.birthDate),
+    birthText: describeBirth(baby, formatter),
     dateRangeText: formatDateRange(dateRange, formatter),
     // A pediatrician asks about feeds, wet diapers and weight first.
     highlights: [

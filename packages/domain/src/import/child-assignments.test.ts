@@ -7,19 +7,26 @@ const TODAY = '2027-01-08';
 const MIA = { ...buildBaby({ units: 'imperial' }), ownerId: 'parent', id: 'mia' };
 const LEO = { ...buildBaby({ name: 'Leo' }), ownerId: 'parent', id: 'leo' };
 
-function suggestForChild(child) {
+function suggestForChild(child, babies = [LEO, MIA]) {
   return suggestAssignment(
     { birthDate: null, sex: null, entryCount: 1, ...child },
-    { accountId: 'parent', babies: [LEO, MIA], activeBaby: MIA, createId: () => 'new' },
+    { accountId: 'parent', babies, activeBaby: MIA, createId: () => 'new' },
   );
 }
 
 test.each([
-  [null, 'mia'],
   ['LEO', 'leo'],
   ['Ava', 'new'],
 ])('the child named %s is suggested as the baby "%s"', (name, expectedId) => {
   expect(suggestForChild({ name }).babyKey.id).toBe(expectedId);
+});
+
+test('an unnamed child is suggested as the only baby', () => {
+  expect(suggestForChild({ name: null }, [MIA]).babyKey.id).toBe('mia');
+});
+
+test('an unnamed child gets no suggestion among several babies', () => {
+  expect(suggestForChild({ name: null }).babyKey).toBeUndefined();
 });
 
 test('a new baby takes the file’s profile and the active baby’s units', () => {

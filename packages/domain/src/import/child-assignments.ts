@@ -10,8 +10,8 @@ import type { ImportedChild } from './import-summary';
 /** Which baby a child of the file becomes. */
 export interface ChildAssignment {
   child: ImportedChild;
-  /** An existing baby, `newBaby.key`, or null to leave the child's entries out. */
-  babyKey: RecordKey | null;
+  /** An existing baby, `newBaby.key`, null to omit the child's entries, or undefined until chosen. */
+  babyKey: RecordKey | null | undefined;
   newBaby: { key: RecordKey; name: string; birthDate: LocalDate | null; units: UnitSystem };
 }
 
@@ -27,19 +27,29 @@ interface AssignmentContext {
   createId: () => string;
 }
 
-/** A child without a name becomes the active baby, and an unknown name a new baby. */
+function suggestBabyKey(
+  childName: string | null,
+  babies: readonly Baby[],
+  newBabyKey: RecordKey,
+): RecordKey | undefined {
+  if (childName === null) {
+    return babies.length === 1 ? babies[0] : undefined;
+  }
+  return (
+    babies.find(({ payload }) => payload.name.toLowerCase() === childName.toLowerCase()) ??
+    newBabyKey
+  );
+}
+
+/** An unknown name becomes a new baby. An unnamed child gets no suggestion among several babies. */
 export function suggestAssignment(
   child: ImportedChild,
   { accountId, babies, activeBaby, createId }: AssignmentContext,
 ): ChildAssignment {
   const key = { ownerId: accountId, id: createId() };
-  const matchingBaby =
-    child.name === null
-      ? activeBaby
-      : babies.find(({ payload }) => payload.name.toLowerCase() === child.name?.toLowerCase());
   return {
     child,
-    babyKey: matchingBaby ?? key,
+    babyKey: suggestBabyKey(child.name, babies, key),
     newBaby: {
       key,
       name: child.name ?? '',
@@ -92,7 +102,7 @@ export function buildImportTarget(
   accountId: string,
 ): ImportTarget {
   const pairs = assignments.flatMap(({ child, babyKey }) =>
-    babyKey === null ? [] : [[child.name, babyKey] as const],
+    babyKey ? [[child.name, babyKey] as const] : [],
   );
   return { accountId, babiesByChildName: new Map(pairs) };
 }

@@ -14,8 +14,8 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { ACTIVE_BABY_ID } from './babies-provider';
 import { useServices } from '../../services/services';
 import { useToday } from '../../services/use-clock';
-import { useAccount } from '../account/use-account';
 import { useWrites } from '../account/use-writes';
+import { useAskLogOwner } from '../caregivers/use-ask-log-owner';
 import { useFormatter } from '../forms/use-formatter';
 
 interface BabyForm {
@@ -26,7 +26,7 @@ interface BabyForm {
 
 /** Edits `baby`, or adds a baby without one. */
 export function useBabyForm(baby?: Baby): BabyForm {
-  const { profile } = useAccount();
+  const askLogOwner = useAskLogOwner();
   const { runWrite } = useWrites();
   const { units, decimalSeparator } = useFormatter();
   const [newBabyId] = useState(useServices().createId);
@@ -51,8 +51,12 @@ export function useBabyForm(baby?: Baby): BabyForm {
   });
 
   async function saveBaby(payload: Payload<'baby'>): Promise<boolean> {
+    const ownerId = baby?.ownerId ?? (await askLogOwner(payload.name));
+    if (ownerId === null) {
+      return false;
+    }
     const id = baby?.id ?? newBabyId;
-    const scope = { ownerId: baby?.ownerId ?? profile.id, babyId: id };
+    const scope = { ownerId, babyId: id };
     const result = await runWrite(async (writer) => {
       const occurredAt = baby?.occurredAt ?? writer.stamp.time;
       await writer.applyChanges([
