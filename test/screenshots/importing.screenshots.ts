@@ -1,7 +1,7 @@
 import { getTrailingDateRange, listDates } from '@baby-tracker/domain';
 
 import { captureScreen } from './capture-screen';
-import { createParent } from '../e2e/support/accounts';
+import { addTwin, createParent } from '../e2e/support/accounts';
 import { test } from '../e2e/support/fixtures';
 import { pickFiles } from '../e2e/support/pick-files';
 import { buildHuckleberryFile } from '../support/import-fixtures';
@@ -21,10 +21,12 @@ const { csvText: HUCKLEBERRY_CSV } = buildHuckleberryFile(
   ]),
 );
 
+let account;
 let phone;
 
 test.beforeEach(async ({ server, openPhone }) => {
-  phone = await openPhone({ account: await createParent(server) });
+  account = await createParent(server);
+  phone = await openPhone({ account });
   await phone.tapButton('Import from another app');
 });
 
@@ -74,6 +76,16 @@ test('import questions', async () => {
   await phone.tapButton(/^Jan 7, 2027/);
   await phone.tapButton('Import 1 entry');
   await captureScreen(phone, 'import', 'new-baby', phone.getText('Choose the birth date'));
+});
+
+test('import for twins', async ({ server }) => {
+  await addTwin(server, account);
+  await phone.relaunchApp('/share');
+  await phone.getByRole('radio', 'Leo').waitFor();
+  await phone.relaunchApp('/import');
+  await pickFiles(phone, { 'huckleberry.csv': HUCKLEBERRY_CSV });
+  await phone.getButton('Choose a baby first').waitFor();
+  await captureScreen(phone, 'import', 'choose-baby');
 });
 
 test('import progress', async () => {

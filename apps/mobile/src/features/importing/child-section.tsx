@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useToday } from '../../services/use-clock';
 import { Chip } from '../../ui/controls/chip';
+import { Notice } from '../../ui/feedback/notice';
 import { TextField } from '../../ui/fields/text-field';
 import { Section } from '../../ui/layout/list';
 import { Row } from '../../ui/layout/stacks';
@@ -18,8 +19,12 @@ interface ChildSectionProps {
 function NewBabyFields({ assignment, showsErrors, onChange }: ChildSectionProps): ReactNode {
   const today = useToday();
   const { newBaby } = assignment;
+  const hasSharedLog = useBabies().babies.some(({ ownerId }) => ownerId !== newBaby.key.ownerId);
   return (
     <>
+      {hasSharedLog && (
+        <Notice message="This baby goes in your own log. For a log that is shared with you, add the baby in Settings first." />
+      )}
       <TextField
         label="Name"
         value={newBaby.name}
@@ -58,7 +63,9 @@ export function ChildSection(props: ChildSectionProps): ReactNode {
             key={babyKey?.id ?? label}
             role="radio"
             label={label}
-            isSelected={babyKey?.id === assignment.babyKey?.id}
+            isSelected={
+              babyKey === null ? assignment.babyKey === null : babyKey.id === assignment.babyKey?.id
+            }
             onPress={() => onChange({ ...assignment, babyKey })}
           />
         ))}

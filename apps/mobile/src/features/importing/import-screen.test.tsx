@@ -6,11 +6,12 @@ import {
   pressControl,
   renderApp,
 } from '@baby-tracker/test/screens/render-app';
-import { buildBottle } from '@baby-tracker/test/support/build-entries';
-import { TEST_BABY_ID } from '@baby-tracker/test/support/build-record';
+import { buildBaby, buildBottle } from '@baby-tracker/test/support/build-entries';
+import { buildRecord, TEST_BABY_ID } from '@baby-tracker/test/support/build-record';
 import { buildHuckleberryFile, buildImportFile } from '@baby-tracker/test/support/import-fixtures';
 import { screen } from '@testing-library/react-native';
 
+const TWIN_ID = '00000000-0000-4000-8000-0000000000b2';
 const HUCKLEBERRY_FILE = buildHuckleberryFile(
   'Feed,2027-01-05 08:00,,,Formula,Bottle,80ml,',
   'Bath,2027-01-05 18:00,,,,,,',
@@ -105,6 +106,38 @@ test('an unknown child can become an existing baby', async () => {
   await flushUpdates();
 
   expect(server.listRecords('diaper')).toMatchObject([{ babyId: TEST_BABY_ID }]);
+});
+
+describe('with twins', () => {
+  function addTwin({ server }) {
+    const [{ ownerId }] = server.listRecords('baby');
+    server.storeRecord(buildRecord(ownerId, buildBaby({ name: 'Leo' }), { id: TWIN_ID }));
+  }
+
+  test('a file that names no child cannot be imported until a baby is chosen', async () => {
+    await pickFile(HUCKLEBERRY_FILE, { prepareFakes: addTwin });
+
+    expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Choose a baby first' })).toBeDisabled();
+  });
+
+  test('a file that names no child is saved for the chosen baby', async () => {
+    const { server } = await pickFile(HUCKLEBERRY_FILE, { prepareFakes: addTwin });
+
+    await pressControl('radio', 'Leo');
+    await pressButton('Import 2 entries');
+    await flushUpdates();
+
+    expect(server.listRecords('bottle')).toMatchObject([{ babyId: TWIN_ID }]);
+  });
+
+  test('two files that name no child are refused instead of merged', async () => {
+    const documents = [buildDocument(HUCKLEBERRY_FILE), buildDocument(HUCKLEBERRY_FILE)];
+
+    await pickDocuments(documents, { prepareFakes: addTwin });
+
+    expect(screen.getByText(/Import them one at a time/)).toBeOnTheScreen();
+  });
 });
 
 test('an import can be undone after a relaunch', async () => {

@@ -5,32 +5,27 @@ import {
   type NewBaby,
 } from '@baby-tracker/domain';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Globe from 'lucide-react-native/icons/globe';
 import { useId, useState, type ReactNode } from 'react';
 
 import { ChildSection } from './child-section';
 import { ImportOverview } from './import-overview';
 import { planImport } from './plan-import';
+import { PreviewFooter } from './preview-footer';
 import { SkippedRowsLink } from './skipped-rows';
 import type { ImportDraft } from './use-import-flow';
 import { useToday } from '../../services/use-clock';
-import { Button } from '../../ui/controls/button';
 import type { PressHandler } from '../../ui/controls/touchable';
-import { Notice } from '../../ui/feedback/notice';
 import { StackHeader } from '../../ui/layout/headers';
 import { ListGroup, ListRow } from '../../ui/layout/list';
 import { Screen } from '../../ui/layout/screen';
-import { Text } from '../../ui/text';
 import { waitForRender } from '../../ui/wait-for-render';
 import { useAccount } from '../account/use-account';
 import { useLocalQuery } from '../account/use-local-query';
 import { formatEntryCount } from '../entries/format-entry-count';
 import { useFormatter } from '../forms/use-formatter';
 
-const SAVE_FAILURE_MESSAGE =
-  'Nothing was imported. Your phone may be out of space. Free some up and try again.';
-
+/** Returns undefined until the counts are those of the current `assignments`. */
 function usePlanCounts({
   parsedImport,
   assignments,
@@ -38,13 +33,14 @@ function usePlanCounts({
   const { store } = useAccount();
   // Other files mount another preview, so its ID stands for the entries in the query's key.
   const previewId = useId();
-  const babyIds = assignments.map(({ babyKey }) => babyKey?.id);
-  return useLocalQuery(['import-plan', previewId, babyIds], async () => {
+  const targetKey = assignments.map(({ babyKey }) => babyKey?.id).join();
+  const counts = useLocalQuery(['import-plan', previewId, targetKey], async () => {
     const target = buildImportTarget(assignments, store.accountId);
     const source = { entries: parsedImport.entries, target };
     const { newChanges, duplicateCount } = await planImport(store.reader, source, waitForRender);
-    return { newCount: newChanges.length, duplicateCount };
+    return { targetKey, newCount: newChanges.length, duplicateCount };
   });
+  return counts?.targetKey === targetKey ? counts : undefined;
 }
 
 interface PreviewStepProps {
@@ -86,26 +82,15 @@ export function PreviewStep({
     }
   }
 
-  const footer =
-    counts?.newCount === 0 ? (
-      <>
-        <Text variant="caption" color="textMuted" align="center">
-          There is nothing new to import.
-        </Text>
-        <Button label="Choose other files" icon={FolderOpen} onPress={onPickFiles} />
-      </>
-    ) : (
-      <>
-        {hasSaveFailed && <Notice tone="danger" message={SAVE_FAILURE_MESSAGE} />}
-        <Button
-          label={
-            counts ? `Import ${formatEntryCount(counts.newCount, formatter)}` : 'Checking your log'
-          }
-          isLoading={counts === undefined}
-          onPress={submitDraft}
-        />
-      </>
-    );
+  const footer = (
+    <PreviewFooter
+      needsBaby={draft.assignments.some(({ babyKey }) => babyKey === undefined)}
+      newCount={counts?.newCount}
+      hasSaveFailed={hasSaveFailed}
+      onImport={submitDraft}
+      onPickFiles={onPickFiles}
+    />
+  );
 
   return (
     <Screen header={<StackHeader title="Import" />} footer={footer}>

@@ -17,6 +17,7 @@ import { useState } from 'react';
 
 import { readDocuments } from './read-documents';
 import { saveImport, undoLastImport } from './save-import';
+import { hasSeveralUnnamedFiles, UNNAMED_FILES_MESSAGE } from './unnamed-files';
 import { useServices } from '../../services/services';
 import { useRegionSettings } from '../../services/use-clock';
 import { useOverlays } from '../../ui/feedback/overlays';
@@ -82,6 +83,8 @@ export function useImportFlow(): ImportFlow {
       setStep({ name: 'refused', message: result.message });
     } else if (result.status === 'needs_date_order') {
       setStep({ name: 'date_order', question: result, files });
+    } else if (hasSeveralUnnamedFiles(result.entries)) {
+      setStep({ name: 'refused', message: UNNAMED_FILES_MESSAGE });
     } else {
       const summary = summarizeImport(result, timeZone);
       const assignments = summary.children.map((child) =>
