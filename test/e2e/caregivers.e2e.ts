@@ -89,3 +89,22 @@ test('caregiver: leaving first syncs an entry that was still pending', async ({
   await expect(phone.getByRole('heading', 'Add your baby')).toBeVisible();
   expect(await listServerRecords(server, owner, 'bottle')).toHaveLength(1);
 });
+
+test('caregiver: a baby added to the shared log reaches the owner', async ({
+  server,
+  openPhone,
+}) => {
+  const owner = await createParent(server);
+  const phone = await openPhone({ account: await createCaregiver(server, owner) });
+  await openCaregivers(phone);
+  await phone.getButton('Leave parent').waitFor();
+  await phone.tapButton('Back');
+  await phone.tapButton(/^Add a baby/);
+  await phone.fillField('Name', 'Leo');
+  await phone.pickDate('Birth date', '2026-11-25');
+
+  await phone.tapButton('Save');
+  await phone.tapButton('Add to parent’s log');
+
+  await expect.poll(() => listServerRecords(server, owner, 'baby')).toHaveLength(2);
+});
