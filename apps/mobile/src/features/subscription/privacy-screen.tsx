@@ -8,7 +8,8 @@ import type { ReactNode } from 'react';
 
 import { LegalPage, type LegalSection } from './legal-page';
 
-// This text describes the server's `tables.ts` files and access rules. Change it when they change.
+// This text describes the server's tables and access rules, and what `features/session` keeps on a
+// phone. Change it when they change.
 const SECTIONS: LegalSection[] = [
   {
     icon: Database,
@@ -53,7 +54,10 @@ const SECTIONS: LegalSection[] = [
     tone: 'diaper',
     title: 'On your phone',
     paragraphs: [
-      'The camera and microphone are used only for calls and the check before one. Bluetooth is used only for your pump. Reminders are scheduled on your phone.',
+      'The camera and microphone are used only for calls and the check before one. Bluetooth is used only for your pump. Reminders and running timers can show on your lock screen.',
+      'Your log and your latest calls, with their care plans, are kept on your phone so that you can read them offline. Your phone’s own backup may include them.',
+      'Signing out removes them from the phone, unless something isn’t backed up yet or your session has expired. Then they stay, out of sight, for your next sign-in, and so may your e-mail address and last session code.',
+      'If a family stops sharing with you, their log leaves your phone. Entries that you logged or last changed stay on it, out of sight, until you sign out.',
     ],
   },
   {
@@ -63,6 +67,7 @@ const SECTIONS: LegalSection[] = [
     paragraphs: [
       'An entry or a baby that you delete is hidden on every phone, but stays in your backup until you delete your account.',
       'Delete account, in Settings, erases your profile, babies, entries, calls and subscription record from our server, and from each of your phones when it next connects. We keep only scrambled session codes, linked to no one, to tell those phones.',
+      'Copies in the server’s backups, and your random account number in its logs, remain until those are deleted.',
       'What you logged for another family stays with them, without your name.',
     ],
   },
