@@ -22,6 +22,11 @@ test('video call', async ({ server, openPhone }) => {
   await Promise.all([parent, consultant].map((phone) => phone.advanceClock(elapsedMs)));
   await captureScreen(parent, 'call', 'video');
 
+  await parent.page.goBack();
+  await parent.getText('End the call?').waitFor();
+  await captureScreen(parent, 'call', 'confirm-end');
+  await parent.tapButton('Keep talking');
+
   await parent.tapButton('Mute');
   await consultant.getText('Muted').waitFor();
   await captureScreen(consultant, 'call', 'consultant');
@@ -58,7 +63,9 @@ test('voice call, and a second phone', async ({ server, openPhone }) => {
   );
   await captureScreen(parent, 'call', 'voice-long-name');
 
-  await openPhone({ ...FAKE_CLIENT, account });
+  const secondPhone = await openPhone({ ...FAKE_CLIENT, account });
+  await secondPhone.tapButton('Return to the call');
+  await secondPhone.tapButton('Continue here');
   await consultant.getButton('Continue here').waitFor();
   await captureScreen(consultant, 'call', 'other-phone');
 });
@@ -68,7 +75,7 @@ test('denied permissions', async ({ server, openPhone }) => {
 
   await consultant.setDevState('call', { isMicrophoneDenied: true });
   await consultant.relaunchApp();
-  await consultant.getButton('Open Settings').waitFor();
+  await consultant.getButton('Open settings').waitFor();
   await captureScreen(consultant, 'call', 'microphone-denied');
 
   await consultant.setDevState('call', { isMicrophoneDenied: false, isCameraDenied: true });

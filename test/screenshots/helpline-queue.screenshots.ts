@@ -3,6 +3,7 @@ import {
   CALL_DISCONNECTION_TIMEOUT_MS,
   CALL_JOIN_TIMEOUT_MS,
   CALL_QUEUE_TIMEOUT_MS,
+  DAY_MS,
   getHelplineEndpoint,
   leaveCallEndpoint,
   MINUTE_MS,
@@ -12,7 +13,12 @@ import {
 
 import { captureScreen } from './capture-screen';
 import { createParent } from '../e2e/support/accounts';
-import { createConsultant, createSubscriber, requestCall } from '../e2e/support/calls';
+import {
+  assignRequest,
+  createConsultant,
+  createSubscriber,
+  requestCall,
+} from '../e2e/support/calls';
 import { expect, test } from '../e2e/support/fixtures';
 import { openAuthenticatedSocket } from '../support/test-socket';
 
@@ -79,6 +85,30 @@ test('denied devices', async ({ server, openPhone }) => {
   await captureScreen(phone, 'waiting', 'disconnected');
 });
 
+test('a subscription that ends in the queue', async ({ server, openPhone }) => {
+  const account = await createSubscriber(server, {
+    outcome: 'expiring',
+    purchasedAt: server.clock.getNow() - 30 * DAY_MS + 5 * MINUTE_MS,
+  });
+  const callId = await requestCall(server, account);
+  const phone = await openPhone({ account });
+  await phone.tapButton(/^Helpline · 1st in line/);
+  await phone.getButton(/^Take the call on this phone/).waitFor();
+  await captureScreen(phone, 'waiting', 'other-phone');
+
+  await phone.tapButton(/^Take the call on this phone/);
+  await phone.getText('Camera and microphone ready').waitFor();
+  server.clock.advanceBy(5 * MINUTE_MS);
+  await server.sendRequest(await createConsultant(server), acceptCallEndpoint, { callId });
+  await phone.getButton('Renew and call').waitFor();
+  await captureScreen(phone, 'waiting', 'subscription-ended');
+
+  await phone.tapButton('Not now');
+  await phone.openTab('Helpline');
+  await phone.getButton(/^Subscribe for/).waitFor();
+  await captureScreen(phone, 'helpline', 'subscription-ended');
+});
+
 test.describe('after an acceptance', () => {
   let phone;
   let consultant;
@@ -93,6 +123,7 @@ test.describe('after an acceptance', () => {
     phone = await openPhone({ account });
     await phone.openTab('Helpline');
     callId = await requestCall(server, account);
+    await assignRequest(phone);
     await server.sendRequest(consultant, acceptCallEndpoint, { callId });
     await phone.getButton('Hang up').waitFor();
   });
@@ -128,6 +159,11 @@ test.describe('after an acceptance', () => {
     });
     await phone.getText('Your care plan').waitFor();
     await captureScreen(phone, 'your-calls', 'care-plan');
+
+    await phone.setAirplaneMode(true);
+    await phone.relaunchApp('/your-calls');
+    await phone.getButton('Refresh').waitFor();
+    await captureScreen(phone, 'your-calls', 'offline');
   });
 });
 

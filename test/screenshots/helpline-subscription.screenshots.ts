@@ -53,7 +53,7 @@ test('incomplete payments', async ({ server, openPhone }) => {
     await captureScreen(phone, 'paywall', nextPayment);
   }
 
-  await phone.setDevState('billing', { nextPayment: 'paid' });
+  await phone.setDevState('billing', { nextPayment: 'paid', transaction: null });
   await phone.page.route('**/subscriptions/purchase', (route) => route.abort());
   await phone.tapButton(/^Subscribe for/);
   await phone.getText(/^Your purchase is safe/).waitFor();

@@ -1,3 +1,4 @@
+import { formatDuration } from '../format';
 import { getElapsedSeconds } from '../time';
 import type { Call, CallTopic } from './call';
 
@@ -8,10 +9,14 @@ export const CALL_TOPIC_LABELS: Record<CallTopic, string> = {
   other: 'Other',
 };
 
-/** Returns null unless the call connected and has ended. */
-export function getCallDurationSeconds({
-  connectedAt,
-  endedAt,
-}: Pick<Call, 'connectedAt' | 'endedAt'>): number | null {
-  return connectedAt === null || endedAt === null ? null : getElapsedSeconds(connectedAt, endedAt);
+/** Returns when `call` was accepted or, failing that, requested. */
+export function getCallTime(call: Call): number {
+  return call.startedAt ?? call.createdAt;
+}
+
+/** "22 min" or "not connected". */
+export function formatCallDuration({ connectedAt, endedAt }: Call): string {
+  return connectedAt === null || endedAt === null
+    ? 'not connected'
+    : formatDuration(getElapsedSeconds(connectedAt, endedAt));
 }

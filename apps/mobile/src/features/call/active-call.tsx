@@ -1,7 +1,6 @@
 import type { Call } from '@baby-tracker/domain';
 import MicOff from 'lucide-react-native/icons/mic-off';
-import Smartphone from 'lucide-react-native/icons/smartphone';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import { CallStatusScreen } from './call-status-screen';
 import { CallView } from './call-view';
@@ -14,35 +13,32 @@ import { Row } from '../../ui/layout/stacks';
 interface ActiveCallProps {
   call: Call;
   onRejoin: () => void;
+  /** The account has joined on another phone. */
+  onReplaced: () => void;
   onHangUp: () => void;
 }
 
 /** Holds the camera and microphone for as long as it is mounted. */
-export function ActiveCall({ call, onRejoin, onHangUp }: ActiveCallProps): ReactNode {
+export function ActiveCall({ call, onRejoin, onReplaced, onHangUp }: ActiveCallProps): ReactNode {
   const { openSystemSettings } = useServices();
   const connection = useCallConnection(call);
   useConnectionReport(call, connection.isConnected);
 
-  if (connection.isReplaced) {
-    return (
-      <CallStatusScreen
-        icon={Smartphone}
-        title="The call moved to your other phone"
-        message="This phone’s camera and microphone are off."
-      >
-        <Button label="Continue here" onPress={onRejoin} />
-        <Button label="Hang up" variant="tinted" tone="danger" onPress={onHangUp} />
-      </CallStatusScreen>
-    );
-  }
+  const reportReplacement = useEffectEvent(onReplaced);
+  useEffect(() => {
+    if (connection.isReplaced) {
+      reportReplacement();
+    }
+  }, [connection.isReplaced]);
+
   if (connection.access?.hasMicrophone === false) {
     return (
       <CallStatusScreen
         icon={MicOff}
         title="We can’t use your microphone"
-        message="Allow the microphone in Settings, so that you can be heard."
+        message="Allow the microphone in your phone’s settings, so that you can be heard."
       >
-        <Button label="Open Settings" onPress={openSystemSettings} />
+        <Button label="Open settings" onPress={openSystemSettings} />
         <Row wraps>
           <Button grows label="Try again" variant="tinted" onPress={onRejoin} />
           <Button grows label="Hang up" variant="tinted" tone="danger" onPress={onHangUp} />

@@ -15,6 +15,7 @@ async function connectCall({ overrides = {}, conditions = {}, serverTime = TEST_
   const app = await renderAppWithCall('parent', { status: 'active', ...overrides }, serverTime);
   app.callConditions.setState(conditions);
   await openCall(app);
+  await pressButton('Continue here');
   await app.sendRoomMessage(USER_JOINED);
   return app;
 }
@@ -58,6 +59,16 @@ test('a camera that was turned off stays off after a restart', async () => {
   await openCall(app);
 
   expect(screen.getByLabelText('Your camera is off')).toBeOnTheScreen();
+});
+
+test('a call that moved to another phone can be closed without hanging up', async () => {
+  const { call, sendRoomMessage } = await connectCall();
+  await sendRoomMessage({ type: 'call_refused', reason: 'replaced' });
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Either side')).toBeOnTheScreen();
+  expect(call.status).toBe('active');
 });
 
 test('switching shows the back camera', async () => {

@@ -4,12 +4,14 @@ import { StatusBar } from 'expo-status-bar';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Phone from 'lucide-react-native/icons/phone';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 import { ActiveCall } from './active-call';
 import { CallStatusScreen } from './call-status-screen';
 import { KeepAwake } from './keep-awake';
 import { isPermanentError, useCall, useHangUp } from './use-call';
+import { useCallAssignment } from './use-call-assignment';
 import { useHangUpGuard } from './use-hang-up-guard';
 import { Button } from '../../ui/controls/button';
 import { useOverlays } from '../../ui/feedback/overlays';
@@ -48,11 +50,19 @@ function CallContent({ callId }: { callId: string }): ReactNode {
   const { isExpired } = useAccount();
   const { data: call, error, refetch } = useCall(callId);
   const { hasHungUp, hangUpCall } = useHangUp(callId);
+  const { assignedCallId, assignCall } = useCallAssignment();
+  // Joining must not wait for the disk, or fail with it.
+  const [isOnThisPhone, setIsOnThisPhone] = useState(assignedCallId === callId);
   const [joinCount, setJoinCount] = useState(1);
   const closeScreen = useCloseScreen();
   const isRefused = isExpired || (error !== null && isPermanentError(error));
   const isFinished = isRefused || (call !== undefined && call.status !== 'active');
-  useHangUpGuard(call !== undefined && !isFinished && !hasHungUp, hangUpCall);
+  useHangUpGuard(isOnThisPhone && call !== undefined && !isFinished && !hasHungUp, hangUpCall);
+
+  function setAssignment(isAssigned: boolean): void {
+    setIsOnThisPhone(isAssigned);
+    void assignCall(isAssigned ? callId : null);
+  }
 
   if (isFinished) {
     return <FinishedCall call={call} />;
@@ -68,6 +78,18 @@ function CallContent({ callId }: { callId: string }): ReactNode {
       </CallStatusScreen>
     );
   }
+  if (!isOnThisPhone) {
+    return (
+      <CallStatusScreen
+        icon={Smartphone}
+        title="This call is on your other phone"
+        message="Your camera and microphone are off here."
+      >
+        <Button label="Continue here" onPress={() => setAssignment(true)} />
+        <Button label="Close" variant="tinted" onPress={closeScreen} />
+      </CallStatusScreen>
+    );
+  }
   if (call !== undefined) {
     return (
       <>
@@ -75,6 +97,7 @@ function CallContent({ callId }: { callId: string }): ReactNode {
           key={joinCount}
           call={call}
           onRejoin={() => setJoinCount(joinCount + 1)}
+          onReplaced={() => setAssignment(false)}
           onHangUp={hangUpCall}
         />
         <KeepAwake />

@@ -1,4 +1,4 @@
-import { joinDetails, saveCallNoteEndpoint, type Call } from '@baby-tracker/domain';
+import { getCallTime, joinDetails, saveCallNoteEndpoint, type Call } from '@baby-tracker/domain';
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
@@ -8,7 +8,6 @@ import { useForm } from 'react-hook-form';
 
 import { ConsultantOnly } from './consultant-only';
 import { formatCallTitle } from './past-calls';
-import { SummaryCard } from './summary-card';
 import { useCurrentMinute } from '../../services/use-clock';
 import { Button } from '../../ui/controls/button';
 import { Notice } from '../../ui/feedback/notice';
@@ -26,6 +25,7 @@ import { useDiscardGuard } from '../../ui/layout/use-discard-guard';
 import { Text } from '../../ui/text';
 import { invalidateServerQueries, useServerMutation } from '../account/use-server-query';
 import { CALL_TOPIC_STYLES } from '../call/call-topics';
+import { SummaryCard } from '../call/summary-card';
 import { useCall } from '../call/use-call';
 import { useFormatter } from '../forms/use-formatter';
 
@@ -35,16 +35,13 @@ function NoteForm({ call }: { call: Call }): ReactNode {
   const queryClient = useQueryClient();
   const { showToast } = useOverlays();
   const closeScreen = useCloseScreen();
-  const time = useFormatter().formatRelativeTime(
-    call.startedAt ?? call.createdAt,
-    useCurrentMinute(),
-  );
+  const time = useFormatter().formatRelativeTime(getCallTime(call), useCurrentMinute());
   const form = useForm({
     resolver: valibotResolver(saveCallNoteEndpoint.request),
     defaultValues: { callId: call.id, consultantNote: call.consultantNote ?? '' },
   });
   const closeAfterSave = useDiscardGuard(form.formState.isDirty);
-  const save = useServerMutation(saveCallNoteEndpoint, () => {
+  const saveMutation = useServerMutation(saveCallNoteEndpoint, () => {
     invalidateServerQueries(queryClient, 'helpline_changed');
     playSuccessHaptic();
     showToast({ message: 'Note sent to the parent' });
@@ -56,7 +53,7 @@ function NoteForm({ call }: { call: Call }): ReactNode {
       {...SHEET_PROPS}
       footer={
         <>
-          {save.error && <Notice tone="danger" message={save.error.message} />}
+          {saveMutation.error && <Notice tone="danger" message={saveMutation.error.message} />}
           <Row wraps>
             {call.consultantNote === null && (
               <Button label="Later" variant="tinted" onPress={closeScreen} />
@@ -64,8 +61,8 @@ function NoteForm({ call }: { call: Call }): ReactNode {
             <Button
               grows
               label={call.consultantNote === null ? 'Send note' : 'Update note'}
-              isLoading={save.isPending}
-              onPress={form.handleSubmit((values) => save.mutate(values))}
+              isLoading={saveMutation.isPending}
+              onPress={form.handleSubmit((values) => saveMutation.mutate(values))}
             />
           </Row>
         </>

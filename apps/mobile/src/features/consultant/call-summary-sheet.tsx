@@ -3,12 +3,12 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 
 import { ConsultantOnly } from './consultant-only';
-import { SummaryCard } from './summary-card';
 import { Button } from '../../ui/controls/button';
 import { Notice } from '../../ui/feedback/notice';
 import { Sheet } from '../../ui/layout/sheet';
 import { useCloseScreen } from '../../ui/layout/use-close-screen';
 import { ColorSchemeContext } from '../../ui/theme/theme';
+import { SummaryCard } from '../call/summary-card';
 import { isPermanentError, useCall } from '../call/use-call';
 
 /** Opens over the Call screen, and shares its dark theme. */
@@ -16,6 +16,7 @@ export function CallSummarySheet(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data: call, error } = useCall(id);
   const closeScreen = useCloseScreen();
+  const summary = call?.summary ?? null;
   const isActive = call?.status === 'active' && (error === null || !isPermanentError(error));
   return (
     <ConsultantOnly>
@@ -29,7 +30,7 @@ export function CallSummarySheet(): ReactNode {
           <Notice
             message={isActive ? 'The call continues while you read.' : 'The call has ended.'}
           />
-          {call && <SummaryCard summary={call.summary} />}
+          {summary !== null && <SummaryCard summary={summary} />}
         </Sheet>
       </ColorSchemeContext>
     </ConsultantOnly>

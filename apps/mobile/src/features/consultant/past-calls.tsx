@@ -1,7 +1,7 @@
 import {
   CALL_TOPIC_LABELS,
-  formatDuration,
-  getCallDurationSeconds,
+  formatCallDuration,
+  getCallTime,
   getLocalDate,
   joinDetails,
   type Call,
@@ -19,15 +19,7 @@ import { useFormatter } from '../forms/use-formatter';
 
 /** "Latch pain · 22 min". */
 export function formatCallTitle(call: Call): string {
-  const durationSeconds = getCallDurationSeconds(call);
-  return joinDetails([
-    CALL_TOPIC_LABELS[call.topic],
-    durationSeconds === null ? 'not connected' : formatDuration(durationSeconds),
-  ]);
-}
-
-function getCallTime(call: Call): number {
-  return call.startedAt ?? call.createdAt;
+  return joinDetails([CALL_TOPIC_LABELS[call.topic], formatCallDuration(call)]);
 }
 
 function CallSection({ title, calls }: { title: string; calls: Call[] }): ReactNode {

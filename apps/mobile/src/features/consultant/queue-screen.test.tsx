@@ -3,11 +3,21 @@ import { renderAppWithCall } from '@baby-tracker/test/screens/fake-calls';
 import { Refusal } from '@baby-tracker/test/screens/fake-server';
 import { fillField, pressButton, runAndFlush } from '@baby-tracker/test/screens/render-app';
 import { TEST_NOW } from '@baby-tracker/test/support/build-entries';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Vibration } from 'react-native';
 
 const ACCEPT_LABEL = 'Accept: Latch pain';
+
+async function renderAcceptedCall(overrides) {
+  const app = await renderAppWithCall('consultant', overrides);
+  await pressButton(ACCEPT_LABEL);
+  return app;
+}
+
+function spyOnVibration() {
+  return jest.spyOn(Vibration, 'vibrate').mockReset();
+}
 
 test.each([
   { role: 'consultant', path: '/settings', expectedText: 'Queue' },
@@ -29,20 +39,48 @@ test('the wait time advances from the server’s clock', async () => {
   expect(screen.getByText('Next · waiting 4:12')).toBeOnTheScreen();
 });
 
-test.each([
-  { status: 'waiting', expectedCount: 1 },
-  { status: 'active', expectedCount: 0 },
-])(
-  'beside a call that is $status, a new request vibrates $expectedCount times',
-  async ({ status, expectedCount }) => {
-    const vibrate = jest.spyOn(Vibration, 'vibrate').mockReset();
-    const { sendRoomMessage } = await renderAppWithCall('consultant', { status });
+test('a new request vibrates the phone', async () => {
+  const { sendRoomMessage } = await renderAppWithCall('consultant');
+  const vibrate = spyOnVibration();
 
-    await sendRoomMessage({ type: 'call_requested' });
+  await sendRoomMessage({ type: 'call_requested' });
 
-    expect(vibrate).toHaveBeenCalledTimes(expectedCount);
-  },
-);
+  expect(vibrate).toHaveBeenCalledTimes(1);
+});
+
+test('a new request does not vibrate the phone during a call', async () => {
+  const { sendRoomMessage } = await renderAcceptedCall();
+  const vibrate = spyOnVibration();
+
+  await sendRoomMessage({ type: 'call_requested' });
+
+  expect(vibrate).not.toHaveBeenCalled();
+});
+
+test('the vibration repeats every 15 s while a parent waits', async () => {
+  await renderAppWithCall('consultant');
+  const vibrate = spyOnVibration();
+
+  await act(() => jest.advanceTimersByTimeAsync(30 * SECOND_MS));
+
+  expect(vibrate).toHaveBeenCalledTimes(2);
+});
+
+test('a call that another phone accepted does not open at launch', async () => {
+  await renderAppWithCall('consultant', { status: 'active' });
+
+  expect(screen).toHavePathname('/queue');
+});
+
+test('a call that moved to another phone does not open after a restart', async () => {
+  const app = await renderAcceptedCall();
+  await app.sendRoomMessage({ type: 'call_refused', reason: 'replaced' });
+  app.killApp();
+
+  await app.launchApp();
+
+  expect(screen).toHavePathname('/queue');
+});
 
 test('Accept is disabled while the parent is disconnected', async () => {
   await renderAppWithCall('consultant', { isParentConnected: false });
@@ -67,7 +105,7 @@ test('without a microphone the request stays in the queue', async () => {
   callConditions.setState({ isMicrophoneDenied: true });
 
   await pressButton(ACCEPT_LABEL);
-  await pressButton('Open Settings');
+  await pressButton('Open settings');
 
   expect(call.status).toBe('waiting');
 });
@@ -83,7 +121,7 @@ test('without a camera the consultant can still accept', async () => {
 });
 
 test('a request can be accepted again after a failed join', async () => {
-  const { changeCall } = await renderAppWithCall('consultant', { status: 'active' });
+  const { changeCall } = await renderAcceptedCall();
   await changeCall({ status: 'waiting' });
 
   await pressButton(ACCEPT_LABEL);
@@ -92,7 +130,7 @@ test('a request can be accepted again after a failed join', async () => {
 });
 
 test('the attached summary opens during the call', async () => {
-  await renderAppWithCall('consultant', { status: 'active', summary: '9 feeds a day' });
+  await renderAcceptedCall({ summary: '9 feeds a day' });
 
   await pressButton('Summary');
 
@@ -100,10 +138,7 @@ test('the attached summary opens during the call', async () => {
 });
 
 test('the note form follows a call that ends under the summary', async () => {
-  const { changeCall } = await renderAppWithCall('consultant', {
-    status: 'active',
-    summary: 'Mia',
-  });
+  const { changeCall } = await renderAcceptedCall({ summary: 'Mia' });
   await pressButton('Summary');
   await changeCall({ status: 'ended' });
 
@@ -113,7 +148,7 @@ test('the note form follows a call that ends under the summary', async () => {
 });
 
 test('a note that was postponed can be written from the list of calls', async () => {
-  await renderAppWithCall('consultant', { status: 'active' });
+  await renderAcceptedCall();
   await pressButton('Hang up');
   await pressButton('Later');
 

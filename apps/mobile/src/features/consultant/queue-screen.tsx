@@ -8,8 +8,8 @@ import { ConnectionBadge, QueueNotice, useConnectionStatus } from './connection-
 import { ConsultantOnly } from './consultant-only';
 import { PastCalls } from './past-calls';
 import { EmptyQueue, QueueFailure, QueueSkeleton } from './queue-placeholders';
-import { openCall, useAcceptCall } from './use-accept-call';
-import { useQueue, useRejoinAtLaunch, useRequestAlert, type Queue } from './use-queue';
+import { useQueue, useRejoinAtLaunch, type Queue } from './use-queue';
+import { useRequestAlerts } from './use-request-alerts';
 import { WaitingCalls } from './waiting-calls';
 import { Button, IconButton } from '../../ui/controls/button';
 import { CardLabel, HeroCard } from '../../ui/layout/card';
@@ -17,6 +17,7 @@ import { TabHeader } from '../../ui/layout/headers';
 import { Screen } from '../../ui/layout/screen';
 import { Text } from '../../ui/text';
 import { KeepAwake } from '../call/keep-awake';
+import { openCall } from '../call/open-call';
 
 function ActiveCallCard({ call }: { call: Call }): ReactNode {
   return (
@@ -33,17 +34,13 @@ function ActiveCallCard({ call }: { call: Call }): ReactNode {
 /** `isLive` is true while `queue` follows the server. */
 function LoadedQueue({ queue, isLive }: { queue: Queue; isLive: boolean }): ReactNode {
   const { activeCall, waitingCalls } = queue;
-  const acceptance = useAcceptCall();
-  useRequestAlert(activeCall === null);
+  const canAccept = isLive && activeCall === null;
+  useRequestAlerts(queue, canAccept);
   return (
     <>
       {activeCall !== null && <ActiveCallCard call={activeCall} />}
       {activeCall === null && waitingCalls.length === 0 && <EmptyQueue />}
-      <WaitingCalls
-        queue={queue}
-        acceptance={acceptance}
-        canAccept={isLive && activeCall === null}
-      />
+      <WaitingCalls queue={queue} canAccept={canAccept} />
       <PastCalls showsError={isLive} />
     </>
   );
@@ -69,7 +66,6 @@ function QueueContent(): ReactNode {
         </TabHeader>
       }
     >
-      {/* The end of a call turns the wake lock off, so it is taken anew on each focus. */}
       {isFocused && <KeepAwake />}
       <QueueNotice status={status} isStale={queue !== undefined && !isLive} />
       {queue !== undefined && <LoadedQueue queue={queue} isLive={isLive} />}

@@ -1,16 +1,15 @@
 import { getQueueEndpoint, type EndpointResponse } from '@baby-tracker/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
-import { AccessibilityInfo, Vibration } from 'react-native';
 
-import { openCall } from './use-accept-call';
 import { getDataOrThrow, type ApiError } from '../../api/api-client';
 import { useServices } from '../../services/services';
 import { useAccount } from '../account/use-account';
 import { getServerQueryKey } from '../account/use-server-query';
+import { openCall } from '../call/open-call';
+import { useCallAssignment } from '../call/use-call-assignment';
 
 const ERROR_REFETCH_INTERVAL_MS = 5000;
-const ALERT_VIBRATION_PATTERN_MS = [0, 400, 200, 400];
 
 export interface Queue extends EndpointResponse<typeof getQueueEndpoint> {
   /** The server's time minus the phone's. */
@@ -33,30 +32,17 @@ export function useQueue(): UseQueryResult<Queue, ApiError> {
   });
 }
 
-/** Reopens the call that was active at launch. A later one was accepted on purpose, on some phone. */
+/** Reopens this phone's call if it is still active at launch. */
 export function useRejoinAtLaunch(queue: Queue | undefined): void {
+  const { assignedCallId } = useCallAssignment();
   const hasLoadedRef = useRef(false);
   useEffect(() => {
     if (queue === undefined || hasLoadedRef.current) {
       return;
     }
     hasLoadedRef.current = true;
-    if (queue.activeCall !== null) {
+    if (queue.activeCall?.id === assignedCallId) {
       openCall(queue.activeCall.id);
     }
-  }, [queue]);
-}
-
-export function useRequestAlert(isEnabled: boolean): void {
-  const { socket } = useAccount();
-  useEffect(
-    () =>
-      socket.subscribe(({ type }) => {
-        if (isEnabled && type === 'call_requested') {
-          Vibration.vibrate(ALERT_VIBRATION_PATTERN_MS);
-          AccessibilityInfo.announceForAccessibility('A parent has joined the queue');
-        }
-      }),
-    [isEnabled, socket],
-  );
+  }, [assignedCallId, queue]);
 }

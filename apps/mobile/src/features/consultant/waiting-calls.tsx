@@ -9,7 +9,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 
-import type { CallAcceptance } from './use-accept-call';
+import { useAcceptCall } from './use-accept-call';
 import type { Queue } from './use-queue';
 import { useClockValue } from '../../services/use-clock';
 import { Button } from '../../ui/controls/button';
@@ -76,12 +76,11 @@ function WaitingCallRow({ call, clockOffsetMs, buttonProps }: WaitingCallProps):
 
 interface WaitingCallsProps {
   queue: Queue;
-  acceptance: CallAcceptance;
   canAccept: boolean;
 }
 
-export function WaitingCalls({ queue, acceptance, canAccept }: WaitingCallsProps): ReactNode {
-  const { pendingCallId, acceptCall } = acceptance;
+export function WaitingCalls({ queue, canAccept }: WaitingCallsProps): ReactNode {
+  const { pendingCallId, acceptCall } = useAcceptCall();
   const [nextCall, ...laterCalls] = queue.waitingCalls;
 
   function getCallProps(call: QueuedCall): WaitingCallProps {

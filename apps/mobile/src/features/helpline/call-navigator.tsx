@@ -9,6 +9,8 @@ import type { LocalValue } from '../../database/local-value';
 import { playSuccessHaptic } from '../../ui/haptics';
 import { useAccount } from '../account/use-account';
 import { KeepAwake } from '../call/keep-awake';
+import { openCall } from '../call/open-call';
+import { useCallAssignment } from '../call/use-call-assignment';
 
 /** A call that closed longer ago than this does not interrupt the parent. */
 const MAX_OUTCOME_AGE_MS = HOUR_MS;
@@ -41,7 +43,7 @@ function useOpenAcceptedCall({ id, status, startedAt }: Call): void {
     } else if (isInAccountGroup) {
       playSuccessHaptic();
       // Unlike a replacement, this keeps an open form and its edits below the call.
-      router.navigate({ pathname: '/call', params: { id } });
+      openCall(id);
     } else {
       router.back();
     }
@@ -79,14 +81,16 @@ function useShowOutcome(call: Call): void {
 }
 
 function LatestCallNavigator({ call }: { call: Call }): ReactNode {
+  const pathname = usePathname();
   useOpenAcceptedCall(call);
   useShowOutcome(call);
   // A locked phone loses its socket, so the screen stays awake while the queue is minimized too.
-  return call.status === 'waiting' && <KeepAwake />;
+  return call.status === 'waiting' && pathname !== '/call' && <KeepAwake />;
 }
 
-/** Takes the parent, from any screen, to the one that her latest request needs. */
+/** Takes the parent, from any screen, to the one that this phone's request needs. */
 export function CallNavigator(): ReactNode {
   const call = useHelpline().data?.latestCall;
-  return call && <LatestCallNavigator key={call.id} call={call} />;
+  const { assignedCallId } = useCallAssignment();
+  return call?.id === assignedCallId && <LatestCallNavigator key={call.id} call={call} />;
 }

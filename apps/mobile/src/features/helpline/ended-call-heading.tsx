@@ -1,7 +1,7 @@
 import {
   CALL_TOPIC_LABELS,
-  formatDuration,
-  getCallDurationSeconds,
+  formatCallDuration,
+  getCallTime,
   joinDetails,
   type Call,
 } from '@baby-tracker/domain';
@@ -18,10 +18,8 @@ import { useFormatter } from '../forms/use-formatter';
 export function EndedCallHeading({ call }: { call: Call }): ReactNode {
   const { formatRelativeTime } = useFormatter();
   const now = useCurrentMinute();
-  const { topic, consultantName, createdAt, startedAt } = call;
+  const { topic, consultantName } = call;
   const { icon, tone } = CALL_TOPIC_STYLES[topic];
-  const durationSeconds = getCallDurationSeconds(call);
-  const duration = durationSeconds === null ? 'not connected' : formatDuration(durationSeconds);
   return (
     <Row gap={12}>
       <IconBadge glyph={icon} tone={tone} />
@@ -29,7 +27,7 @@ export function EndedCallHeading({ call }: { call: Call }): ReactNode {
         <Text variant="label">{CALL_TOPIC_LABELS[topic]}</Text>
         {consultantName !== null && <Text variant="caption">With {consultantName}</Text>}
         <Text variant="caption" color="textMuted">
-          {joinDetails([formatRelativeTime(startedAt ?? createdAt, now), duration])}
+          {joinDetails([formatRelativeTime(getCallTime(call), now), formatCallDuration(call)])}
         </Text>
       </Column>
     </Row>

@@ -52,9 +52,7 @@ function OpenCallView({ call }: { call: Call }): ReactNode {
         illustration={<IconBadge glyph={Video} tone="pump" size={56} />}
         title={isWaiting ? 'Your request is in' : 'Your call has started'}
         message={
-          isWaiting
-            ? 'Keep the app open. We’ll start the call when a consultant is free.'
-            : undefined
+          isWaiting ? 'Keep the app open. Your call starts when a consultant is free.' : undefined
         }
       />
       <HelplineLinks />
@@ -68,7 +66,7 @@ export function HelplineScreen(): ReactNode {
   const latestCall = useHelpline().data?.latestCall;
   const [topic, setTopic] = useState<CallTopic>('latch_pain');
   const [hasSummary, setHasSummary] = useState(false);
-  const summary = useCallSummary() ?? null;
+  const summary = useCallSummary();
   const requester = useRequestCall(() => router.navigate('/waiting'));
   const paywall = usePaywall({
     onSubscribed: () => showToast({ message: 'You’re subscribed. Call whenever you need.' }),
@@ -80,11 +78,7 @@ export function HelplineScreen(): ReactNode {
     } else {
       router.navigate({
         pathname: '/paywall',
-        params: {
-          topic,
-          hasSummary: String(hasSummary),
-          productId: paywall.selectedOffer?.productId,
-        },
+        params: { topic, productId: paywall.selectedOffer?.productId },
       });
     }
   }
@@ -99,16 +93,17 @@ export function HelplineScreen(): ReactNode {
     <Screen footer={<StartCallButton requester={requester} onPress={startCall} />}>
       <HelplineHero isSubscribed={isActive} />
       <HelplineNotice />
-      {!isActive && (
-        <>
-          <PlanPicker paywall={paywall} />
-          <CheckoutControls paywall={paywall} isPrimary={false} />
-        </>
-      )}
       <Section title="What’s on your mind?">
         <TopicPicker value={topic} onChange={setTopic} />
       </Section>
-      <SummaryOption isOn={hasSummary} onChange={setHasSummary} />
+      {isActive ? (
+        <SummaryOption isOn={hasSummary} onChange={setHasSummary} />
+      ) : (
+        <Section title="Choose a plan">
+          <PlanPicker paywall={paywall} />
+          <CheckoutControls paywall={paywall} variant="plain" />
+        </Section>
+      )}
       <HelplineLinks />
     </Screen>
   );

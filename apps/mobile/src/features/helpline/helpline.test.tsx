@@ -1,4 +1,4 @@
-import { DAY_MS, rateCallEndpoint } from '@baby-tracker/domain';
+import { rateCallEndpoint } from '@baby-tracker/domain';
 import {
   ACTIVE_ENTITLEMENT,
   buildParentCall,
@@ -22,14 +22,21 @@ function renderSubscribed(appOptions) {
   return renderHelpline({ entitlement: ACTIVE_ENTITLEMENT }, appOptions);
 }
 
-function renderWithCall(overrides) {
-  return renderHelpline({ entitlement: ACTIVE_ENTITLEMENT, call: buildParentCall(overrides) });
+async function renderQueue(overrides = {}) {
+  const app = await renderSubscribed();
+  await pressButton('Start video call');
+  await app.updateCall(overrides);
+  return app;
 }
 
-async function renderQueue(overrides) {
-  const app = await renderWithCall(overrides);
-  await pressButton('Return to the queue');
+async function renderMinimizedQueue(overrides) {
+  const app = await renderQueue(overrides);
+  await pressButton('Minimize');
   return app;
+}
+
+function renderSecondPhone(overrides) {
+  return renderHelpline({ entitlement: ACTIVE_ENTITLEMENT, call: buildParentCall(overrides) });
 }
 
 function queryHangUpButton() {
@@ -51,10 +58,10 @@ describe('requesting a call', () => {
     expect(app.helpline.call.summary).toBeNull();
   });
 
-  test('a summary that is attached before the paywall is sent after the purchase', async () => {
+  test('a summary that is attached on the paywall is sent after the purchase', async () => {
     const app = await renderHelpline({}, { contents: [buildDiaper({ kind: 'both' })] });
-    await pressControl('switch', /^Attach a summary/);
     await pressButton('Start video call');
+    await pressControl('switch', /^Attach a summary/);
 
     await pressButton(/^Subscribe/);
 
@@ -136,7 +143,7 @@ describe('the queue', () => {
   });
 
   test('a request that expires while minimized offers a retry with its topic', async () => {
-    const app = await renderWithCall({ topic: 'pumping' });
+    const app = await renderMinimizedQueue({ topic: 'pumping' });
     await app.updateCall({ status: 'expired', endedAt: TEST_NOW });
 
     await pressButton('Try again');
@@ -145,7 +152,7 @@ describe('the queue', () => {
   });
 
   test('a failed join opens the queue with its message', async () => {
-    const app = await renderWithCall();
+    const app = await renderMinimizedQueue();
     await app.updateCall(ACCEPTED);
 
     await app.updateCall(JOIN_FAILED);
@@ -156,7 +163,7 @@ describe('the queue', () => {
 
 describe('an accepted call', () => {
   test('opens over a form, which is still there afterwards', async () => {
-    const app = await renderWithCall();
+    const app = await renderMinimizedQueue();
     await pressControl('tab', 'Today');
     await pressButton('Bottle');
     await app.updateCall(ACCEPTED);
@@ -168,7 +175,7 @@ describe('an accepted call', () => {
   });
 
   test.each(['Privacy', 'Delete account'])('opens from the %s screen', async (rowLabel) => {
-    const app = await renderWithCall();
+    const app = await renderMinimizedQueue();
     await pressControl('tab', 'Today');
     await pressButton('Settings');
     await pressButton(rowLabel);
@@ -179,7 +186,7 @@ describe('an accepted call', () => {
   });
 
   test('opens again after a restart', async () => {
-    const app = await renderWithCall();
+    const app = await renderMinimizedQueue();
     await app.updateCall(ACCEPTED);
 
     await app.relaunchApp();
@@ -232,11 +239,55 @@ describe('after a call', () => {
     expect(screen.getByRole('radio', { name: '4 stars' })).toBeChecked();
   });
 
-  test('the history shows the consultant’s note', async () => {
-    await renderWithCall({ ...ENDED, endedAt: TEST_NOW - DAY_MS, consultantNote: 'Chin first.' });
+  test('a care plan can be read offline after a restart', async () => {
+    const app = await renderHelpline({
+      call: buildParentCall({ ...ENDED, consultantNote: 'Chin first.' }),
+    });
+    await app.setAirplaneMode(true);
+    await app.relaunchApp();
+    await pressControl('tab', 'Helpline');
 
     await pressButton(/^Your calls/);
 
     expect(screen.getByText('Chin first.')).toBeOnTheScreen();
+  });
+});
+
+describe('a request from the account’s other phone', () => {
+  test('does not join when it is accepted', async () => {
+    const app = await renderSecondPhone();
+    const joinCall = jest.spyOn(app.services.callClient, 'join');
+
+    await app.updateCall(ACCEPTED);
+
+    expect(joinCall).not.toHaveBeenCalled();
+  });
+
+  test('closes the queue when it is accepted', async () => {
+    const app = await renderSecondPhone();
+    await pressButton('Return to the queue');
+
+    await app.updateCall(ACCEPTED);
+
+    expect(screen.getByRole('button', { name: /^Call on your other phone/ })).toBeOnTheScreen();
+  });
+
+  test('joins once the parent has chosen this phone', async () => {
+    const app = await renderSecondPhone();
+    const joinCall = jest.spyOn(app.services.callClient, 'join');
+    await pressButton('Return to the queue');
+    await pressButton(/^Take the call on this phone/);
+
+    await app.updateCall(ACCEPTED);
+
+    expect(joinCall).toHaveBeenCalledTimes(1);
+  });
+
+  test('asks for no rating', async () => {
+    const app = await renderSecondPhone(ACCEPTED);
+
+    await app.updateCall(ENDED);
+
+    expect(screen.queryByText('How was your call?')).toBeNull();
   });
 });

@@ -55,7 +55,11 @@ export function MissedCallView({ call }: { call: Call }): ReactNode {
       header={<HelplineHeader />}
       footer={
         <>
-          <StartCallButton label="Try again" requester={requester} onPress={retryCall} />
+          <StartCallButton
+            label={isActive ? 'Try again' : 'Renew and call'}
+            requester={requester}
+            onPress={retryCall}
+          />
           <Button label="Not now" variant="plain" onPress={closeScreen} />
         </>
       }

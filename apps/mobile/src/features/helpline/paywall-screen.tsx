@@ -1,15 +1,15 @@
 import { CALL_TOPICS } from '@baby-tracker/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Lock from 'lucide-react-native/icons/lock';
 import Video from 'lucide-react-native/icons/video';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import * as v from 'valibot';
 
 import { HelplineHeader } from './helpline-header';
 import { HelplineHero } from './helpline-hero';
 import { HelplineNotice } from './helpline-notice';
 import { StartCallButton } from './start-call-button';
+import { SummaryOption } from './summary-option';
 import { useCallSummary } from './use-call-summary';
 import { useRequestCall } from './use-request-call';
 import { Halo } from '../../ui/art/halo';
@@ -37,12 +37,6 @@ function Benefits(): ReactNode {
         title="Any hour, from your sofa"
         detail="Latch pain, low supply, pumping and more"
       />
-      <ListRow
-        icon={ClipboardList}
-        tone="pump"
-        title="No need to retell it all"
-        detail="Show your last three days, if you choose"
-      />
       <ListRow icon={Lock} tone="diaper" title="Private" detail="Calls are never recorded" />
     </ListGroup>
   );
@@ -50,14 +44,18 @@ function Benefits(): ReactNode {
 
 /** A purchase or a restore here goes on to request the call that the route's parameters describe. */
 export function PaywallScreen(): ReactNode {
-  const { topic, hasSummary, productId } = v.parse(paramsSchema, useLocalSearchParams());
+  const params = v.parse(paramsSchema, useLocalSearchParams());
   const { isActive } = useEntitlement();
-  const summary = useCallSummary() ?? null;
+  const [hasSummary, setHasSummary] = useState(params.hasSummary === 'true');
+  const summary = useCallSummary();
   const requester = useRequestCall(() => router.replace('/waiting'));
-  const paywall = usePaywall({ initialProductId: productId, onSubscribed: () => void startCall() });
+  const paywall = usePaywall({
+    initialProductId: params.productId,
+    onSubscribed: () => void startCall(),
+  });
 
   function startCall(): Promise<void> {
-    return requester.requestCall({ topic, summary: hasSummary === 'true' ? summary : null });
+    return requester.requestCall({ topic: params.topic, summary: hasSummary ? summary : null });
   }
 
   if (isActive) {
@@ -80,11 +78,15 @@ export function PaywallScreen(): ReactNode {
     );
   }
   return (
-    <Screen header={<HelplineHeader />} footer={<CheckoutControls paywall={paywall} isPrimary />}>
+    <Screen
+      header={<HelplineHeader />}
+      footer={<CheckoutControls paywall={paywall} variant="filled" />}
+    >
       <HelplineHero isSubscribed={false} />
       <HelplineNotice />
       <PlanPicker paywall={paywall} />
       <Benefits />
+      <SummaryOption isOn={hasSummary} onChange={setHasSummary} />
     </Screen>
   );
 }

@@ -12,10 +12,10 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
 
+import { DeviceStatusRow } from './device-status-row';
 import { HelplineHeader } from './helpline-header';
 import { QueuePosition } from './queue-position';
 import { useHelpline, useSetLatestCall } from './use-helpline';
-import { useMediaCheck } from './use-media-check';
 import { useQueueStatus } from './use-queue-status';
 import { Button } from '../../ui/controls/button';
 import { Notice } from '../../ui/feedback/notice';
@@ -27,6 +27,7 @@ import { Text } from '../../ui/text';
 import { useAccount } from '../account/use-account';
 import { useServerMutation } from '../account/use-server-query';
 import { useArticleLibrary } from '../articles/use-article-library';
+import { useMediaCheck } from '../call/use-media-check';
 import { Stopwatch } from '../timers/stopwatch';
 
 const ARTICLE_IDS: Record<CallTopic, string> = {
@@ -108,21 +109,21 @@ function QueueProgress({ call }: { call: Call }): ReactNode {
 }
 
 export function QueueView({ call }: { call: Call }): ReactNode {
-  const leaving = useServerMutation(leaveCallEndpoint, useSetLatestCall());
+  const leaveMutation = useServerMutation(leaveCallEndpoint, useSetLatestCall());
   return (
     <Screen
       header={<HelplineHeader closeAction="minimize" />}
       footer={
         <>
-          {leaving.error && <Notice tone="danger" message={leaving.error.message} />}
+          {leaveMutation.error && <Notice tone="danger" message={leaveMutation.error.message} />}
           <Text variant="caption" color="textMuted" align="center">
             If your baby is hard to wake or is struggling to breathe, call emergency services now.
           </Text>
           <Button
             label="Leave the queue"
             variant="tinted"
-            isLoading={leaving.isPending}
-            onPress={() => leaving.mutate({ callId: call.id })}
+            isLoading={leaveMutation.isPending}
+            onPress={() => leaveMutation.mutate({ callId: call.id })}
           />
         </>
       }
@@ -130,14 +131,7 @@ export function QueueView({ call }: { call: Call }): ReactNode {
       {call.statusReason === 'join_failed' && <JoinFailureNotice isVoiceOnly={call.isVoiceOnly} />}
       <QueueProgress call={call} />
       <ListGroup>
-        <ListRow
-          icon={Check}
-          tone="diaper"
-          title={call.isVoiceOnly ? 'Microphone ready' : 'Camera and microphone ready'}
-          detail={
-            call.isVoiceOnly ? 'This call is voice only' : 'Your video is off until the call starts'
-          }
-        />
+        <DeviceStatusRow call={call} />
         <SuggestedArticleRow topic={call.topic} />
       </ListGroup>
     </Screen>

@@ -5,25 +5,13 @@ import type { ReactNode } from 'react';
 import { useCallSummary } from './use-call-summary';
 import { Button } from '../../ui/controls/button';
 import { Notice } from '../../ui/feedback/notice';
-import { Card } from '../../ui/layout/card';
 import { Sheet } from '../../ui/layout/sheet';
-import { Column } from '../../ui/layout/stacks';
 import { useCloseScreen } from '../../ui/layout/use-close-screen';
-import { Text } from '../../ui/text';
-
-function SummaryParagraph({ paragraph }: { paragraph: string }): ReactNode {
-  const [heading, ...lines] = paragraph.split('\n');
-  return (
-    <Column gap={4}>
-      <Text variant="label">{heading}</Text>
-      {lines.length > 0 && <Text color="textMuted">{lines.join('\n')}</Text>}
-    </Column>
-  );
-}
+import { SummaryCard } from '../call/summary-card';
 
 export function SummarySheet(): ReactNode {
   const closeScreen = useCloseScreen();
-  const paragraphs = useCallSummary()?.split('\n\n');
+  const summary = useCallSummary();
   return (
     <Sheet
       title="3-day summary"
@@ -36,11 +24,7 @@ export function SummarySheet(): ReactNode {
         tone="diaper"
         message="If you attach this, only the consultant who takes your call can read it. The rest of your log stays private."
       />
-      <Card gap={16}>
-        {paragraphs?.map((paragraph) => (
-          <SummaryParagraph key={paragraph} paragraph={paragraph} />
-        ))}
-      </Card>
+      {summary !== null && <SummaryCard summary={summary} />}
     </Sheet>
   );
 }

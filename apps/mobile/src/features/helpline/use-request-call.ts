@@ -3,10 +3,11 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
 
 import { useSetLatestCall } from './use-helpline';
-import { useMediaCheck } from './use-media-check';
 import { getDataOrThrow } from '../../api/api-client';
 import { playTapHaptic } from '../../ui/haptics';
 import { useAccount } from '../account/use-account';
+import { useCallAssignment } from '../call/use-call-assignment';
+import { useMediaCheck } from '../call/use-media-check';
 import { ENTITLEMENT_QUERY_KEY } from '../subscription/use-entitlement';
 
 type CallDraft = Pick<Call, 'topic' | 'summary'>;
@@ -21,25 +22,28 @@ export interface CallRequester {
 /** `onQueued` does not run if another screen, such as the accepted call, has opened meanwhile. */
 export function useRequestCall(onQueued?: () => void): CallRequester {
   const { api } = useAccount();
+  const { assignCall } = useCallAssignment();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const checkMedia = useMediaCheck();
   const setLatestCall = useSetLatestCall();
 
   async function joinQueue({ topic, summary }: CallDraft): Promise<void> {
-    const callMode = await checkMedia();
-    if (callMode === null) {
+    const access = await checkMedia({ isVoiceOnly: false });
+    if (access === null) {
       return;
     }
     const result = await api.sendRequest(requestCallEndpoint, {
       topic,
       summary,
-      isVoiceOnly: callMode === 'voice',
+      isVoiceOnly: !access.hasCamera,
     });
     if (result.status === 'refused' && result.code === 'entitlement_required') {
       void queryClient.invalidateQueries({ queryKey: ENTITLEMENT_QUERY_KEY });
     }
-    await setLatestCall(getDataOrThrow(result));
+    const call = getDataOrThrow(result);
+    await assignCall(call.id);
+    await setLatestCall(call);
     playTapHaptic();
     if (navigation.isFocused()) {
       onQueued?.();

@@ -8,17 +8,20 @@ import { QueueView } from './queue-view';
 import { useHelpline } from './use-helpline';
 import { Screen } from '../../ui/layout/screen';
 import { useCloseScreen } from '../../ui/layout/use-close-screen';
+import { useCallAssignment } from '../call/use-call-assignment';
 
 export function WaitingScreen(): ReactNode {
   const { data, isFetched } = useHelpline();
+  const { assignedCallId } = useCallAssignment();
   const isFocused = useIsFocused();
   const closeScreen = useCloseScreen();
   const call = data?.latestCall ?? null;
   const phase = getCallPhase(call);
-  const isFinished = isFetched && (phase === 'none' || phase === 'completed');
+  const isActiveElsewhere = phase === 'active' && call?.id !== assignedCallId;
+  const isFinished = isFetched && (phase === 'none' || phase === 'completed' || isActiveElsewhere);
 
-  // An acceptance alone does not trigger this, because `CallNavigator` then opens the call over
-  // this screen. The focus that returns when the Call screen closes does.
+  // `CallNavigator` opens this phone's accepted call over this screen, which closes only once it
+  // has the focus again.
   const closeIfObsolete = useEffectEvent(() => {
     if (isFinished || phase === 'active') {
       closeScreen();

@@ -1,10 +1,12 @@
 import type { Call } from '@baby-tracker/domain';
 import { router } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { CACHED_CALL_HISTORY } from './call-history-cache';
 import { EndedCallHeading } from './ended-call-heading';
 import { RatingStars } from './rating-stars';
 import { Halo } from '../../ui/art/halo';
@@ -21,6 +23,7 @@ import { Column, Row } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme/theme';
 import { RADIUS, SCREEN_PADDING } from '../../ui/theme/tokens';
+import { useLocalValue } from '../account/use-local-value';
 import { useCallHistory } from '../call/use-call-history';
 
 const SKELETON_HEIGHT = 200;
@@ -101,12 +104,23 @@ function HistoryPlaceholder({
 
 export function YourCallsScreen(): ReactNode {
   const history = useCallHistory();
-  const { data: calls = [], error, hasNextPage, isFetchingNextPage, fetchNextPage } = history;
+  const [cachedCalls] = useLocalValue(CACHED_CALL_HISTORY);
+  const { isError, hasNextPage, isFetchingNextPage, fetchNextPage } = history;
+  const calls = history.data ?? cachedCalls;
   return (
     <Screen
       isScrollable={false}
       header={<StackHeader title="Your calls" tone="diaper" />}
-      footer={calls.length > 0 && error && <Notice tone="danger" message={error.message} />}
+      footer={
+        calls.length > 0 &&
+        isError && (
+          <Notice
+            icon={CloudOff}
+            message="Showing the calls saved on this phone."
+            action={{ label: 'Refresh', onPress: history.refetch }}
+          />
+        )
+      }
     >
       <FlatList
         tabIndex={0}

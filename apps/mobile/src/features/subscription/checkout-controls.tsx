@@ -44,27 +44,26 @@ function describeResult(result: CheckoutResult): { tone: Tone; message: string }
 /** The purchase button with its result, the renewal terms, and the links that the stores require. */
 export function CheckoutControls({
   paywall,
-  isPrimary,
+  variant,
 }: {
   paywall: Paywall;
-  isPrimary: boolean;
+  /** "plain" is for a screen that has another main button. */
+  variant: 'filled' | 'plain';
 }): ReactNode {
   const { selectedOffer, runAction, runningAction, result } = paywall;
   const { isExpired } = useAccount();
   const canVerify = useIsOnline() && !isExpired;
-  // Google Play would bill a second plan beside the one that is already being paid for.
-  const hasOpenPayment = result?.status === 'pending' || result?.status === 'unconfirmed';
-  const canPurchase = selectedOffer !== undefined && canVerify && !hasOpenPayment;
+  const canPurchase = selectedOffer !== undefined && canVerify;
   const notice = result && describeResult(result);
   // Notice announces only errors.
   useAnnouncement(notice?.tone === 'danger' ? undefined : notice?.message);
   return (
-    <Column gap={8}>
+    <Column gap={variant === 'filled' ? 8 : 0}>
       {notice && <Notice {...notice} />}
       <Button
         label={selectedOffer ? `Subscribe for ${selectedOffer.billingTerms}` : 'Subscribe'}
-        variant={isPrimary ? 'filled' : 'tinted'}
-        tone={isPrimary ? 'neutral' : 'pump'}
+        variant={variant}
+        tone={variant === 'filled' ? 'neutral' : 'pump'}
         isLoading={runningAction === 'purchase'}
         isDisabled={!canPurchase || runningAction === 'restore'}
         onPress={() =>

@@ -10,7 +10,7 @@ import type { ApiClient } from '../../api/api-client';
 import type { BillingClient } from '../../services/billing-client';
 import type { ApiFailure } from '../../services/network';
 
-/** "unconfirmed" means that the store took the payment and the server could not be reached. */
+/** "unconfirmed" means that the store took the payment and the server could not verify it yet. */
 export type CheckoutResult =
   | {
       status:
@@ -35,7 +35,7 @@ export interface Checkout {
   purchasePlan: (productId: string) => Promise<CheckoutResult>;
   restorePurchases: () => Promise<CheckoutResult>;
   verifyPurchase: (purchase: Purchase) => Promise<CheckoutResult>;
-  verifyUnfinishedPurchases: () => Promise<void>;
+  verifyUnfinishedPurchases: () => Promise<CheckoutResult[]>;
 }
 
 function getFailureResult(failure: ApiFailure): CheckoutResult {
@@ -54,7 +54,8 @@ export function createCheckout({
   async function verifyPurchase(purchase: Purchase): Promise<CheckoutResult> {
     const result = await api.sendRequest(purchaseSubscriptionEndpoint, purchase);
     if (result.status !== 'ok') {
-      return result.status === 'unreachable' ? { status: 'unconfirmed' } : getFailureResult(result);
+      const isTransient = result.status === 'unreachable' || result.code === 'store_unavailable';
+      return isTransient ? { status: 'unconfirmed' } : getFailureResult(result);
     }
     // After a failure here, the next `verifyUnfinishedPurchases` finishes the purchase.
     await billingClient.finishPurchase(purchase).catch(() => undefined);
@@ -62,11 +63,13 @@ export function createCheckout({
     return { status: 'subscribed' };
   }
 
-  async function verifyUnfinishedPurchases(): Promise<void> {
+  async function verifyUnfinishedPurchases(): Promise<CheckoutResult[]> {
     const purchases = await billingClient.listUnfinishedPurchases().catch(() => []);
+    const results: CheckoutResult[] = [];
     for (const purchase of purchases) {
-      await verifyPurchase(purchase);
+      results.push(await verifyPurchase(purchase));
     }
+    return results;
   }
 
   async function restorePurchases(): Promise<CheckoutResult> {
@@ -88,7 +91,20 @@ export function createCheckout({
     return { status: 'subscribed' };
   }
 
+  /** Returns undefined unless the store holds a payment that is, or may become, a subscription. */
+  async function checkOpenPayment(): Promise<CheckoutResult | undefined> {
+    if (await billingClient.hasPendingPurchase().catch(() => false)) {
+      return { status: 'pending' };
+    }
+    return (await verifyUnfinishedPurchases()).find(({ status }) => status !== 'refused');
+  }
+
   async function purchasePlan(productId: string): Promise<CheckoutResult> {
+    // Google Play would bill a second plan beside the one that is already being paid for.
+    const openPaymentResult = await checkOpenPayment();
+    if (openPaymentResult !== undefined) {
+      return openPaymentResult;
+    }
     const outcome = await billingClient.requestPurchase(productId, accountId);
     switch (outcome.status) {
       case 'purchased':
