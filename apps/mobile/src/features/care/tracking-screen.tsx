@@ -54,7 +54,8 @@ export function TrackingScreen(): ReactNode {
   return (
     <Screen header={<StackHeader title="What you track" />}>
       <Text color="textMuted">
-        Switch off what you don’t use on this phone. Everything you’ve logged stays in History.
+        Switch off what you don’t use on this phone. Its reminders stop too. Everything you’ve
+        logged stays in History.
       </Text>
       <TypeSwitches title="On Today" types={QUICK_TYPES} />
       <TypeSwitches title="Under More" types={MORE_TYPES} />
