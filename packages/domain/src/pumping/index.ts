@@ -14,5 +14,5 @@ export {
   type PumpConnectionState,
   type PumpState,
 } from './pump-state';
-export type { PumpContext, PumpTransition } from './session-transitions';
+export type { PumpTransition } from './session-transitions';
 export * from './standard-frame-decoder';

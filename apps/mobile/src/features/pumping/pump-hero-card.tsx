@@ -14,6 +14,7 @@ import { Touchable } from '../../ui/controls/touchable';
 import { CardLabel, HeroCard } from '../../ui/layout/card';
 import { Row } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
+import { useIsCompact } from '../../ui/theme/theme';
 import { openEntryForm } from '../entries/entry-kinds';
 import { useTrackedTypes } from '../entries/use-tracked-types';
 import { useFormatter } from '../forms/use-formatter';
@@ -59,12 +60,13 @@ function LastSessionSummary({ session }: { session: PumpSession }): ReactNode {
 }
 
 function IdleSummary({ lastSession }: { lastSession: PumpSession | null }): ReactNode {
+  const isCompact = useIsCompact();
   return lastSession ? (
     <LastSessionSummary session={lastSession} />
   ) : (
     <>
       <CardLabel icon={PumpIcon} tone="pump" label="First pump" />
-      <Text variant="display">Ready to pump</Text>
+      <Text variant={isCompact ? 'title' : 'display'}>Ready to pump</Text>
     </>
   );
 }

@@ -28,8 +28,8 @@ const LABELS = {
   },
   reconnecting: {
     icon: BluetoothSearching,
-    title: 'Reconnecting to your pump',
-    hint: 'Keep your phone nearby, with Bluetooth on.',
+    title: 'Reconnecting',
+    hint: 'Keep your phone near your pump, with Bluetooth on.',
   },
   untracked: {
     icon: BluetoothOff,

@@ -95,7 +95,7 @@ export function RemindersScreen(): ReactNode {
             <ExactAlarmRow />
             <Notice
               icon={Users}
-              message="Reminders are for this phone only. An entry from another phone moves them once this phone has synced, which it does while the app is open and online."
+              message="Reminders are for this phone only. Entries from another phone move them when this app is open and online."
             />
           </Section>
         </>

@@ -66,7 +66,7 @@ export function BarTrendCard({ period, series, secondarySeries }: BarTrendCardPr
     <TrendCard
       {...cardProps}
       headline={<TrendHeadline series={series} />}
-      caption={secondaryAverage && `${secondaryAverage} a day`}
+      caption={isWeek(period) && secondaryAverage ? `${secondaryAverage} a day` : undefined}
       days={series.days}
       describeDay={describeDay}
     >

@@ -35,7 +35,7 @@ function DailyFigures<Day>({ days, describeDay }: DailyFiguresProps<Day>): React
 
 interface TrendCardProps<Day> extends DailyFiguresProps<Day>, MetricStyle {
   /** Shown beside `label`. */
-  caption?: string | null;
+  caption?: string;
   headline: ReactNode;
   /** The chart and its legend. */
   children: ReactNode;
@@ -57,7 +57,7 @@ export function TrendCard<Day>({
       <Row>
         <Row wraps flex={1} style={styles.title}>
           <CardLabel icon={icon} tone={tone} label={label} />
-          {Boolean(caption) && (
+          {caption !== undefined && (
             <Text variant="caption" color="textMuted">
               {caption}
             </Text>
