@@ -1,5 +1,10 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@baby-tracker/domain';
-import { pressButton, pressControl, renderApp } from '@baby-tracker/test/screens/render-app';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '@baby-tracker/test/screens/render-app';
 import { buildDiaper, TEST_NOW } from '@baby-tracker/test/support/build-entries';
 import { screen } from '@testing-library/react-native';
 
@@ -65,6 +70,26 @@ test('Undo removes a diaper even after a correction', async () => {
   await pressButton('Undo');
 
   expect(server.listRecords('diaper')).toEqual([]);
+});
+
+test('the sheet closes 5 minutes after a save, so the next tap cannot correct the old diaper', async () => {
+  const app = await renderApp();
+  await logWetDiaper();
+
+  await app.advanceClock(5 * MINUTE_MS);
+
+  expect(screen.queryByRole('radio', { name: 'Wet' })).toBeNull();
+});
+
+test('the sheet stays open with an unsaved note', async () => {
+  const app = await renderApp();
+  await logWetDiaper();
+  await pressButton('Add a color or note');
+  await fillField('Add a note', 'Slight rash');
+
+  await app.advanceClock(HOUR_MS);
+
+  expect(screen.getByLabelText('Add a note')).toHaveDisplayValue('Slight rash');
 });
 
 test('the count on Today returns to 0 at midnight', async () => {

@@ -18,6 +18,8 @@ import * as v from 'valibot';
 import { KindButtons } from './kind-buttons';
 import { StickerBoard } from './sticker-board';
 import { StoolColorField } from './stool-color-field';
+import { useCloseWhenIdle } from './use-close-when-idle';
+import { useServices } from '../../services/services';
 import { useCurrentMinute, useRegionSettings } from '../../services/use-clock';
 import { Button } from '../../ui/controls/button';
 import { Chip } from '../../ui/controls/chip';
@@ -47,6 +49,7 @@ function DiaperForm({
   entry: Entry<'diaper'> | null;
   onRestart: () => void;
 }): ReactNode {
+  const { clock } = useServices();
   const { saveChanges } = useWrites();
   const editor = useEntryEditor({ type: 'diaper', entry });
   const isCompact = useIsCompact();
@@ -57,6 +60,7 @@ function DiaperForm({
     defaultValues: { color: entry?.payload.color ?? null, note: entry?.payload.note ?? '' },
   });
   const [savedKind, setSavedKind] = useState(entry?.payload.kind);
+  const [savedAt, setSavedAt] = useState<number | null>(null);
   const [status, setStatus] = useState<string>();
   const [firstUndoChanges, setFirstUndoChanges] = useState<RecordChange[] | null>(null);
   const [showsDetails, setShowsDetails] = useState(entry !== null);
@@ -65,6 +69,8 @@ function DiaperForm({
   const closeScreen = useCloseScreen();
   const closeAfterSave = useDiscardGuard(isDirty);
   useAnnouncement(status ?? (firstUndoChanges ? 'Diaper saved' : undefined));
+  // In a sheet left open until the next change, a tap would correct this diaper instead of adding one.
+  useCloseWhenIdle(isDirty ? null : savedAt);
 
   function saveDiaper(kind: DiaperKind, onSaved?: () => void): Promise<void> {
     return form.handleSubmit(async (details) => {
@@ -76,6 +82,7 @@ function DiaperForm({
       form.reset(details);
       setFirstUndoChanges((changes) => changes ?? undoChanges);
       setSavedKind(kind);
+      setSavedAt(clock.getNow());
       setIsChoosingTime(false);
       if (savedKind !== undefined && savedKind !== kind) {
         setStatus(`Changed to ${DIAPER_KIND_LABELS[kind]}`);
