@@ -1,3 +1,5 @@
+import { DAY_MS } from '@baby-tracker/domain';
+
 import { captureScreen } from './capture-screen';
 import { createParent, requestCode, signIn } from '../e2e/support/accounts';
 import { test } from '../e2e/support/fixtures';
@@ -60,9 +62,9 @@ test('unknown route and crash', async ({ server, openPhone }) => {
 
   await phone.tapButton('Back to the app');
   await phone.getText('Either side').waitFor();
-  await phone.getText(/^No entries yet/).waitFor();
   await phone.setDevState('phone', { diskFault: 'unreadable' });
-  await phone.tapButton('Bottle');
+  // A new day makes Today read the database again.
+  await phone.advanceClock(DAY_MS);
   await phone.getText('Something went wrong').waitFor();
   await captureScreen(phone, 'crash', 'default');
 

@@ -18,14 +18,14 @@ import { useIsCompact } from '../../ui/theme/theme';
 import { useSession } from '../session/session-store';
 import { LegalLinks } from '../subscription/text-links';
 
-const ILLUSTRATION_HEIGHT_SHARE = { regular: 0.36, compact: 0.28 };
+const ILLUSTRATION_HEIGHT_RATIOS = { regular: 0.36, compact: 0.28 };
 
 export function WelcomeScreen(): ReactNode {
   const { authClient } = useServices();
   const expiredSession = useSession();
   const isCompact = useIsCompact();
   const illustrationSize =
-    useWindowDimensions().height * ILLUSTRATION_HEIGHT_SHARE[isCompact ? 'compact' : 'regular'];
+    useWindowDimensions().height * ILLUSTRATION_HEIGHT_RATIOS[isCompact ? 'compact' : 'regular'];
   const form = useForm({
     resolver: valibotResolver(requestCodeEndpoint.request),
     defaultValues: { email: expiredSession?.profile.email ?? '' },

@@ -47,14 +47,24 @@ test('signing out with everything synced removes the database', async () => {
   expect(listDatabaseFiles(app)).toEqual([]);
 });
 
-test('signing out with an unsynced entry names the count and keeps the database', async () => {
+async function startSignOutWithUnsyncedEntry() {
   const app = await renderApp();
   await app.setAirplaneMode(true);
   await logBottle();
   await pressButton('Settings');
-
   await pressButton(/^Sign out/);
+  return app;
+}
+
+test('the sign-out confirmation names the number of unsynced changes', async () => {
+  await startSignOutWithUnsyncedEntry();
+
   expect(screen.getByText('1 change isn’t backed up')).toBeOnTheScreen();
+});
+
+test('signing out with an unsynced entry keeps the database', async () => {
+  const app = await startSignOutWithUnsyncedEntry();
+
   await pressButton('Sign out anyway');
 
   expect(listDatabaseFiles(app)).toHaveLength(1);
