@@ -22,6 +22,8 @@ export default {
     'packages/*': { entry: ['src/**/*.test.ts'], includeEntryExports: true },
     dev: {
       entry: ['**/*.test.{ts,tsx}'],
+      // Metro resolves these by platform, so no import names them.
+      ignore: ['**/*.native.ts'],
       includeEntryExports: true,
       // Skia supplies its own version of CanvasKit, and the native project belongs to apps/mobile.
       ignoreDependencies: ['canvaskit-wasm', 'expo-system-ui'],
