@@ -46,7 +46,7 @@ function loadRootComponent() {
   const requirePrototype = Object.getPrototypeOf(require);
   requirePrototype.context = (path: string) => getMockContext(join('apps/mobile/src', path));
   try {
-    jest.requireActual('@baby-tracker/mobile');
+    jest.requireActual('../index');
   } finally {
     delete requirePrototype.context;
   }
