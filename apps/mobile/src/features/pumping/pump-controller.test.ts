@@ -8,6 +8,7 @@ import {
   getEntryDurationSeconds,
   getPumpConnectionState,
   HOUR_MS,
+  INITIAL_PUMP_STATE,
   MINUTE_MS,
   SECOND_MS,
   standardPumpFrameDecoder,
@@ -19,6 +20,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
 
 import { createPumpController } from './pump-controller';
+import { readPumpState, writePumpState } from './pump-state-storage';
 import { AccountStore } from '../../database/account-store';
 import { selectRecords } from '../../database/record-rows';
 
@@ -125,6 +127,22 @@ test('a repeated "on" of a finished session is ignored after a relaunch', async 
   );
 
   await controller.dispatchEvent({ type: 'frame_received', frame: onFrame });
+
+  expect(await listDurationSeconds()).toEqual([300]);
+});
+
+test('pairing again without the stored state continues the running record', async () => {
+  const { pump, services, store, stopController, listDurationSeconds } =
+    await createRunningFixture();
+  stopController();
+  await store.runTransaction((writer) =>
+    writePumpState(writer, INITIAL_PUMP_STATE, readPumpState(store)),
+  );
+  const controller = createPumpController(store, services);
+  controller.startController();
+
+  await controller.pairPump(SIMULATED_PUMP);
+  pump.switchOff();
 
   expect(await listDurationSeconds()).toEqual([300]);
 });
