@@ -30,18 +30,7 @@ test('acceptance 10: both phones join an accepted call, and hanging up asks for 
   await expect(consultant.getByRole('textbox', 'Care plan')).toBeVisible();
   const { body } = await server.sendRequest(account, getHelplineEndpoint);
   expect(body.latestCall.status).toBe('ended');
-});
-
-test('hanging up releases the camera and microphone on both phones', async ({
-  server,
-  openPhone,
-}) => {
-  const { parent, consultant } = await startCall({ server, openPhone });
-  expect(await countLiveTracks(consultant)).toBe(2);
-
-  await consultant.tapButton('Hang up');
-
-  await expect.poll(() => Promise.all([parent, consultant].map(countLiveTracks))).toEqual([0, 0]);
+  expect(await Promise.all([parent, consultant].map(countLiveTracks))).toEqual([0, 0]);
 });
 
 test('a call connects across two server instances, and resumes after one restarts', async ({

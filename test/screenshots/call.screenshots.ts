@@ -22,7 +22,7 @@ test('video call', async ({ server, openPhone }) => {
   await Promise.all([parent, consultant].map((phone) => phone.advanceClock(elapsedMs)));
   await captureScreen(parent, 'call', 'video');
 
-  await parent.page.goBack();
+  await parent.callDevControl('backButton', 'pressButton');
   await parent.getText('End the call?').waitFor();
   await captureScreen(parent, 'call', 'confirm-end');
   await parent.tapButton('Keep talking');

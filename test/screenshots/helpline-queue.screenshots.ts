@@ -93,10 +93,10 @@ test('a subscription that ends in the queue', async ({ server, openPhone }) => {
   const callId = await requestCall(server, account);
   const phone = await openPhone({ account });
   await phone.tapButton(/^Helpline · 1st in line/);
-  await phone.getButton(/^Take the call on this phone/).waitFor();
+  await phone.getButton(/^Use this phone/).waitFor();
   await captureScreen(phone, 'waiting', 'other-phone');
 
-  await phone.tapButton(/^Take the call on this phone/);
+  await phone.tapButton(/^Use this phone/);
   await phone.getText('Camera and microphone ready').waitFor();
   server.clock.advanceBy(5 * MINUTE_MS);
   await server.sendRequest(await createConsultant(server), acceptCallEndpoint, { callId });

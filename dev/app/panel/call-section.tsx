@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { PanelButton, PanelSection } from './panel-controls';
+import { backButton } from '../call/back-button';
 import { callConditions } from '../call/call-conditions';
 
 export function CallSection(): ReactNode {
@@ -26,6 +27,7 @@ export function CallSection(): ReactNode {
         isOn={usesFakeClient}
         onPress={() => callConditions.setState({ usesFakeClient: !usesFakeClient })}
       />
+      <PanelButton label="Android back" onPress={backButton.pressButton} />
     </PanelSection>
   );
 }

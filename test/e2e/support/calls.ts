@@ -38,7 +38,7 @@ export async function requestCall(server: TestServer, account: TestAccount, requ
 /** Makes `phone` the one that joins the account's waiting request. */
 export async function assignRequest(phone: Phone) {
   await phone.tapButton(/^Helpline · 1st in line/);
-  await phone.tapButton(/^Take the call on this phone/);
+  await phone.tapButton(/^Use this phone/);
   await phone.getText(/microphone ready$/i).waitFor();
 }
 

@@ -82,8 +82,8 @@ function CallContent({ callId }: { callId: string }): ReactNode {
     return (
       <CallStatusScreen
         icon={Smartphone}
-        title="This call is on your other phone"
-        message="Your camera and microphone are off here."
+        title="Call on your other phone"
+        message="This phone’s camera and microphone are off."
       >
         <Button label="Continue here" onPress={() => setAssignment(true)} />
         <Button label="Close" variant="tinted" onPress={closeScreen} />

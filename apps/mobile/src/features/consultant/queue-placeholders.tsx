@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 
 import { Halo } from '../../ui/art/halo';
 import { Sticker } from '../../ui/art/sticker';
-import { Button } from '../../ui/controls/button';
-import type { PressHandler } from '../../ui/controls/touchable';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Skeleton } from '../../ui/feedback/skeleton';
 import { Column } from '../../ui/layout/stacks';
@@ -29,27 +27,5 @@ export function EmptyQueue(): ReactNode {
       title="No one is waiting"
       message="Keep this screen open. Your phone vibrates when a parent needs you."
     />
-  );
-}
-
-export function QueueFailure({
-  message,
-  onRetry,
-}: {
-  message: string;
-  onRetry: PressHandler;
-}): ReactNode {
-  return (
-    <EmptyState
-      illustration={
-        <Halo tone="sleep">
-          <Sticker name="cloud" size={104} />
-        </Halo>
-      }
-      title="We can’t load the queue"
-      message={message}
-    >
-      <Button label="Try again" onPress={onRetry} />
-    </EmptyState>
   );
 }

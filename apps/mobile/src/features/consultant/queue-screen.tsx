@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { ConnectionBadge, QueueNotice, useConnectionStatus } from './connection-status';
 import { ConsultantOnly } from './consultant-only';
 import { PastCalls } from './past-calls';
-import { EmptyQueue, QueueFailure, QueueSkeleton } from './queue-placeholders';
+import { EmptyQueue, QueueSkeleton } from './queue-placeholders';
 import { useQueue, useRejoinAtLaunch, type Queue } from './use-queue';
 import { useRequestAlerts } from './use-request-alerts';
 import { WaitingCalls } from './waiting-calls';
@@ -17,6 +17,7 @@ import { TabHeader } from '../../ui/layout/headers';
 import { Screen } from '../../ui/layout/screen';
 import { Text } from '../../ui/text';
 import { KeepAwake } from '../call/keep-awake';
+import { LoadFailure } from '../call/load-failure';
 import { openCall } from '../call/open-call';
 
 function ActiveCallCard({ call }: { call: Call }): ReactNode {
@@ -73,7 +74,11 @@ function QueueContent(): ReactNode {
         (error === null ? (
           <QueueSkeleton />
         ) : (
-          <QueueFailure message={error.message} onRetry={refetch} />
+          <LoadFailure
+            title="We couldn’t load the queue"
+            message={error.message}
+            onRetry={refetch}
+          />
         ))}
     </Screen>
   );

@@ -23,8 +23,8 @@ export function DeviceStatusRow({ call }: { call: Call }): ReactNode {
       <ListRow
         icon={Smartphone}
         tone="bottle"
-        title="Take the call on this phone"
-        detail="Until you do, its camera stays off"
+        title="Use this phone"
+        detail="Take the call here instead"
         onPress={assignToThisPhone}
       />
     );

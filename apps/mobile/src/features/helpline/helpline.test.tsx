@@ -276,7 +276,7 @@ describe('a request from the account’s other phone', () => {
     const app = await renderSecondPhone();
     const joinCall = jest.spyOn(app.services.callClient, 'join');
     await pressButton('Return to the queue');
-    await pressButton(/^Take the call on this phone/);
+    await pressButton(/^Use this phone/);
 
     await app.updateCall(ACCEPTED);
 

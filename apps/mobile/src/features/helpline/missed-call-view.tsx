@@ -6,6 +6,7 @@ import { HelplineHeader } from './helpline-header';
 import { HelplineNotice } from './helpline-notice';
 import { StartCallButton } from './start-call-button';
 import { useRequestCall } from './use-request-call';
+import { useIsOnline } from '../../services/use-is-online';
 import { Halo } from '../../ui/art/halo';
 import { Sticker } from '../../ui/art/sticker';
 import { Button } from '../../ui/controls/button';
@@ -36,6 +37,7 @@ function describeMissedCall({ status, statusReason }: Call): { title: string; me
 /** A retry has the same topic and summary as `call`. */
 export function MissedCallView({ call }: { call: Call }): ReactNode {
   const { isActive } = useEntitlement();
+  const isOnline = useIsOnline();
   const closeScreen = useCloseScreen();
   const requester = useRequestCall();
 
@@ -64,7 +66,8 @@ export function MissedCallView({ call }: { call: Call }): ReactNode {
         </>
       }
     >
-      <HelplineNotice />
+      {/* The notice of an ended subscription would repeat the heading. */}
+      {(isActive || !isOnline) && <HelplineNotice />}
       <EmptyState
         illustration={
           <Halo tone="sleep">

@@ -9,9 +9,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { CACHED_CALL_HISTORY } from './call-history-cache';
 import { EndedCallHeading } from './ended-call-heading';
 import { RatingStars } from './rating-stars';
-import { Halo } from '../../ui/art/halo';
 import { MotherAndBaby } from '../../ui/art/mother-and-baby';
-import { Sticker } from '../../ui/art/sticker';
 import { Button } from '../../ui/controls/button';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Notice } from '../../ui/feedback/notice';
@@ -24,6 +22,7 @@ import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme/theme';
 import { RADIUS, SCREEN_PADDING } from '../../ui/theme/tokens';
 import { useLocalValue } from '../account/use-local-value';
+import { LoadFailure } from '../call/load-failure';
 import { useCallHistory } from '../call/use-call-history';
 
 const SKELETON_HEIGHT = 200;
@@ -78,17 +77,11 @@ function HistoryPlaceholder({
   }
   if (history.isError) {
     return (
-      <EmptyState
-        illustration={
-          <Halo tone="sleep">
-            <Sticker name="cloud" size={104} />
-          </Halo>
-        }
+      <LoadFailure
         title="We couldn’t load your calls"
         message={history.error.message}
-      >
-        <Button label="Try again" onPress={history.refetch} />
-      </EmptyState>
+        onRetry={history.refetch}
+      />
     );
   }
   return (
@@ -116,7 +109,7 @@ export function YourCallsScreen(): ReactNode {
         isError && (
           <Notice
             icon={CloudOff}
-            message="Showing the calls saved on this phone."
+            message="Showing your saved calls."
             action={{ label: 'Refresh', onPress: history.refetch }}
           />
         )
