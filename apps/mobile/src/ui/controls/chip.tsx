@@ -46,7 +46,7 @@ export function Chip({
     >
       {leading}
       {icon && <Icon glyph={icon} size={16} color={foreground} />}
-      <Text variant="labelSmall" color={foreground}>
+      <Text variant="labelSmall" color={foreground} align="center">
         {label}
       </Text>
     </Touchable>

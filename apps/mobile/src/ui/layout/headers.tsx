@@ -39,7 +39,8 @@ export function StackHeader({
   const closeScreen = useCloseScreen();
   const isBack = closeAction === 'back';
   return (
-    <Row style={styles.header}>
+    // With large text, the action moves to a second line instead of off the screen.
+    <Row wraps={Boolean(action)} style={styles.header}>
       <Row style={styles.side}>
         <IconButton
           label={isBack ? 'Back' : 'Minimize'}
