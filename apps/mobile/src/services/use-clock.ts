@@ -15,24 +15,56 @@ export function subscribeToAppState(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
+interface Ticker {
+  listeners: Set<() => void>;
+  stopTicker: () => void;
+}
+
+const tickersByInterval = new Map<number, Ticker>();
+
+function startTicker(intervalMs: number): Ticker {
+  const listeners = new Set<() => void>();
+
+  function notifyListeners(): void {
+    listeners.forEach((listener) => listener());
+  }
+
+  const interval = setInterval(notifyListeners, intervalMs);
+  const unsubscribe = subscribeToAppState(notifyListeners);
+  return {
+    listeners,
+    stopTicker() {
+      clearInterval(interval);
+      unsubscribe();
+    },
+  };
+}
+
+/** Listeners of one `intervalMs` share a timer, so the app wakes once a tick and renders once. */
+function subscribeToTicks(intervalMs: number, listener: () => void): () => void {
+  const ticker = tickersByInterval.get(intervalMs) ?? startTicker(intervalMs);
+  tickersByInterval.set(intervalMs, ticker);
+  ticker.listeners.add(listener);
+  return () => {
+    ticker.listeners.delete(listener);
+    if (ticker.listeners.size === 0) {
+      ticker.stopTicker();
+      tickersByInterval.delete(intervalMs);
+    }
+  };
+}
+
 /** Returns a value derived from the current time, and re-renders only when that value changes. */
 export function useClockValue<Value extends string | number | boolean | null>(
   selectValue: (now: number) => Value,
   intervalMs = SECOND_MS,
 ): Value {
   const { clock } = useServices();
-  const subscribeToTicks = useCallback(
-    (listener: () => void) => {
-      const interval = setInterval(listener, intervalMs);
-      const unsubscribe = subscribeToAppState(listener);
-      return () => {
-        clearInterval(interval);
-        unsubscribe();
-      };
-    },
+  const subscribe = useCallback(
+    (listener: () => void) => subscribeToTicks(intervalMs, listener),
     [intervalMs],
   );
-  return useSyncExternalStore(subscribeToTicks, () => selectValue(clock.getNow()));
+  return useSyncExternalStore(subscribe, () => selectValue(clock.getNow()));
 }
 
 export function useRegionSettings(): RegionSettings {
