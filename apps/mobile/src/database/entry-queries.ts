@@ -66,8 +66,11 @@ export async function listEntryTimes(
   if (filter.types.length === 0) {
     return [];
   }
-  const rows = await source.executor.values<[number, number]>(buildIndexQuery(source, filter));
-  return rows.map((row) => row[1]);
+  // One JSON array crosses to JavaScript several times faster than a row for each time.
+  const [row] = await source.executor.values<[string]>(
+    sql`SELECT json_group_array(occurred_at) FROM (${buildIndexQuery(source, filter)})`,
+  );
+  return JSON.parse(row?.[0] ?? '[]') as number[];
 }
 
 /** Returns the entries that belong to the days of `dateRange`, newest first. */

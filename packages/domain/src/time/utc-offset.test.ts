@@ -12,6 +12,11 @@ test.each([
   ['America/New_York', '2026-03-08T07:00Z', -4],
   ['America/Chicago', '2026-11-01T06:59:59.999Z', -5],
   ['America/Chicago', '2026-11-01T07:00Z', -6],
+  ['Australia/Lord_Howe', '2026-10-03T15:29:59.999Z', 10.5],
+  ['Australia/Lord_Howe', '2026-10-03T15:30Z', 11],
+  ['America/Recife', '2000-10-07T12:00Z', -3],
+  ['America/Recife', '2000-10-10T12:00Z', -2],
+  ['America/Recife', '2000-10-15T12:00Z', -3],
 ])('the offset of %s at %s is %d hours', (timeZone, time, expectedHours) => {
   expect(getUtcOffsetMs(Date.parse(time), timeZone)).toBe(expectedHours * HOUR_MS);
 });

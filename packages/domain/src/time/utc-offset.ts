@@ -1,11 +1,21 @@
 import { DAY_MS, SECOND_MS } from './durations';
 
 // Time zone libraries need `timeZoneName: 'longOffset'` or call Intl for every conversion. Hermes
-// lacks the first, and each of its Intl calls crosses to native code, so offsets are cached by day.
+// lacks the first, and each of its Intl calls crosses to native code, so offsets are cached by week.
+
+/** A zone's offset is assumed to change at most once within one of these intervals. */
+const WEEK_MS = 7 * DAY_MS;
+
+interface WeekOffsets {
+  startOffset: number;
+  endOffset: number;
+  /** The first time at which `endOffset` applies. */
+  transitionTime: number;
+}
 
 interface TimeZoneCache {
   dateTimeFormat: Intl.DateTimeFormat;
-  offsetsByUtcDay: Map<number, number>;
+  offsetsByWeek: Map<number, WeekOffsets>;
 }
 
 const cachesByTimeZone = new Map<string, TimeZoneCache>();
@@ -23,7 +33,7 @@ function getTimeZoneCache(timeZone: string): TimeZoneCache {
       minute: 'numeric',
       second: 'numeric',
     });
-    cache = { dateTimeFormat, offsetsByUtcDay: new Map() };
+    cache = { dateTimeFormat, offsetsByWeek: new Map() };
     cachesByTimeZone.set(timeZone, cache);
   }
   return cache;
@@ -39,13 +49,21 @@ function calculateOffset(time: number, cache: TimeZoneCache): number {
   return wallClockTime - Math.floor(time / SECOND_MS) * SECOND_MS;
 }
 
-function getOffsetAtUtcDay(utcDay: number, cache: TimeZoneCache): number {
-  let offset = cache.offsetsByUtcDay.get(utcDay);
-  if (offset === undefined) {
-    offset = calculateOffset(utcDay * DAY_MS, cache);
-    cache.offsetsByUtcDay.set(utcDay, offset);
+function calculateWeekOffsets(week: number, cache: TimeZoneCache): WeekOffsets {
+  let startTime = week * WEEK_MS;
+  let endTime = startTime + WEEK_MS;
+  const startOffset = calculateOffset(startTime, cache);
+  const endOffset = calculateOffset(endTime, cache);
+  // A binary search for the transition.
+  while (startOffset !== endOffset && endTime - startTime > 1) {
+    const middleTime = Math.floor((startTime + endTime) / 2);
+    if (calculateOffset(middleTime, cache) === startOffset) {
+      startTime = middleTime;
+    } else {
+      endTime = middleTime;
+    }
   }
-  return offset;
+  return { startOffset, endOffset, transitionTime: endTime };
 }
 
 /**
@@ -54,8 +72,11 @@ function getOffsetAtUtcDay(utcDay: number, cache: TimeZoneCache): number {
  */
 export function getUtcOffsetMs(time: number, timeZone: string): number {
   const cache = getTimeZoneCache(timeZone);
-  const utcDay = Math.floor(time / DAY_MS);
-  const offsetAtDayStart = getOffsetAtUtcDay(utcDay, cache);
-  const hasTransition = offsetAtDayStart !== getOffsetAtUtcDay(utcDay + 1, cache);
-  return hasTransition ? calculateOffset(time, cache) : offsetAtDayStart;
+  const week = Math.floor(time / WEEK_MS);
+  let offsets = cache.offsetsByWeek.get(week);
+  if (offsets === undefined) {
+    offsets = calculateWeekOffsets(week, cache);
+    cache.offsetsByWeek.set(week, offsets);
+  }
+  return time < offsets.transitionTime ? offsets.startOffset : offsets.endOffset;
 }
