@@ -1,7 +1,13 @@
 import { parseJsonAs, type RecordChange } from '@baby-tracker/domain';
 import { Mutex } from 'async-mutex';
+import { sql } from 'drizzle-orm';
 
-import { openLocalDatabase, type Executor, type LocalDatabase } from './local-database';
+import {
+  openLocalDatabase,
+  type Executor,
+  type LocalDatabase,
+  type TransactionOptions,
+} from './local-database';
 import { CLIENT_ID, SERVER_CLOCK_OFFSET_MS, type LocalValue } from './local-value';
 import { MIGRATIONS } from './migrations';
 import { StoreWriter, type StoreTopic } from './store-writer';
@@ -9,6 +15,9 @@ import { localValues } from './tables';
 import type { Services } from '../services/services';
 
 type StoreServices = Pick<Services, 'clock' | 'createId' | 'sqlite'>;
+
+/** `changedTypes` holds the types of the records that the transaction may have changed. */
+type StoreListener = (topic: StoreTopic, changedTypes: ReadonlySet<string>) => void;
 
 /** Each account has its own file, so another account on this phone can neither read nor push it. */
 function getDatabaseFileName(accountId: string): string {
@@ -18,7 +27,7 @@ function getDatabaseFileName(accountId: string): string {
 /** One account's data on this phone. Every write goes through it and is announced to subscribers. */
 export class AccountStore {
   readonly reader: Executor;
-  private readonly listeners = new Set<(topic: StoreTopic) => void>();
+  private readonly listeners = new Set<StoreListener>();
   private readonly valuesByKey = new Map<string, unknown>();
   /** Held until a commit is published, so that the next transaction reads its values. */
   private readonly writeMutex = new Mutex();
@@ -49,7 +58,10 @@ export class AccountStore {
   }
 
   /** Runs `runWrites` in one transaction. Inside it, read through `writer.transaction`. */
-  runTransaction<Result>(runWrites: (writer: StoreWriter) => Promise<Result>): Promise<Result> {
+  runTransaction<Result>(
+    runWrites: (writer: StoreWriter) => Promise<Result>,
+    options?: TransactionOptions,
+  ): Promise<Result> {
     return this.writeMutex.runExclusive(async () => {
       const stamp = {
         accountId: this.accountId,
@@ -59,17 +71,22 @@ export class AccountStore {
       const commit = await this.database.runTransaction(async (transaction) => {
         const writer = new StoreWriter(transaction, stamp);
         return { writer, result: await runWrites(writer) };
-      });
+      }, options);
       this.publishChanges(commit.writer);
       return commit.result;
     });
   }
 
-  private publishChanges({ changedValues, changedTopics }: StoreWriter): void {
+  private publishChanges({ changedValues, changedTopics, changedTypes }: StoreWriter): void {
     changedValues.forEach((value, key) => this.valuesByKey.set(key, value));
     for (const topic of changedTopics) {
-      this.listeners.forEach((listener) => listener(topic));
+      this.listeners.forEach((listener) => listener(topic, changedTypes));
     }
+  }
+
+  /** Makes every earlier commit durable. */
+  async flushCommits(): Promise<void> {
+    await this.reader.run(sql`PRAGMA wal_checkpoint`);
   }
 
   /** Returns the changes that undo `changes`. */
@@ -93,12 +110,16 @@ export class AccountStore {
     return this.valuesByKey.get(key) as Value;
   }
 
-  setValue<Value>(localValue: LocalValue<Value>, value: Value): Promise<void> {
-    return this.runTransaction((writer) => writer.setValue(localValue, value));
+  setValue<Value>(
+    localValue: LocalValue<Value>,
+    value: Value,
+    options?: TransactionOptions,
+  ): Promise<void> {
+    return this.runTransaction((writer) => writer.setValue(localValue, value), options);
   }
 
   /** Returns the function that unsubscribes. */
-  readonly subscribe = (listener: (topic: StoreTopic) => void): (() => void) => {
+  readonly subscribe = (listener: StoreListener): (() => void) => {
     this.listeners.add(listener);
     return () => {
       this.listeners.delete(listener);

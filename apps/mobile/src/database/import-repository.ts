@@ -63,7 +63,8 @@ export async function insertImportedEntries(
     // An undone import leaves tombstones, which only a write with a later version replaces.
     await writer.applyChanges(changes);
   }
-  writer.changedTopics.add('records').add('local-edit').add('sync-state');
+  writer.markRecordsChanged();
+  writer.changedTopics.add('local-edit');
 }
 
 // `import_batches` holds the keys of the entries that the last import added, as one JSON array a

@@ -6,11 +6,20 @@ import type { SqliteConnection, SqliteValue } from '../services/sqlite';
 /** `get` is omitted because it expects one row, and `transaction` because it bypasses the mutex. */
 export type Executor = Omit<SqliteRemoteDatabase, 'get' | 'transaction'>;
 
+export interface TransactionOptions {
+  /**
+   * Whether the commit waits for a disk flush, which is the default. Without one, a power loss can
+   * undo the whole transaction until a later commit flushes it.
+   */
+  isDurable?: boolean;
+}
+
 export interface LocalDatabase {
   /** Waits for the running transaction, so using it inside one deadlocks. */
   reader: Executor;
   runTransaction: <Result>(
     runQueries: (transaction: Executor) => Promise<Result>,
+    options?: TransactionOptions,
   ) => Promise<Result>;
   closeDatabase: () => Promise<void>;
 }
@@ -18,8 +27,11 @@ export interface LocalDatabase {
 async function runAtomically<Result>(
   connection: SqliteConnection,
   runQueries: () => Promise<Result>,
+  { isDurable = true }: TransactionOptions = {},
 ): Promise<Result> {
-  await connection.runScript('BEGIN IMMEDIATE');
+  await connection.runScript(
+    `PRAGMA synchronous = ${isDurable ? 'FULL' : 'NORMAL'}; BEGIN IMMEDIATE`,
+  );
   try {
     const result = await runQueries();
     await connection.runScript('COMMIT');
@@ -49,8 +61,7 @@ export async function openLocalDatabase(
   migrations: readonly string[],
 ): Promise<LocalDatabase> {
   try {
-    // FULL flushes each commit, so a saved entry survives a dead battery.
-    await connection.runScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+    await connection.runScript('PRAGMA journal_mode = WAL');
     await applyMigrations(connection, migrations);
   } catch (error) {
     await connection.closeConnection();
@@ -70,8 +81,8 @@ export async function openLocalDatabase(
     reader: drizzle((sql, parameters: SqliteValue[]) =>
       mutex.runExclusive(() => runQuery(sql, parameters)),
     ),
-    runTransaction: (runQueries) =>
-      mutex.runExclusive(() => runAtomically(connection, () => runQueries(transaction))),
+    runTransaction: (runQueries, options) =>
+      mutex.runExclusive(() => runAtomically(connection, () => runQueries(transaction), options)),
     closeDatabase: () => mutex.runExclusive(connection.closeConnection),
   };
 }

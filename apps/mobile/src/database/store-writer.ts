@@ -1,6 +1,7 @@
 import {
   applyRecordChange,
   buildUndoChange,
+  RECORD_TYPES,
   type RecordChange,
   type RecordKey,
   type SyncRecord,
@@ -25,12 +26,21 @@ function serializeKey({ ownerId, id }: RecordKey): string {
 /** The writes of one transaction. `AccountStore` publishes what it collects after the commit. */
 export class StoreWriter {
   readonly changedTopics = new Set<StoreTopic>();
+  readonly changedTypes = new Set<string>();
   readonly changedValues = new Map<string, unknown>();
 
   constructor(
     readonly transaction: Executor,
     readonly stamp: WriteStamp,
   ) {}
+
+  /** Without `records`, every record type counts as changed. */
+  markRecordsChanged(records?: readonly Pick<SyncRecord, 'type'>[]): void {
+    for (const type of records?.map((record) => record.type) ?? RECORD_TYPES) {
+      this.changedTypes.add(type);
+    }
+    this.changedTopics.add('records').add('sync-state');
+  }
 
   /** Returns the changes that undo `changes`. */
   async applyChanges(changes: readonly RecordChange[]): Promise<RecordChange[]> {
@@ -58,8 +68,10 @@ export class StoreWriter {
         undoChanges.push(buildUndoChange(change.key, storedByKey.get(key)));
       }
     }
-    await upsertRecords(this.transaction, [...changedByKey.values()], 'pending');
-    this.changedTopics.add('records').add('local-edit').add('sync-state');
+    const changedRecords = [...changedByKey.values()];
+    await upsertRecords(this.transaction, changedRecords, 'pending');
+    this.markRecordsChanged(changedRecords);
+    this.changedTopics.add('local-edit');
     return undoChanges;
   }
 

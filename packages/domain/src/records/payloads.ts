@@ -129,7 +129,7 @@ export type Payload<Type extends RecordType> = PayloadsByType[Type];
 
 export const ENTRY_TYPES = Object.keys(ENTRY_PAYLOAD_SCHEMAS) as EntryType[];
 
-const RECORD_TYPES: ReadonlySet<string> = new Set(Object.keys(PAYLOAD_SCHEMAS));
+export const RECORD_TYPES: ReadonlySet<string> = new Set(Object.keys(PAYLOAD_SCHEMAS));
 
 export function isRecordType(type: string): type is RecordType {
   return RECORD_TYPES.has(type);
