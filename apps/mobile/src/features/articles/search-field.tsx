@@ -32,9 +32,7 @@ export function SearchField({
         {...focusProps}
         role="searchbox"
         label="Search articles"
-        placeholder={
-          isCompact ? 'Search: latch, milk storage…' : 'Search: sore nipples, milk storage…'
-        }
+        placeholder={isCompact ? 'Search articles' : 'Search: sore nipples, milk storage…'}
         value={value}
         onChangeText={onChange}
         maxLength={MAX_QUERY_LENGTH}

@@ -1,14 +1,15 @@
 import { endSharingEndpoint, formatCount, type Sharing } from '@baby-tracker/domain';
 import type { ReactNode } from 'react';
 
+import { getPersonName, useFamilyUpdate } from './use-family';
 import { countUnsyncedRecords } from '../../database/sync-repository';
 import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/controls/button';
 import { useOverlays } from '../../ui/feedback/overlays';
 import { ListRow } from '../../ui/layout/list';
+import { useIsCompact } from '../../ui/theme/theme';
 import { useAccount } from '../account/use-account';
 import { useServerMutation } from '../account/use-server-query';
-import { getPersonName, useFamilyUpdate } from './use-family';
 
 interface SharingRowProps {
   sharing: Sharing;
@@ -19,6 +20,7 @@ interface SharingRowProps {
 
 function SharingRow({ sharing, actionLabel, confirmEnd }: SharingRowProps): ReactNode {
   const ending = useServerMutation(endSharingEndpoint, useFamilyUpdate());
+  const isCompact = useIsCompact();
   const name = getPersonName(sharing);
   const status = sharing.isAccepted ? sharing.email : 'Not accepted yet';
 
@@ -30,7 +32,7 @@ function SharingRow({ sharing, actionLabel, confirmEnd }: SharingRowProps): Reac
 
   return (
     <ListRow
-      leading={<Avatar name={name} tone={sharing.isAccepted ? 'sleep' : 'neutral'} />}
+      leading={!isCompact && <Avatar name={name} tone={sharing.isAccepted ? 'sleep' : 'neutral'} />}
       title={sharing.isAccepted ? name : sharing.email}
       detail={ending.error?.message ?? status}
       detailColor={ending.error ? 'danger' : undefined}
