@@ -87,7 +87,8 @@ const styles = StyleSheet.create({
     maxWidth: 280,
     paddingHorizontal: 15,
     paddingVertical: 4,
-    borderRadius: RADIUS.pill,
+    // A pill's corners would cut a label of several lines.
+    borderRadius: RADIUS.card,
   },
   scroller: {
     flexGrow: 0,
