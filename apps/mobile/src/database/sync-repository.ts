@@ -1,4 +1,10 @@
-import type { PushResult, SyncCursor, SyncRecord, SyncState } from '@baby-tracker/domain';
+import type {
+  PushResult,
+  RecordPage,
+  SyncCursor,
+  SyncRecord,
+  SyncState,
+} from '@baby-tracker/domain';
 import { eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Executor } from './local-database';
@@ -61,25 +67,29 @@ export function listPendingRecords(
 
 /**
  * Lowers the stamps of a clock that was ahead. The server has accepted no stamp later than
- * `maxUpdatedAt`, so an edit still wins over the version it was made from.
+ * `maxUpdatedAt`, so an edit still wins over the version it was made from. Returns whether it
+ * lowered any.
  */
 export async function clampUpdatedAt(
   { transaction }: StoreWriter,
   maxUpdatedAt: number,
-): Promise<void> {
-  await transaction
+): Promise<boolean> {
+  const rows = await transaction
     .update(records)
     .set({ updatedAt: maxUpdatedAt })
-    .where(sql`${IS_UNSYNCED} AND updated_at > ${maxUpdatedAt}`);
+    .where(sql`${IS_UNSYNCED} AND updated_at > ${maxUpdatedAt}`)
+    .returning({ id: records.id });
+  return rows.length > 0;
 }
 
 /** Stores each of `newRecords` that wins over its stored version as pending, with its own stamps. */
 export async function mergePendingRecords(
-  { transaction, changedTopics }: StoreWriter,
+  writer: StoreWriter,
   newRecords: readonly SyncRecord[],
 ): Promise<void> {
-  await upsertRecords(transaction, newRecords, 'pending', NEW_RECORD_WINS);
-  changedTopics.add('records').add('local-edit').add('sync-state');
+  await upsertRecords(writer.transaction, newRecords, 'pending', NEW_RECORD_WINS);
+  writer.markRecordsChanged();
+  writer.changedTopics.add('local-edit');
 }
 
 /** Includes a log without a cursor, which a local write creates if it commits after `deleteLog`. */
@@ -117,39 +127,39 @@ export async function resetLog(
   return cursor;
 }
 
-export async function deleteLog(
-  { transaction, changedTopics }: StoreWriter,
-  ownerId: string,
-): Promise<void> {
-  await transaction.delete(records).where(eq(records.ownerId, ownerId));
-  await transaction.delete(syncCursors).where(eq(syncCursors.ownerId, ownerId));
-  changedTopics.add('records').add('sync-state');
+export async function deleteLog(writer: StoreWriter, ownerId: string): Promise<void> {
+  await writer.transaction.delete(records).where(eq(records.ownerId, ownerId));
+  await writer.transaction.delete(syncCursors).where(eq(syncCursors.ownerId, ownerId));
+  writer.markRecordsChanged();
 }
 
-/** The page and its cursor share the writer's transaction, so a crash loses neither alone. */
+/**
+ * Returns the cursor after `page`. The page and its cursor share the writer's transaction, so a
+ * crash loses neither alone.
+ */
 export async function savePulledPage(
-  { transaction, changedTopics }: StoreWriter,
-  pulledRecords: readonly SyncRecord[],
-  cursor: SyncCursor,
-): Promise<void> {
-  const writtenCount = await upsertRecords(
-    transaction,
-    pulledRecords,
-    'synced',
-    PULLED_RECORD_WINS,
-  );
+  writer: StoreWriter,
+  page: RecordPage,
+  previousCursor: SyncCursor,
+): Promise<SyncCursor> {
+  const { transaction } = writer;
+  const cursor = { ...previousCursor, syncVersion: page.syncVersion };
+  const writtenCount = await upsertRecords(transaction, page.records, 'synced', PULLED_RECORD_WINS);
   await saveCursor(transaction, cursor);
   if (writtenCount > 0) {
-    changedTopics.add('records').add('sync-state');
+    writer.markRecordsChanged(page.records);
   }
+  return cursor;
 }
 
 /** Applies `results[index]` to `sentRecords[index]`. A record edited during the push stays pending. */
 export async function savePushResults(
-  { transaction, changedTopics }: StoreWriter,
+  writer: StoreWriter,
   sentRecords: readonly SyncRecord[],
   results: readonly PushResult[],
 ): Promise<void> {
+  const { transaction, changedTopics } = writer;
+
   /** Returns the IDs of the updated records. */
   async function updateUnchanged(
     status: PushResult['status'],
@@ -180,6 +190,6 @@ export async function savePushResults(
 
   changedTopics.add('sync-state');
   if (results.some(({ status }) => status !== 'accepted')) {
-    changedTopics.add('records');
+    writer.markRecordsChanged();
   }
 }

@@ -1,7 +1,11 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { buildDiaper } from '@baby-tracker/test/support/build-entries';
+import { buildRecord } from '@baby-tracker/test/support/build-record';
 import { startServerForFile } from '@baby-tracker/test/support/server-fixture';
-import { pullRecords } from '@baby-tracker/test/support/server-records';
+import { pullRecords, pushRecords } from '@baby-tracker/test/support/server-records';
 import { openSyncDevice } from '@baby-tracker/test/support/sync-device';
+import { openAuthenticatedSocket } from '@baby-tracker/test/support/test-socket';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { SyncClient } from './sync-client';
@@ -33,4 +37,28 @@ test('simultaneous requests share one sync', async () => {
   await Promise.all([client.requestSync(), client.requestSync(), client.requestSync()]);
 
   expect(device.transport.fetch).toHaveBeenCalledTimes(1);
+});
+
+test('the announcement of its own push starts no second sync', async () => {
+  const { account, device, client } = await startSyncClient();
+  const socket = await openAuthenticatedSocket(server.url, account);
+
+  await device.createRecords(buildDiaper());
+  client.handleMessage(await socket.receiveMessage('records_changed'));
+
+  // A sync that the message requests starts in a microtask.
+  await setImmediate();
+  await expect.poll(() => client.status.getState().isSyncing).toBe(false);
+  const paths = device.transport.fetch.mock.calls.map(([url]) => new URL(url).pathname);
+  expect(paths).toEqual(['/sync/logs', '/sync/push']);
+});
+
+test('the announcement of another phone’s push pulls its record', async () => {
+  const { account, device, client } = await startSyncClient();
+  const socket = await openAuthenticatedSocket(server.url, account);
+
+  await pushRecords(server, account, [buildRecord(account.id, buildDiaper())]);
+  client.handleMessage(await socket.receiveMessage('records_changed'));
+
+  await expect.poll(device.listAllEntries).toHaveLength(1);
 });

@@ -1,4 +1,4 @@
-import type { ServerMessage } from '@baby-tracker/domain';
+import type { ServerMessage, SyncCursor } from '@baby-tracker/domain';
 import { createStore } from 'zustand/vanilla';
 
 import { syncLogs, type SyncContext } from './sync-logs';
@@ -20,6 +20,8 @@ export class SyncClient {
     pullProgress: null,
   }));
   private lastSync = Promise.resolve(true);
+  /** As of the last successful sync. */
+  private cursors: SyncCursor[] = [];
   private hasQueuedSync = false;
   private isStarted = false;
   private retryTimer?: ReturnType<typeof setTimeout>;
@@ -43,9 +45,23 @@ export class SyncClient {
   }
 
   /** "authenticated" counts as a change, because messages to a disconnected socket are lost. */
-  handleMessage({ type }: ServerMessage): void {
-    if (type === 'records_changed' || type === 'account_changed' || type === 'authenticated') {
+  handleMessage(message: ServerMessage): void {
+    if (message.type === 'records_changed') {
+      void this.syncToVersion(message.ownerId, message.syncVersion);
+    } else if (message.type === 'account_changed' || message.type === 'authenticated') {
       void this.requestSync();
+    }
+  }
+
+  /** This phone's own push is announced too, often while the sync that pulls it is still running. */
+  private async syncToVersion(ownerId: string, syncVersion: number | undefined): Promise<void> {
+    await this.lastSync;
+    if (
+      !this.cursors.some(
+        (cursor) => cursor.ownerId === ownerId && cursor.syncVersion === syncVersion,
+      )
+    ) {
+      await this.requestSync();
     }
   }
 
@@ -68,7 +84,7 @@ export class SyncClient {
     clearTimeout(this.retryTimer);
     this.status.setState({ isSyncing: true });
     try {
-      await syncLogs({
+      this.cursors = await syncLogs({
         ...this.context,
         onPullProgress: (pullProgress) => this.status.setState({ pullProgress }),
       });

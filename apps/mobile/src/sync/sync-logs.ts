@@ -29,6 +29,8 @@ import {
 const PUSH_BATCH_SIZE = 500;
 /** Long enough for a full batch or page on a weak mobile connection. */
 const TRANSFER_TIMEOUT_MS = 2 * MINUTE_MS;
+/** For writes that the next sync repeats if a power loss undoes them. */
+const WITHOUT_FLUSH = { isDurable: false };
 
 /** Null until this phone has completed a sync for the account. */
 export const LAST_SYNCED_AT: LocalValue<number | null> = {
@@ -86,22 +88,31 @@ async function reconcileLogs(
 /**
  * A stamp after `maxUpdatedAt` waits for the next sync, which its edit has requested. If it were
  * sent and then lowered, a delayed copy of the request could overwrite later edits.
+ * Each response also carries a page, which advances `log.cursor` past the push.
  */
 async function pushPendingRecords(
   { store, api }: SyncContext,
-  ownerId: string,
+  log: LogState,
   maxUpdatedAt: number,
 ): Promise<void> {
+  const { ownerId } = log.cursor;
   const filter = { maxUpdatedAt, limit: PUSH_BATCH_SIZE };
   let records = await listPendingRecords(store.reader, ownerId, filter);
   while (records.length > 0) {
-    const { results } = getDataOrThrow(
-      await api.sendRequest(pushEndpoint, { ownerId, records }, TRANSFER_TIMEOUT_MS),
+    const { results, page } = getDataOrThrow(
+      await api.sendRequest(
+        pushEndpoint,
+        { ownerId, records, cursor: log.cursor },
+        TRANSFER_TIMEOUT_MS,
+      ),
     );
     if (results.length !== records.length) {
       throw new Error(`Expected ${records.length} push results, received ${results.length}`);
     }
-    await store.runTransaction((writer) => savePushResults(writer, records, results));
+    log.cursor = await store.runTransaction(async (writer) => {
+      await savePushResults(writer, records, results);
+      return page === undefined ? log.cursor : savePulledPage(writer, page, log.cursor);
+    }, WITHOUT_FLUSH);
     if (results.some(({ status }) => status === 'clock_skew')) {
       throw new Error(`Received clock_skew for an updatedAt of at most ${maxUpdatedAt}`);
     }
@@ -129,34 +140,39 @@ async function pullNewRecords(
         `Expected a syncVersion above ${log.cursor.syncVersion}, received ${page.syncVersion}`,
       );
     }
-    log.cursor = { ...log.cursor, syncVersion: page.syncVersion };
-    await store.runTransaction((writer) => savePulledPage(writer, page.records, log.cursor));
+    log.cursor = await store.runTransaction((writer) => savePulledPage(writer, page, log.cursor));
     hasMore = page.hasMore;
   }
 }
 
 /**
  * Pushes and pulls every log once, and is safe to run again. A step that fails does not stop the
- * others: the first error is thrown after the last step.
+ * others: the first error is thrown after the last step. Returns the cursors that it reached.
  */
-export async function syncLogs(context: SyncContext): Promise<void> {
+export async function syncLogs(context: SyncContext): Promise<SyncCursor[]> {
   const { store, api, getNow, recoverRecords } = context;
   const listing = getDataOrThrow(await api.sendRequest(listLogsEndpoint, {}));
   const clockOffsetMs = listing.serverTime - getNow();
   const maxUpdatedAt = listing.serverTime + MAX_CLOCK_SKEW_MS;
-  const logs = await store.runTransaction(async (writer) => {
+  const { hasClamped, logs } = await store.runTransaction(async (writer) => {
     await writer.setValue(SERVER_CLOCK_OFFSET_MS, clockOffsetMs);
-    await clampUpdatedAt(writer, maxUpdatedAt);
-    return reconcileLogs(writer, listing);
-  });
+    return {
+      hasClamped: await clampUpdatedAt(writer, maxUpdatedAt),
+      logs: await reconcileLogs(writer, listing),
+    };
+  }, WITHOUT_FLUSH);
+  if (hasClamped) {
+    // If a pushed edit were clamped again, its later stamp could win over another phone's edit.
+    await store.flushCommits();
+  }
 
   const errors: unknown[] = [];
   function collectError(error: unknown): void {
     errors.push(error);
   }
   await recoverRecords?.(listing.restoreGeneration).catch(collectError);
-  for (const { cursor } of logs) {
-    await pushPendingRecords(context, cursor.ownerId, maxUpdatedAt).catch(collectError);
+  for (const log of logs) {
+    await pushPendingRecords(context, log, maxUpdatedAt).catch(collectError);
   }
   for (const log of logs) {
     await pullNewRecords(context, log, logs).catch(collectError);
@@ -168,5 +184,6 @@ export async function syncLogs(context: SyncContext): Promise<void> {
   await store.runTransaction(async (writer) => {
     await reattachRecords(writer);
     await writer.setValue(LAST_SYNCED_AT, getNow());
-  });
+  }, WITHOUT_FLUSH);
+  return logs.map(({ cursor }) => cursor);
 }

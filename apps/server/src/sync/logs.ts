@@ -1,32 +1,34 @@
-import { eq, inArray, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
-import { restoreState, syncCounters } from './tables';
-import { caregivers } from '../caregivers/tables';
-import type { Executor } from '../database/database';
+import { restoreState } from './tables';
+import type { Database, Executor } from '../database/database';
 
-/** Lists the account's own log and the logs whose invitations it has accepted. */
-export function listReadableLogs(
-  executor: Executor,
-  accountId: string,
-): Promise<{ ownerId: string; syncVersion: number }[]> {
-  const sharedOwnerIds = executor
-    .select({ ownerId: caregivers.ownerId })
-    .from(caregivers)
-    .where(eq(caregivers.caregiverId, accountId));
-  return executor
-    .select()
-    .from(syncCounters)
-    .where(
-      inArray(syncCounters.ownerId, sql`(${sharedOwnerIds} UNION ALL SELECT ${accountId}::uuid)`),
-    );
+interface LogListing {
+  restoreGeneration: string;
+  logs: { ownerId: string; syncVersion: number }[];
 }
 
-export async function getRestoreGeneration(executor: Executor): Promise<string> {
-  const [state] = await executor.select().from(restoreState);
-  if (state === undefined) {
+// Every sync and every page runs this query, so it is one named statement.
+const SELECT_READABLE_LOGS = {
+  name: 'select_readable_logs',
+  text: `
+    SELECT restore_generation AS "restoreGeneration", to_json(array(
+      SELECT json_build_object('ownerId', owner_id, 'syncVersion', sync_version) FROM sync_counters
+      WHERE owner_id = ANY (array(SELECT owner_id FROM caregivers WHERE caregiver_id = $1) || $1::uuid)
+    )) AS logs
+    FROM restore_state`,
+};
+
+/** Lists the account's own log and the logs whose invitations it has accepted. */
+export async function listReadableLogs(database: Database, accountId: string): Promise<LogListing> {
+  const { rows } = await database.$client.query<LogListing>({
+    ...SELECT_READABLE_LOGS,
+    values: [accountId],
+  });
+  if (rows[0] === undefined) {
     throw new Error('restore_state has no row; initializeRestoreGeneration must run first');
   }
-  return state.restoreGeneration;
+  return rows[0];
 }
 
 export async function initializeRestoreGeneration(executor: Executor): Promise<void> {

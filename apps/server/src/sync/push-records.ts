@@ -57,6 +57,7 @@ export async function pushRecords(
   void socketHub.sendToAccounts(upsert.memberIds, {
     type: 'records_changed',
     ownerId: access.ownerId,
+    syncVersion: upsert.syncVersion,
   });
 
   const writtenIds = new Set(upsert.writtenIds);

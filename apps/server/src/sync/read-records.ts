@@ -1,4 +1,4 @@
-import { PULL_PAGE_SIZE, type SyncRecord } from '@baby-tracker/domain';
+import { PULL_PAGE_SIZE, type RecordPage, type SyncRecord } from '@baby-tracker/domain';
 
 import type { Database } from '../database/database';
 
@@ -6,12 +6,6 @@ import type { Database } from '../database/database';
 export interface LogAccess {
   ownerId: string;
   accountId: string;
-}
-
-interface RecordPage {
-  records: SyncRecord[];
-  syncVersion: number;
-  hasMore: boolean;
 }
 
 // float8 holds epoch milliseconds exactly, and node-postgres parses it as a number, unlike bigint.

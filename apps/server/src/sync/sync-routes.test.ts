@@ -214,3 +214,25 @@ test('a push is announced to a socket on another instance', async () => {
 
   expect(await socket.receiveMessage('records_changed')).toMatchObject({ ownerId: account.id });
 });
+
+test('a push with a cursor returns the page that holds it', async () => {
+  const record = buildRecord(account.id, buildDiaper());
+  const input = { ownerId: account.id, records: [record], cursor: await getInitialCursor() };
+
+  const { body } = await server.sendRequest(account, pushEndpoint, input);
+
+  expect(body.page).toMatchObject({ records: [record], syncVersion: 1, hasMore: false });
+});
+
+test('a push with a cursor of another parent’s log is forbidden', async () => {
+  const otherAccount = await server.createAccount();
+  const input = {
+    ownerId: account.id,
+    records: [],
+    cursor: await getInitialCursor(otherAccount.id),
+  };
+
+  const { status } = await server.sendRequest(account, pushEndpoint, input);
+
+  expect(status).toBe(403);
+});

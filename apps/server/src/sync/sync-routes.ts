@@ -1,9 +1,16 @@
-import { listLogsEndpoint, pullEndpoint, pushEndpoint } from '@baby-tracker/domain';
+import {
+  listLogsEndpoint,
+  pullEndpoint,
+  pushEndpoint,
+  type RecordPage,
+  type SyncCursor,
+} from '@baby-tracker/domain';
 
+import type { Database } from '../database/database';
 import { HttpError } from '../http/http-error';
 import type { Router } from '../http/router';
 import type { ServerContext } from '../server-context';
-import { getRestoreGeneration, listReadableLogs } from './logs';
+import { listReadableLogs } from './logs';
 import { pushRecords } from './push-records';
 import { readRecordPage } from './read-records';
 
@@ -14,12 +21,37 @@ function createForbiddenLogError(): HttpError {
   return new HttpError(403, 'forbidden', 'request.ownerId is not a log shared with this account');
 }
 
+async function pullPage(
+  database: Database,
+  accountId: string,
+  cursor: SyncCursor,
+): Promise<RecordPage> {
+  const access = { ownerId: cursor.ownerId, accountId };
+  const { logs, restoreGeneration } = await listReadableLogs(database, accountId);
+  const log = logs.find(({ ownerId }) => ownerId === cursor.ownerId);
+  if (log === undefined) {
+    throw createForbiddenLogError();
+  }
+  if (cursor.restoreGeneration !== restoreGeneration) {
+    throw new HttpError(
+      409,
+      'restore_generation_changed',
+      'request.restoreGeneration predates a restore',
+    );
+  }
+  const page = await readRecordPage(database, access, cursor.syncVersion);
+  // Every version up to the counter was committed before the page was read, so the last page
+  // can move the cursor past versions that were superseded or that the caller cannot read.
+  return page.hasMore
+    ? page
+    : { ...page, syncVersion: Math.max(page.syncVersion, log.syncVersion) };
+}
+
 export function registerSyncRoutes(router: Router, context: ServerContext): void {
   const { clock, database } = context;
 
   router.addEndpoint(listLogsEndpoint, async ({ session }) => ({
-    restoreGeneration: await getRestoreGeneration(database),
-    logs: await listReadableLogs(database, session.profile.id),
+    ...(await listReadableLogs(database, session.profile.id)),
     serverTime: clock.getNow(),
   }));
 
@@ -31,30 +63,15 @@ export function registerSyncRoutes(router: Router, context: ServerContext): void
       if (results === null) {
         throw createForbiddenLogError();
       }
-      return { results };
+      return {
+        results,
+        page: input.cursor && (await pullPage(database, access.accountId, input.cursor)),
+      };
     },
     { bodyLimit: MAX_PUSH_BODY_BYTES },
   );
 
-  router.addEndpoint(pullEndpoint, async ({ input, session }) => {
-    const access = { ownerId: input.ownerId, accountId: session.profile.id };
-    const logs = await listReadableLogs(database, access.accountId);
-    const log = logs.find(({ ownerId }) => ownerId === input.ownerId);
-    if (log === undefined) {
-      throw createForbiddenLogError();
-    }
-    if (input.restoreGeneration !== (await getRestoreGeneration(database))) {
-      throw new HttpError(
-        409,
-        'restore_generation_changed',
-        'request.restoreGeneration predates a restore',
-      );
-    }
-    const page = await readRecordPage(database, access, input.syncVersion);
-    // Every version up to the counter was committed before the page was read, so the last page
-    // can move the cursor past versions that were superseded or that the caller cannot read.
-    return page.hasMore
-      ? page
-      : { ...page, syncVersion: Math.max(page.syncVersion, log.syncVersion) };
-  });
+  router.addEndpoint(pullEndpoint, ({ input, session }) =>
+    pullPage(database, session.profile.id, input),
+  );
 }

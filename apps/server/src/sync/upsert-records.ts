@@ -7,6 +7,8 @@ interface UpsertResult {
   writtenIds: string[];
   /** The owner and the caregivers of the log. */
   memberIds: string[];
+  /** The log's version after the push. */
+  syncVersion: number;
 }
 
 // $1 is the owner, $2 the caller, $3 the record count and $4 the records as JSON.
@@ -58,7 +60,9 @@ const UPSERT_RECORDS = {
           WHERE owner_id = $1 AND id = excluded.baby_id))
       RETURNING id
     )
-    SELECT to_json(array(SELECT id FROM written)) AS "writtenIds", member_ids AS "memberIds" FROM counter`,
+    SELECT to_json(array(SELECT id FROM written)) AS "writtenIds", member_ids AS "memberIds",
+      (previous_version + $3)::float8 AS "syncVersion"
+    FROM counter`,
 };
 
 /**

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { signalMessageSchema } from '../calls/call-signals';
 import { idSchema } from '../records';
 import { SECOND_MS } from '../time';
+import { syncVersionSchema } from './sync-endpoints';
 
 export const SOCKET_PATH = '/socket';
 export const MAX_SOCKET_FRAME_BYTES = 128 * 1024;
@@ -33,7 +34,12 @@ export type ClientMessage = v.InferOutput<typeof clientMessageSchema>;
 export const serverMessageSchema = v.variant('type', [
   v.object({ type: v.literal('authenticated') }),
   v.object({ type: v.literal('pong') }),
-  v.object({ type: v.literal('records_changed'), ownerId: idSchema }),
+  /** `syncVersion` is the log's version after the change. */
+  v.object({
+    type: v.literal('records_changed'),
+    ownerId: idSchema,
+    syncVersion: v.optional(syncVersionSchema),
+  }),
   /** The profile, or who shares a log with this account, has changed. */
   v.object({ type: v.literal('account_changed') }),
   v.object({ type: v.literal('entitlement_changed') }),

@@ -9,7 +9,7 @@ export const PULL_PAGE_SIZE = 2000;
 /** The server refuses an `updatedAt` further ahead of its own clock than this. */
 export const MAX_CLOCK_SKEW_MS = MINUTE_MS;
 
-const syncVersionSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+export const syncVersionSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
 /** Lists the logs that the caller may read. A log is all the records of one `ownerId`. */
 export const listLogsEndpoint = {
@@ -23,6 +23,20 @@ export const listLogsEndpoint = {
     logs: v.array(v.object({ ownerId: idSchema, syncVersion: syncVersionSchema })),
   }),
 } satisfies Endpoint;
+
+const syncCursorSchema = v.object({
+  ownerId: idSchema,
+  restoreGeneration: idSchema,
+  syncVersion: syncVersionSchema,
+});
+export type SyncCursor = v.InferOutput<typeof syncCursorSchema>;
+
+const recordPageSchema = v.object({
+  records: v.array(syncRecordSchema),
+  syncVersion: syncVersionSchema,
+  hasMore: v.boolean(),
+});
+export type RecordPage = v.InferOutput<typeof recordPageSchema>;
 
 const pushResultSchema = v.variant('status', [
   v.object({ status: v.literal('accepted') }),
@@ -45,17 +59,12 @@ export const pushEndpoint = {
       v.custom<unknown[]>(Array.isArray, 'Expected an array'),
       v.maxLength(MAX_PUSH_RECORD_COUNT, `Expected at most ${MAX_PUSH_RECORD_COUNT} records`),
     ),
+    /** Asks for `page`, the response to a pull from this cursor after the push. */
+    cursor: v.optional(syncCursorSchema),
   }),
   /** `results[index]` answers `records[index]`. */
-  response: v.object({ results: v.array(pushResultSchema) }),
+  response: v.object({ results: v.array(pushResultSchema), page: v.optional(recordPageSchema) }),
 } satisfies Endpoint;
-
-const syncCursorSchema = v.object({
-  ownerId: idSchema,
-  restoreGeneration: idSchema,
-  syncVersion: syncVersionSchema,
-});
-export type SyncCursor = v.InferOutput<typeof syncCursorSchema>;
 
 /** Answers 409 `restore_generation_changed` to a cursor from before a restore. */
 export const pullEndpoint = {
@@ -63,9 +72,5 @@ export const pullEndpoint = {
   path: '/sync/pull',
   access: 'parent',
   request: syncCursorSchema,
-  response: v.object({
-    records: v.array(syncRecordSchema),
-    syncVersion: syncVersionSchema,
-    hasMore: v.boolean(),
-  }),
+  response: recordPageSchema,
 } satisfies Endpoint;
