@@ -12,7 +12,7 @@ export default {
         'react-native-worklets',
       ],
     },
-    'apps/mobile': { entry: ['src/**/*.ios.ts', 'src/app/**/*.tsx', 'src/**/*.test.{ts,tsx}'] },
+    'apps/mobile': { entry: ['src/app/**/*.tsx', 'src/**/*.test.{ts,tsx}'] },
     'apps/server': {
       entry: ['src/**/*.test.ts'],
       includeEntryExports: true,
@@ -22,8 +22,6 @@ export default {
     'packages/*': { entry: ['src/**/*.test.ts'], includeEntryExports: true },
     dev: {
       entry: ['**/*.test.{ts,tsx}'],
-      // Metro resolves these by platform, so no import names them.
-      ignore: ['**/*.native.ts'],
       includeEntryExports: true,
       // Skia supplies its own version of CanvasKit, and the native project belongs to apps/mobile.
       ignoreDependencies: ['canvaskit-wasm', 'expo-system-ui'],

@@ -10,13 +10,14 @@ import { createDeviceClock } from './device-clock';
 import { DeviceDateTimePicker } from './device-date-time-picker';
 import { deviceDocumentPicker } from './device-document-picker';
 import { deviceFiles } from './device-files';
-import { createDeviceLockScreen } from './device-lock-screen';
 import { createDeviceNetworkStatus, createServerTransport } from './device-network';
 import { createDeviceNotifications } from './device-notifications';
 import { deviceSecureStorage } from './device-secure-storage';
 import { deviceMailComposer, devicePdfPrinter, deviceShareSheet } from './device-sharing';
 import { deviceSqlite } from './device-sqlite';
 import { createIapBillingClient } from './iap-billing-client';
+import { createLiveActivityLockScreen } from './live-activity-lock-screen';
+import { createNotificationLockScreen } from './notification-lock-screen';
 import { createHttpAuthClient } from '../api/http-auth-client';
 import type { Services } from '../services/services';
 
@@ -34,7 +35,8 @@ export function createDeviceServices(serverUrl: string): Services {
     documentPicker: deviceDocumentPicker,
     files: deviceFiles,
     mailComposer: deviceMailComposer,
-    lockScreen: createDeviceLockScreen(),
+    lockScreen:
+      Platform.OS === 'ios' ? createLiveActivityLockScreen() : createNotificationLockScreen(),
     networkStatus,
     notifications: createDeviceNotifications(),
     openSystemSettings: () => Linking.openSettings(),

@@ -8,7 +8,7 @@ import type { LockScreen, LockScreenTimer } from '../services/lock-screen';
  * Shows all timers in one Live Activity, because a recovered instance does not reveal its props.
  * Starting it throws in the background, and when Live Activities are turned off.
  */
-export function createDeviceLockScreen(): LockScreen {
+export function createLiveActivityLockScreen(): LockScreen {
   const factory = createLiveActivity('TimerActivity', renderTimerActivity);
   const mutex = new Mutex();
 

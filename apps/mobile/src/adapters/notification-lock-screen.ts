@@ -41,11 +41,8 @@ function showsTimer({ request }: ExpoNotifications.Notification, timer: LockScre
   );
 }
 
-/**
- * Shows one ongoing, silent notification for each timer on Android. The iOS version is a platform
- * file, so that Android never loads expo-widgets or SwiftUI views.
- */
-export function createDeviceLockScreen(): LockScreen {
+/** Shows one ongoing, silent notification for each timer on Android. */
+export function createNotificationLockScreen(): LockScreen {
   const mutex = new Mutex();
 
   async function showTimers(timers: readonly LockScreenTimer[]): Promise<void> {
