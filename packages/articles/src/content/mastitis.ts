@@ -30,7 +30,7 @@ For a tender, swollen area in one breast: **keep feeding as usual, cool it, and 
 
 Mastitis is inflammation in the breast. It ranges from a sore patch, often called a blocked or clogged duct, to an infection that needs antibiotics. Most cases are not infections.
 
-The skin may look red, or darker than usual, and you may feel ill all over. It affects about 1 in 10 breastfeeding women in the US, usually in the first 3 months. It doesn’t mean that you did something wrong.
+The skin may look red, or darker than usual, and you may feel ill all over. It is common, and it doesn’t mean that you did something wrong.
 
 ## What to do now
 

@@ -1,8 +1,9 @@
 import { describe, expect, test } from 'vitest';
 
+import { calculateGrowthZScore } from '..';
 import { SEXES } from '../records';
 import { GROWTH_INDICATORS } from './indicators';
-import { calculateGrowthZScore, calculateValueAtZScore, getLmsParameters } from './z-score';
+import { calculateValueAtZScore, getLmsParameters } from './z-score';
 
 const NEWBORN_BOY_WEIGHT = { sex: 'male', ageDays: 0, indicator: 'weight' } as const;
 

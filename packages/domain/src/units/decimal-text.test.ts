@@ -23,3 +23,7 @@ test.each(['', '.', '-1', '1e3', '0x10', '1,000.5', '1 2', '4 oz', 'Infinity'])(
 test('formatDecimalInput uses the separator without digit grouping', () => {
   expect(formatDecimalInput(1000.5, ',')).toBe('1000,5');
 });
+
+test.each(['٣٫٤٥', '۳٫۴۵'])('parseDecimal reads %s from an Arabic or Persian keypad', (text) => {
+  expect(parseDecimal(text)).toBe(3.45);
+});

@@ -1,4 +1,4 @@
-import { SIGN_IN_CODE_LENGTH } from '@baby-tracker/domain';
+import { convertToAsciiDigits, SIGN_IN_CODE_LENGTH } from '@baby-tracker/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -51,7 +51,9 @@ export function CodeField({ value, onChange, error }: FieldBinding<string>): Rea
           textContentType="oneTimeCode"
           value={value}
           // `maxLength` would cut a pasted code before its spaces are removed.
-          onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))}
+          onChangeText={(text) =>
+            onChange(convertToAsciiDigits(text).replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))
+          }
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>

@@ -1,7 +1,6 @@
 import type { WeightInput } from '@baby-tracker/domain';
 import type { ReactNode } from 'react';
 
-import { Field } from '../../ui/fields/field';
 import type { FieldBinding } from '../../ui/fields/form-field';
 import { TextField } from '../../ui/fields/text-field';
 import { Column, Row } from '../../ui/layout/stacks';
@@ -13,32 +12,29 @@ export function WeightField({
   onChange,
   error,
 }: FieldBinding<WeightInput> & { label: string }): ReactNode {
-  const isMetric = value.unit === 'kg';
   return (
-    <Field error={isMetric ? undefined : error}>
-      <Row align="flex-end">
-        <Column flex={2}>
+    <Row align="flex-start">
+      <Column flex={2}>
+        <TextField
+          label={label}
+          suffix={value.unit}
+          inputMode="decimal"
+          value={value.text}
+          error={error}
+          onChange={(text) => onChange({ ...value, text, storedKg: null })}
+        />
+      </Column>
+      {value.unit === 'lb' && (
+        <Column flex={1} style={{ minWidth: 112 }}>
           <TextField
-            label={label}
-            suffix={value.unit}
+            label="Ounces"
+            suffix="oz"
             inputMode="decimal"
-            value={value.text}
-            error={isMetric ? error : undefined}
-            onChange={(text) => onChange({ ...value, text, storedKg: null })}
+            value={value.ouncesText}
+            onChange={(ouncesText) => onChange({ ...value, ouncesText, storedKg: null })}
           />
         </Column>
-        {!isMetric && (
-          <Column flex={1} style={{ minWidth: 112 }}>
-            <TextField
-              label="Ounces"
-              suffix="oz"
-              inputMode="decimal"
-              value={value.ouncesText}
-              onChange={(ouncesText) => onChange({ ...value, ouncesText, storedKg: null })}
-            />
-          </Column>
-        )}
-      </Row>
-    </Field>
+      )}
+    </Row>
   );
 }
