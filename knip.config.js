@@ -27,7 +27,7 @@ export default {
       ignoreDependencies: ['canvaskit-wasm', 'expo-system-ui'],
     },
     test: {
-      entry: ['**/*.{test,e2e,screenshots,config}.{ts,tsx}'],
+      entry: ['**/*.{test,e2e,screenshots,benchmark,config}.{ts,tsx}'],
       ignoreDependencies: ['canvaskit-wasm'],
     },
   },

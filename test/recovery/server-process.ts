@@ -43,5 +43,5 @@ export async function startServerProcess(
     });
     exit.then(([exitCode]) => reject(new Error(`The server exited with code ${exitCode}`)));
   });
-  return { url, killProcess };
+  return { url, processId: child.pid, killProcess };
 }

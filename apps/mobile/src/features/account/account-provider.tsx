@@ -64,7 +64,7 @@ function ConnectedAccountProvider({
   );
 
   useEffect(
-    () => store.subscribe((topic) => invalidateLocalQueries(queryClient, topic)),
+    () => store.subscribe((topic, types) => invalidateLocalQueries(queryClient, topic, types)),
     [queryClient, store],
   );
   useEffect(

@@ -2,6 +2,7 @@ import type {
   Endpoint,
   EndpointInput,
   EndpointResponse,
+  RecordType,
   ServerMessage,
 } from '@baby-tracker/domain';
 import {
@@ -24,7 +25,12 @@ type MessageType = ServerMessage['type'];
 
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: { refetchOn: MessageType[] };
+    queryMeta: {
+      /** In a server query. */
+      refetchOn?: MessageType[];
+      /** In a local query. */
+      types?: readonly RecordType[];
+    };
   }
 }
 
@@ -34,7 +40,7 @@ export function getServerQueryKey(endpoint: Endpoint, input: object = {}): Query
 
 export function invalidateServerQueries(queryClient: QueryClient, messageType: MessageType): void {
   const filters = {
-    predicate: (query: Query) => query.meta?.refetchOn.includes(messageType) ?? false,
+    predicate: (query: Query) => query.meta?.refetchOn?.includes(messageType) ?? false,
   };
   // A request that is already under way may have been answered before the announced change.
   void queryClient.cancelQueries(filters);

@@ -4,5 +4,7 @@ import { countUnsyncedRecords, type UnsyncedCounts } from '../../database/sync-r
 
 export function useUnsyncedCounts(): UnsyncedCounts | undefined {
   const { store } = useAccount();
-  return useLocalQuery(['unsynced-counts'], () => countUnsyncedRecords(store.reader), 'sync-state');
+  return useLocalQuery(['unsynced-counts'], () => countUnsyncedRecords(store.reader), {
+    topic: 'sync-state',
+  });
 }

@@ -24,7 +24,7 @@ const BabiesContext = createContext<Babies | null>(null);
 
 export function useStoredBabies(): Baby[] | undefined {
   const { store } = useAccount();
-  return useLocalQuery(['babies'], () => listBabies(store.reader));
+  return useLocalQuery(['babies'], () => listBabies(store.reader), { types: ['baby'] });
 }
 
 interface BabiesProviderProps {

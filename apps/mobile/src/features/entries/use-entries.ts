@@ -35,7 +35,9 @@ export function useEntries<Type extends EntryType>(
   baby?: RecordKey,
 ): Entry<Type>[] | undefined {
   const source = useEntrySource(baby);
-  return useLocalQuery(['entries', source.baby.id, filter], () => listEntries(source, filter));
+  return useLocalQuery(['entries', source.baby.id, filter], () => listEntries(source, filter), {
+    types: filter.types,
+  });
 }
 
 /** Returns the entry with the latest start time, or null if there is none. */
@@ -55,8 +57,10 @@ export function useEntriesByDate<Type extends EntryType>(
 ): Entry<Type>[] | undefined {
   const source = useEntrySource(baby);
   const filter = { types, dateRange, timeZone: useRegionSettings().timeZone };
-  return useLocalQuery(['entries-by-date', source.baby.id, filter], () =>
-    listEntriesByDate(source, filter),
+  return useLocalQuery(
+    ['entries-by-date', source.baby.id, filter],
+    () => listEntriesByDate(source, filter),
+    { types },
   );
 }
 
@@ -69,8 +73,10 @@ export function useRouteRecord<Type extends RecordType>(
 ): LocalRecord<Type> | null | undefined {
   const { store } = useAccount();
   const { ownerId = '', id = '' } = useLocalSearchParams<{ ownerId?: string; id?: string }>();
-  const storedRecord = useLocalQuery(['record', type, ownerId, id], () =>
-    findRecord(store.reader, type, { ownerId, id }),
+  const storedRecord = useLocalQuery(
+    ['record', type, ownerId, id],
+    async () => (id === '' ? null : findRecord(store.reader, type, { ownerId, id })),
+    { types: [type] },
   );
   const [record, setRecord] = useState(id === '' ? null : storedRecord);
   if (record === undefined && storedRecord !== undefined) {

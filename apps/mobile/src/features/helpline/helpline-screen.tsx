@@ -66,7 +66,7 @@ export function HelplineScreen(): ReactNode {
   const latestCall = useHelpline().data?.latestCall;
   const [topic, setTopic] = useState<CallTopic>('latch_pain');
   const [hasSummary, setHasSummary] = useState(false);
-  const summary = useCallSummary();
+  const summary = useCallSummary(hasSummary);
   const requester = useRequestCall(() => router.navigate('/waiting'));
   const paywall = usePaywall({
     onSubscribed: () => showToast({ message: 'You’re subscribed. Call whenever you need.' }),

@@ -1,6 +1,6 @@
 import { addDays, ENTRY_TYPES, type EntryType, type LocalDate } from '@baby-tracker/domain';
 import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
@@ -73,6 +73,7 @@ export function HistoryScreen(): ReactNode {
   const type = trackedTypes.find((trackedType) => trackedType === chosenType) ?? null;
   const [jumpDate, setJumpDate] = useState<LocalDate | null>(null);
   const [isPickingDate, setIsPickingDate] = useState(false);
+  const isFocused = useIsFocused();
   const filterKey = [source.baby.id, type, jumpDate, timeZone];
 
   const { data: days, fetchNextPage } = useInfiniteQuery({
@@ -87,6 +88,8 @@ export function HistoryScreen(): ReactNode {
     initialPageParam: jumpDate ?? addDays(today, MAX_FUTURE_DAYS),
     getNextPageParam: (page) => page.nextDate,
     select: selectDays,
+    // Otherwise a save on another screen would read every loaded page again.
+    enabled: isFocused,
   });
   const isEmpty = days?.length === 0;
 

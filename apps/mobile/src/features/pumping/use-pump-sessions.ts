@@ -17,7 +17,9 @@ export type PumpSession = Entry<'pump_session'>;
 /** Newest first. */
 export function useRecentPumpSessions(): PumpSession[] | undefined {
   const { reader, accountId } = useAccount().store;
-  return useLocalQuery(['recent-pump-sessions'], () => listRecentPumpSessions(reader, accountId));
+  return useLocalQuery(['recent-pump-sessions'], () => listRecentPumpSessions(reader, accountId), {
+    types: ['pump_session'],
+  });
 }
 
 /** Returns the latest session that has ended, or null if there is none. */

@@ -39,7 +39,9 @@ async function readReminderRecords(
 export function useReminderRecords(): ReminderRecords | undefined {
   const { store } = useAccount();
   const [hiddenTypes] = useLocalValue(HIDDEN_ENTRY_TYPES);
-  return useLocalQuery(['reminder-records', hiddenTypes], () =>
-    readReminderRecords(store, hiddenTypes),
+  return useLocalQuery(
+    ['reminder-records', hiddenTypes],
+    () => readReminderRecords(store, hiddenTypes),
+    { types: ['baby', 'feed', 'bottle', 'pump_session', 'medicine', 'feed_timer', 'pump_timer'] },
   );
 }

@@ -5,6 +5,7 @@ import {
   buildResumeTimerChanges,
   getRecordScope,
   type EntryContent,
+  type EntryType,
   type RecordContent,
   type RecordKey,
   type Timer,
@@ -19,10 +20,19 @@ import { useLocalQuery } from '../account/use-local-query';
 import { useWrites } from '../account/use-writes';
 import { ENTRY_KINDS } from '../entries/entry-kinds';
 
+const ENTRY_TYPES_BY_TIMER: Record<TimerType, EntryType> = {
+  feed_timer: 'feed',
+  pump_timer: 'pump_session',
+  sleep_timer: 'sleep',
+};
+
 /** Returns the unfinished timers of `type` for all babies, oldest first. */
 export function useActiveTimers<Type extends TimerType>(type: Type): Timer<Type>[] | undefined {
   const { store } = useAccount();
-  return useLocalQuery(['timers', type], () => listActiveTimers(store.reader, type));
+  return useLocalQuery(['timers', type], () => listActiveTimers(store.reader, type), {
+    // A timer also ends when its entry arrives or its baby is deleted.
+    types: [type, ENTRY_TYPES_BY_TIMER[type], 'baby'],
+  });
 }
 
 interface TimerStart {
