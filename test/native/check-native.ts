@@ -2,8 +2,8 @@ import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import { runExpo } from '../support/run-expo';
 import { isPermissionUsed, listRequestedPermissions } from './permissions';
+import { runExpo } from '../support/run-expo';
 
 const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 const APP_DIRECTORY = join(ROOT_DIRECTORY, 'apps/mobile');

@@ -1,11 +1,11 @@
 import type { Sharing } from '@baby-tracker/domain';
 import type { ReactNode } from 'react';
 
+import { OnboardingHeader } from './onboarding-header';
 import { Screen } from '../../ui/layout/screen';
 import { Text } from '../../ui/text';
 import { InvitationButtons, InvitationCard } from '../caregivers/invitation';
 import { SharingTerms } from '../caregivers/sharing-terms';
-import { OnboardingHeader } from './onboarding-header';
 
 export function InvitationScreen({ invitation }: { invitation: Sharing }): ReactNode {
   return (

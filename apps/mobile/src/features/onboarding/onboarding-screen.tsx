@@ -4,7 +4,6 @@ import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { findOpenInvitation, useFamily } from '../caregivers/use-family';
 import { FirstBabyScreen } from './first-baby-screen';
 import { InvitationScreen } from './invitation-screen';
 import { RestoreScreen } from './restore-screen';
@@ -13,6 +12,7 @@ import { LAST_SYNCED_AT } from '../../sync/sync-logs';
 import { useAccount } from '../account/use-account';
 import { useLocalQuery } from '../account/use-local-query';
 import { useLocalValue } from '../account/use-local-value';
+import { findOpenInvitation, useFamily } from '../caregivers/use-family';
 
 /** Decides what a parent without a baby on this phone sees. */
 export function OnboardingScreen(): ReactNode {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { FeedTimerBanners } from '../breastfeeding/feed-timer-banners';
+import { CallBanner } from '../helpline/call-banner';
 import { PumpBanners } from '../pumping/pump-banners';
 import { SleepTimerBanners } from '../sleep/sleep-timer-banners';
-import { CallBanner } from '../helpline/call-banner';
 
 /** Everything that is running. It shows on every tab. */
 export function LiveBanners({
