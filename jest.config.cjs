@@ -36,6 +36,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  maxWorkers: '100%',
   // The first test of a cold run waits for the whole app to be compiled.
   testTimeout: 300_000,
 };

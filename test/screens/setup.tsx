@@ -17,3 +17,6 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 
 configure({ asyncUtilTimeout: 5000 });
+
+// React records a stack for every element, which is slow at Jest's default depth of 100.
+Error.stackTraceLimit = 10;

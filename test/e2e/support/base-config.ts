@@ -19,7 +19,7 @@ function findChromium() {
   return executablePath;
 }
 
-export const LAUNCH_OPTIONS = {
+const LAUNCH_OPTIONS = {
   executablePath: findChromium(),
   args: [
     '--disable-quic',
@@ -35,6 +35,7 @@ export const baseConfig = defineConfig({
   globalSetup: fileURLToPath(new URL('export-preview.ts', import.meta.url)),
   outputDir: fileURLToPath(new URL('../../../test-results', import.meta.url)),
   fullyParallel: true,
+  workers: '75%',
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 20_000 },
