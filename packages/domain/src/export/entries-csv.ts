@@ -18,6 +18,7 @@ import {
 } from './csv-columns';
 import { ENTRY_MAPPINGS, getCsvValues } from './entry-mappings';
 import { memoizeFunction } from './memoize-function';
+import { splitIntoChunks } from './split-into-chunks';
 
 export interface EntriesCsvOptions {
   babyName: string;
@@ -33,6 +34,8 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const OTHER_DELIMITERS = /[;\t]/;
 /** Resolves the stored precision in every unit: 0.0001 oz is 0.003 ml. */
 const MAX_DECIMAL_COUNT = 4;
+const LINE_END = '\r\n';
+const ROWS_PER_CHUNK = 500;
 
 /** Returns the value in `unit` with the fewest decimals that converts back to `metricValue`. */
 function convertLosslessly(metricValue: number, unit: Unit): number {
@@ -85,6 +88,16 @@ function buildRow(entry: EntryContent, { babyName, units, timeZone }: EntriesCsv
   return row;
 }
 
+/** Papa Parse concatenates cell by cell. The join copies the text, which frees those pieces. */
+function formatRows(prefix: string, rows: Cell[][]): string {
+  const text = Papa.unparse(rows, {
+    newline: LINE_END,
+    escapeFormulae: FORMULA_PATTERN,
+    quotes: (cell) => typeof cell === 'string' && OTHER_DELIMITERS.test(cell),
+  });
+  return [prefix, text].join('');
+}
+
 /** Returns the text of a CSV file with one row for each of `entries`, in the order given. */
 export function buildEntriesCsv(
   entries: readonly EntryContent[],
@@ -92,9 +105,9 @@ export function buildEntriesCsv(
 ): string {
   const valueHeaders = VALUE_COLUMNS.map((column) => formatColumnHeader(column, options.units));
   const header = ['Baby', 'Time', 'Type', ...valueHeaders, 'Note'];
-  const csvText = Papa.unparse([header, ...entries.map((entry) => buildRow(entry, options))], {
-    escapeFormulae: FORMULA_PATTERN,
-    quotes: (cell) => typeof cell === 'string' && OTHER_DELIMITERS.test(cell),
+  const chunkTexts = splitIntoChunks(entries, ROWS_PER_CHUNK).map((chunk) => {
+    const rows = chunk.map((entry) => buildRow(entry, options));
+    return formatRows(LINE_END, rows);
   });
-  return BYTE_ORDER_MARK + csvText;
+  return [formatRows(BYTE_ORDER_MARK, [header]), ...chunkTexts].join('');
 }
