@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { SOCKET_CLOSE_CODES, type Role, type ServerMessage } from '@baby-tracker/domain';
 import { eq, sql } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
@@ -8,6 +10,8 @@ import type { Session } from '../auth/sessions';
 import type { Database, Transaction } from '../database/database';
 
 const CHANNEL = 'socket_events';
+/** Each NOTIFY takes a global lock and wakes every instance, so flushes are at least this far apart. */
+const MIN_FLUSH_INTERVAL_MS = 5;
 
 /** An authenticated WebSocket on this instance. */
 export interface SocketConnection {
@@ -29,6 +33,7 @@ export class SocketHub {
   private readonly lastDeliveries = new WeakMap<SocketConnection, Promise<void>>();
   private queuedPayloads: string[] = [];
   private lastFlush = Promise.resolve();
+  private flushCooldown = Promise.resolve();
 
   constructor(
     private readonly database: Database,
@@ -104,7 +109,7 @@ export class SocketHub {
 
   /**
    * Never rejects, because the write that an event announces has already committed.
-   * Events keep their order, and those queued during a flush share the next statement.
+   * Events keep their order, and those queued before a flush begins share its statement.
    */
   private publishEvent(event: HubEvent): Promise<void> {
     this.queuedPayloads.push(JSON.stringify(event));
@@ -115,6 +120,8 @@ export class SocketHub {
   }
 
   private async flushEvents(): Promise<void> {
+    await this.flushCooldown;
+    this.flushCooldown = setTimeout(MIN_FLUSH_INTERVAL_MS);
     const payloads = this.queuedPayloads;
     this.queuedPayloads = [];
     try {

@@ -157,6 +157,8 @@ test('the open socket of a removed caregiver receives no further announcement', 
   const socket = await openAuthenticatedSocket(server.url, caregiver);
   await server.sendRequest(owner, endSharingEndpoint, caregiver);
   await socket.receiveMessage('account_changed');
+  // The push in beforeEach, which precedes the removal, can be announced after the socket opens.
+  socket.messages.length = 0;
 
   await pushRecords(server, owner, [buildRecord(owner.id, buildDiaper())]);
 

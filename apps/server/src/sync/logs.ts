@@ -21,10 +21,7 @@ const SELECT_READABLE_LOGS = {
 
 /** Lists the account's own log and the logs whose invitations it has accepted. */
 export async function listReadableLogs(database: Database, accountId: string): Promise<LogListing> {
-  const { rows } = await database.$client.query<LogListing>({
-    ...SELECT_READABLE_LOGS,
-    values: [accountId],
-  });
+  const { rows } = await database.$client.query<LogListing>(SELECT_READABLE_LOGS, [accountId]);
   if (rows[0] === undefined) {
     throw new Error('restore_state has no row; initializeRestoreGeneration must run first');
   }

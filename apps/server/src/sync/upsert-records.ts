@@ -60,8 +60,8 @@ const UPSERT_RECORDS = {
           WHERE owner_id = $1 AND id = excluded.baby_id))
       RETURNING id
     )
-    SELECT to_json(array(SELECT id FROM written)) AS "writtenIds", member_ids AS "memberIds",
-      (previous_version + $3)::float8 AS "syncVersion"
+    SELECT json_build_object('writtenIds', array(SELECT id FROM written), 'memberIds', member_ids,
+      'syncVersion', previous_version + $3) AS result
     FROM counter`,
 };
 
@@ -74,9 +74,7 @@ export async function upsertRecords(
   { ownerId, accountId }: LogAccess,
   records: SyncRecord[],
 ): Promise<UpsertResult | null> {
-  const { rows } = await database.$client.query<UpsertResult>({
-    ...UPSERT_RECORDS,
-    values: [ownerId, accountId, records.length, JSON.stringify(records)],
-  });
-  return rows[0] ?? null;
+  const values = [ownerId, accountId, records.length, JSON.stringify(records)];
+  const { rows } = await database.$client.query<{ result: UpsertResult }>(UPSERT_RECORDS, values);
+  return rows[0]?.result ?? null;
 }

@@ -61,10 +61,8 @@ function preserveUnknownFields(
   );
   if (unknownFields.length === 0) {
     // The fields keep their order, so the phone recognizes its own record when it pulls it back.
-    return {
-      status: 'valid',
-      record: { ...record, payload: { ...record.payload, ...knownFields } },
-    };
+    record.payload = Object.assign({}, record.payload, knownFields);
+    return { status: 'valid', record };
   }
   if (exceedsDepth(record.payload, MAX_PAYLOAD_DEPTH)) {
     return { status: 'invalid', reason: `payload nests deeper than ${MAX_PAYLOAD_DEPTH} levels` };
