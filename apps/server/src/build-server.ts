@@ -5,6 +5,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { registerAccountRoutes } from './accounts/account-routes';
 import { registerArticleRoutes } from './articles/article-routes';
 import { registerAuthRoutes } from './auth/auth-routes';
+import { createSessionLoader } from './auth/session-loader';
 import { deleteExpiredSignInCodes } from './auth/sign-in-codes';
 import { registerBillingRoutes } from './billing/billing-routes';
 import type { PurchaseVerifiers } from './billing/purchase-verifier';
@@ -21,6 +22,7 @@ import { HttpError } from './http/http-error';
 import { registerJsonParser } from './http/json-parser';
 import { logSerializers } from './http/log-serializers';
 import { registerRepeatingTask } from './http/repeating-task';
+import { RequestLogController } from './http/request-log-controller';
 import { createRouter } from './http/router';
 import { createMailer } from './mail/mailer';
 import { SocketHub } from './realtime/socket-hub';
@@ -58,6 +60,7 @@ async function createContext(
     config,
     clock,
     database,
+    loadSession: createSessionLoader(database),
     logger,
     mailer: createMailer(config),
     purchaseVerifiers,
@@ -73,6 +76,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
     requestTimeout: 2 * MINUTE_MS,
     trustProxy: config.TRUSTED_PROXIES ?? false,
     logger: { level: config.LOG_LEVEL, serializers: logSerializers, stream: logStream },
+    logController: new RequestLogController(),
   });
   const context = await createContext(app, dependencies);
 

@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 
+import type { SessionLoader } from './auth/session-loader';
 import type { PurchaseVerifiers } from './billing/purchase-verifier';
 import type { Config } from './config';
 import type { Database } from './database/database';
@@ -16,6 +17,7 @@ export interface ServerContext {
   config: Config;
   clock: Clock;
   database: Database;
+  loadSession: SessionLoader;
   logger: FastifyBaseLogger;
   mailer: Mailer;
   purchaseVerifiers: PurchaseVerifiers;

@@ -24,17 +24,6 @@ type Authentication =
   | { status: 'unauthorized' }
   | { status: 'account_deleted' };
 
-// Every request runs this query, so it is a named statement that PostgreSQL plans once.
-const SELECT_SESSION = {
-  name: 'select_session',
-  text: `
-    SELECT expires_at AS "expiresAt", (
-      SELECT json_build_object('id', id, 'email', email, 'role', role, 'displayName', display_name)
-      FROM profiles WHERE id = account_id
-    ) AS profile
-    FROM sessions WHERE token_hash = $1`,
-};
-
 export function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
 }
@@ -70,22 +59,18 @@ export async function createSession(
 }
 
 export async function authenticateTokenHash(
-  { clock, database }: ServerContext,
+  { clock, database, loadSession }: ServerContext,
   tokenHash: string,
 ): Promise<Authentication> {
   const now = clock.getNow();
-  const result = await database.$client.query<{ expiresAt: Date; profile: Profile | null }>({
-    ...SELECT_SESSION,
-    values: [tokenHash],
-  });
-  const [row] = result.rows;
+  const row = await loadSession(tokenHash);
   if (row === undefined) {
     return { status: 'unauthorized' };
   }
   if (row.profile === null) {
     return { status: 'account_deleted' };
   }
-  const remainingMs = row.expiresAt.getTime() - now;
+  const remainingMs = row.expiresAt - now;
   if (remainingMs <= 0) {
     return { status: 'unauthorized' };
   }

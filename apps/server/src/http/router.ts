@@ -12,6 +12,7 @@ import * as v from 'valibot';
 import { authenticateTokenHash, hashToken, type Session } from '../auth/sessions';
 import type { ServerContext } from '../server-context';
 import { HttpError } from './http-error';
+import { SerializedJson } from './serialized-json';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -30,7 +31,9 @@ export interface Router {
   /** Registers `handleCall`, which runs only after the access check and request validation. */
   addEndpoint: <Definition extends Endpoint>(
     endpoint: Definition,
-    handleCall: (call: EndpointCall<Definition>) => Promise<EndpointResponse<Definition>>,
+    handleCall: (
+      call: EndpointCall<Definition>,
+    ) => Promise<EndpointResponse<Definition> | SerializedJson<EndpointResponse<Definition>>>,
     options?: { bodyLimit: number },
   ) => void;
 }
@@ -82,7 +85,7 @@ export function createRouter(app: FastifyInstance, context: ServerContext): Rout
         preParsing: async (request) => {
           request.session = await authorizeRequest(context, request, endpoint.access);
         },
-        handler: (request, reply): Promise<unknown> => {
+        handler: async (request, reply): Promise<string> => {
           // A phone's HTTP cache would keep the response after sign-out or account deletion.
           reply.header('cache-control', 'no-store');
           const call = {
@@ -90,7 +93,9 @@ export function createRouter(app: FastifyInstance, context: ServerContext): Rout
             session: request.session,
             ipAddress: normalizeIP(request.ip),
           };
-          return handleCall(call as Parameters<typeof handleCall>[0]);
+          const response: unknown = await handleCall(call as Parameters<typeof handleCall>[0]);
+          reply.type('application/json; charset=utf-8');
+          return response instanceof SerializedJson ? response.text : JSON.stringify(response);
         },
       });
     },

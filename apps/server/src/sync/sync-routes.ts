@@ -2,6 +2,7 @@ import {
   listLogsEndpoint,
   pullEndpoint,
   pushEndpoint,
+  type EndpointResponse,
   type RecordPage,
   type SyncCursor,
 } from '@baby-tracker/domain';
@@ -9,6 +10,7 @@ import {
 import type { Database } from '../database/database';
 import { HttpError } from '../http/http-error';
 import type { Router } from '../http/router';
+import { serializeFields, type SerializedJson } from '../http/serialized-json';
 import type { ServerContext } from '../server-context';
 import { listReadableLogs } from './logs';
 import { pushRecords } from './push-records';
@@ -25,7 +27,7 @@ async function pullPage(
   database: Database,
   accountId: string,
   cursor: SyncCursor,
-): Promise<RecordPage> {
+): Promise<SerializedJson<RecordPage>> {
   const access = { ownerId: cursor.ownerId, accountId };
   const { logs, restoreGeneration } = await listReadableLogs(database, accountId);
   const log = logs.find(({ ownerId }) => ownerId === cursor.ownerId);
@@ -42,9 +44,8 @@ async function pullPage(
   const page = await readRecordPage(database, access, cursor.syncVersion);
   // Every version up to the counter was committed before the page was read, so the last page
   // can move the cursor past versions that were superseded or that the caller cannot read.
-  return page.hasMore
-    ? page
-    : { ...page, syncVersion: Math.max(page.syncVersion, log.syncVersion) };
+  const syncVersion = page.hasMore ? page.syncVersion : Math.max(page.syncVersion, log.syncVersion);
+  return serializeFields<RecordPage>({ ...page, syncVersion });
 }
 
 export function registerSyncRoutes(router: Router, context: ServerContext): void {
@@ -63,10 +64,11 @@ export function registerSyncRoutes(router: Router, context: ServerContext): void
       if (results === null) {
         throw createForbiddenLogError();
       }
-      return {
-        results,
-        page: input.cursor && (await pullPage(database, access.accountId, input.cursor)),
-      };
+      if (input.cursor === undefined) {
+        return { results };
+      }
+      const page = await pullPage(database, access.accountId, input.cursor);
+      return serializeFields<EndpointResponse<typeof pushEndpoint>>({ results, page });
     },
     { bodyLimit: MAX_PUSH_BODY_BYTES },
   );

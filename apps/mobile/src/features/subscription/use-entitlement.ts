@@ -42,9 +42,12 @@ export function useEntitlement(): EntitlementState {
   const isActive = useClockValue(() => isEntitlementActive(entitlement, store.getServerTime()));
 
   useEffect(() => {
+    if (query.isFetched) {
+      return undefined;
+    }
     const timeout = setTimeout(() => setHasTimedOut(true), CHECK_TIMEOUT_MS);
     return () => clearTimeout(timeout);
-  }, []);
+  }, [query.isFetched]);
 
   const statusWithoutAnswer = query.isFetched || hasTimedOut ? 'unconfirmed' : 'checking';
   return {
