@@ -34,6 +34,12 @@ test('the intake card shows the last 24 hours beside the guide for the day of li
   expect(screen.getByLabelText('Dirty: 1. Guide: 3+')).toBeOnTheScreen();
 });
 
+test('the wet count reads 0 when only dirty diapers were logged', async () => {
+  await renderApp({ baby: BABY_ON_DAY_3, contents: [buildDiaper({ kind: 'dirty' })] });
+
+  expect(screen.getByLabelText('Wet: 0. Guide: 5+')).toBeOnTheScreen();
+});
+
 test('a count reads "Not recorded" once its last entry is 24 hours old', async () => {
   const app = await renderApp({
     baby: BABY_ON_DAY_3,

@@ -33,7 +33,8 @@ const COUNTED_TYPES = ['feed', 'bottle', 'diaper'] as const;
 
 interface CountTileProps {
   label: string;
-  count: number;
+  /** Null when nothing of the kind was logged. */
+  count: number | null;
   guideText: string;
 }
 
@@ -42,7 +43,7 @@ function CountTile({ label, count, guideText }: CountTileProps): ReactNode {
   const { background } = useColors();
   const isCompact = useIsCompact();
   const { fontScale } = useWindowDimensions();
-  const countText = count === 0 ? 'Not recorded' : String(count);
+  const countText = count === null ? 'Not recorded' : String(count);
   return (
     <Column
       accessible
@@ -100,7 +101,7 @@ function IntakeSummary({ baby, guidance }: { baby: Baby; guidance: IntakeGuidanc
   if (entries === undefined || growthEntries === undefined) {
     return null;
   }
-  const { feedCount, wetCount, dirtyCount } = calculateTotals(entries);
+  const { feedCount, diaperCount, wetCount, dirtyCount } = calculateTotals(entries);
   const { dayOfLife, usualFeedCount, minWetCount, minDirtyCount, note, source } = guidance;
   return (
     <Card style={styles.card}>
@@ -116,14 +117,22 @@ function IntakeSummary({ baby, guidance }: { baby: Baby; guidance: IntakeGuidanc
         {(trackedTypes.includes('feed') || trackedTypes.includes('bottle')) && (
           <CountTile
             label="Feeds"
-            count={feedCount}
+            count={feedCount > 0 ? feedCount : null}
             guideText={`${usualFeedCount.min}–${usualFeedCount.max}`}
           />
         )}
         {trackedTypes.includes('diaper') && (
           <>
-            <CountTile label="Wet" count={wetCount} guideText={`${minWetCount}+`} />
-            <CountTile label="Dirty" count={dirtyCount} guideText={`${minDirtyCount}+`} />
+            <CountTile
+              label="Wet"
+              count={diaperCount > 0 ? wetCount : null}
+              guideText={`${minWetCount}+`}
+            />
+            <CountTile
+              label="Dirty"
+              count={diaperCount > 0 ? dirtyCount : null}
+              guideText={`${minDirtyCount}+`}
+            />
           </>
         )}
       </Row>
