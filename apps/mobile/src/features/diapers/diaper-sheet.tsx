@@ -161,7 +161,7 @@ function DiaperForm({
       )}
       {entry === null && (
         // A save replaces one button with another of the same size, so the kind buttons do not move.
-        <Row>
+        <Row justify="center">
           {!showsDetails && (
             <Column flex={1}>
               <Chip

@@ -31,7 +31,7 @@ export function DeleteAccountScreen(): ReactNode {
     if (
       await askConfirmation({
         title: 'Delete your account?',
-        message: `Everything stored for ${profile.email} will be erased for good.`,
+        message: `Everything stored for ${profile.email} will be erased for good. This doesn’t cancel a subscription.`,
         confirmLabel: 'Delete for good',
       })
     ) {

@@ -30,7 +30,7 @@ export function OverdueTimerPrompt({
   useTimerPrompt(isOverdue, async (signal) => {
     const choice = await askChoice({
       title,
-      message: `This timer has been on for over 3 hours.\nStarted ${formatRelativeTime(timer.occurredAt, clock.getNow())}.`,
+      message: `It has run for over 3 hours.\nStarted ${formatRelativeTime(timer.occurredAt, clock.getNow())}.`,
       choices: [
         { value: 'stop', label: 'Stop it' },
         { value: 'discard', label: 'Discard it', tone: 'danger' },

@@ -35,7 +35,9 @@ function Dialog({ title, message, choices, cancelLabel, resolveChoice }: OpenDia
         { backgroundColor: colors.scrim, paddingTop: insets.top, paddingBottom: insets.bottom },
       ]}
     >
-      <Entrance style={[styles.dialog, { backgroundColor: colors.background }]}>
+      <Entrance
+        style={[styles.dialog, { backgroundColor: colors.background, borderColor: colors.border }]}
+      >
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <Text variant="heading" role="heading" align="center">
             {title}
@@ -82,7 +84,13 @@ export function DialogOutlet({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   scrim: { justifyContent: 'flex-end' },
-  dialog: { flexShrink: 1, margin: 12, borderRadius: RADIUS.sheet, overflow: 'hidden' },
+  dialog: {
+    flexShrink: 1,
+    margin: 12,
+    borderWidth: 1,
+    borderRadius: RADIUS.sheet,
+    overflow: 'hidden',
+  },
   content: { gap: 8, padding: 20, paddingTop: 28 },
   message: { marginBottom: 12 },
 });

@@ -28,12 +28,17 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
           </Text>
         )}
       </Column>
-      {children}
+      {Boolean(children) && (
+        <Column gap={16} style={styles.actions}>
+          {children}
+        </Column>
+      )}
     </Centered>
   );
 }
 
 const styles = StyleSheet.create({
   container: { paddingVertical: 8 },
+  actions: { minWidth: 168, maxWidth: '100%' },
   text: { width: '100%', maxWidth: 300 },
 });

@@ -12,7 +12,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'onChange' | 'ref' | 'styl
   value: string;
   onChange: (text: string) => void;
   error?: string;
-  /** With an icon, `label` shows as the placeholder instead of above the text. */
+  /** With an icon, both it and `label` show only as the placeholder of an empty field. */
   icon?: Glyph;
   /** A unit, shown after the text. */
   suffix?: string;
@@ -37,7 +37,7 @@ export function TextField({
         onPress={() => inputRef.current?.focus()}
         style={boxStyle}
       >
-        {icon && <Icon glyph={icon} size={20} color="textMuted" />}
+        {icon && inputProps.value === '' && <Icon glyph={icon} size={20} color="textMuted" />}
         <Column flex={1} gap={2}>
           {!icon && (
             <Text variant="caption" color="textMuted" aria-hidden>

@@ -14,7 +14,9 @@ export const HasTabBarContext = createContext(false);
 
 /** Holds a screen's main actions below its scrolling content, and above the keyboard. */
 export function Footer({ children }: { children: ReactNode }): ReactNode {
-  return Boolean(children) && <View style={styles.footer}>{children}</View>;
+  // A shadow in the background color fades the content that scrolls under the footer.
+  const boxShadow = `0 -6px 6px ${useColors().background}`;
+  return Boolean(children) && <View style={[styles.footer, { boxShadow }]}>{children}</View>;
 }
 
 interface ScreenProps {
