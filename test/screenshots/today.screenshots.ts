@@ -46,6 +46,7 @@ test('today with six weeks of entries', async ({ server, openPhone }) => {
   server.clock.advanceBy(100 * DAY_MS);
   await phone.setAirplaneMode(false);
   await phone.getButton('Sign in').waitFor();
+  await phone.getButton('Undo').waitFor({ state: 'hidden' });
   await captureScreen(phone, 'today', 'session-expired');
 
   await phone.tapButton('Sign in');
