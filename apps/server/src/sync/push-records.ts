@@ -60,15 +60,20 @@ export async function pushRecords(
     syncVersion: upsert.syncVersion,
   });
 
-  const writtenIds = new Set(upsert.writtenIds);
-  const losingIds = validRecords.map(({ id }) => id).filter((id) => !writtenIds.has(id));
+  const writtenIds = upsert.writtenIds && new Set(upsert.writtenIds);
+
+  function isWritten(id: string): boolean {
+    return writtenIds?.has(id) ?? true;
+  }
+
+  const losingIds = validRecords.map(({ id }) => id).filter((id) => !isWritten(id));
   const winningRecords = await readRecordsById(database, access, losingIds);
 
   return checks.map((check) => {
     if (check.status !== 'valid') {
       return check;
     }
-    if (writtenIds.has(check.record.id)) {
+    if (isWritten(check.record.id)) {
       return { status: 'accepted' };
     }
     const record = winningRecords.get(check.record.id);

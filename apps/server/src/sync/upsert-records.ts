@@ -4,7 +4,8 @@ import type { LogAccess } from './read-records';
 import type { Database } from '../database/database';
 
 interface UpsertResult {
-  writtenIds: string[];
+  /** Null if every record was written, which is the usual case. */
+  writtenIds: string[] | null;
   /** The owner and the caregivers of the log. */
   memberIds: string[];
   /** The log's version after the push. */
@@ -60,8 +61,9 @@ const UPSERT_RECORDS = {
           WHERE owner_id = $1 AND id = excluded.baby_id))
       RETURNING id
     )
-    SELECT json_build_object('writtenIds', array(SELECT id FROM written), 'memberIds', member_ids,
-      'syncVersion', previous_version + $3) AS result
+    SELECT json_build_object(
+      'writtenIds', CASE WHEN (SELECT count(*) FROM written) < $3 THEN array(SELECT id FROM written) END,
+      'memberIds', member_ids, 'syncVersion', previous_version + $3) AS result
     FROM counter`,
 };
 

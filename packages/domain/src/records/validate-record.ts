@@ -56,10 +56,8 @@ function preserveUnknownFields(
   record: SyncRecord,
   knownFields: Record<string, unknown>,
 ): RecordValidation {
-  const unknownFields = Object.entries(record.payload).filter(
-    ([key]) => !Object.hasOwn(knownFields, key),
-  );
-  if (unknownFields.length === 0) {
+  const unknownKeys = Object.keys(record.payload).filter((key) => !Object.hasOwn(knownFields, key));
+  if (unknownKeys.length === 0) {
     // The fields keep their order, so the phone recognizes its own record when it pulls it back.
     record.payload = Object.assign({}, record.payload, knownFields);
     return { status: 'valid', record };
@@ -67,6 +65,7 @@ function preserveUnknownFields(
   if (exceedsDepth(record.payload, MAX_PAYLOAD_DEPTH)) {
     return { status: 'invalid', reason: `payload nests deeper than ${MAX_PAYLOAD_DEPTH} levels` };
   }
+  const unknownFields = unknownKeys.map((key): [string, unknown] => [key, record.payload[key]]);
   if (JSON.stringify(unknownFields).length > MAX_UNKNOWN_FIELDS_LENGTH) {
     return {
       status: 'invalid',
@@ -81,7 +80,7 @@ function preserveUnknownFields(
 
 /** Validates a record where it enters the server, and returns it with its text cleaned. */
 export function validateRecord(input: unknown): RecordValidation {
-  const envelope = v.safeParse(syncRecordSchema, input, { abortEarly: true });
+  const envelope = v.safeParse(syncRecordSchema, input);
   if (!envelope.success) {
     return { status: 'invalid', reason: describeIssue(envelope.issues[0], 'record') };
   }
@@ -93,7 +92,7 @@ export function validateRecord(input: unknown): RecordValidation {
   if (babyIdError !== null) {
     return { status: 'invalid', reason: babyIdError };
   }
-  const payload = v.safeParse(PAYLOAD_SCHEMAS[record.type], record.payload, { abortEarly: true });
+  const payload = v.safeParse(PAYLOAD_SCHEMAS[record.type], record.payload);
   if (!payload.success) {
     return { status: 'invalid', reason: describeIssue(payload.issues[0], 'payload') };
   }
