@@ -6,19 +6,31 @@ export const MAX_JSON_DEPTH = 32;
 /** A full push has about 25,000. */
 export const MAX_JSON_VALUE_COUNT = 250_000;
 
+function isEscaped(json: string, index: number): boolean {
+  let backslashCount = 0;
+  while (json[index - backslashCount - 1] === '\\') {
+    backslashCount += 1;
+  }
+  return backslashCount % 2 === 1;
+}
+
+/** Returns `json.length` if the string that opens at `openingIndex` is unterminated. */
+function findClosingQuote(json: string, openingIndex: number): number {
+  let index = json.indexOf('"', openingIndex + 1);
+  while (index !== -1 && isEscaped(json, index)) {
+    index = json.indexOf('"', index + 1);
+  }
+  return index === -1 ? json.length : index;
+}
+
 /** Counts a value for each container and each comma. It leaves syntax errors to the parser. */
 function findLimitViolation(json: string): string | null {
   let depth = 0;
   let valueCount = 0;
-  let isInString = false;
   for (let index = 0; index < json.length; index += 1) {
     const character = json[index];
-    if (character === '\\') {
-      index += 1;
-    } else if (character === '"') {
-      isInString = !isInString;
-    } else if (isInString) {
-      continue;
+    if (character === '"') {
+      index = findClosingQuote(json, index);
     } else if (character === '{' || character === '[') {
       depth += 1;
       valueCount += 1;
