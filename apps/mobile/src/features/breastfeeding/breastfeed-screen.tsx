@@ -62,7 +62,7 @@ export function BreastfeedScreen(): ReactNode {
   const timer = useFeedTimer(baby);
   const nextSide = useNextSide(baby);
   const isCompact = useIsCompact();
-  const { startFeed, toggleSide, stopFeed } = useFeedTimerActions();
+  const { startFeed, toggleSide, stopFeeds } = useFeedTimerActions();
   const { discardTimer } = useTimerActions();
   useCloseAfterTimer(Boolean(timer));
 
@@ -82,7 +82,7 @@ export function BreastfeedScreen(): ReactNode {
             label="Stop and save"
             icon={Check}
             isDisabled={!timer}
-            onPress={() => timer && stopFeed(timer)}
+            onPress={() => timer && stopFeeds([timer])}
           />
         </Row>
       }

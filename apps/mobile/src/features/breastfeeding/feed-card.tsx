@@ -33,7 +33,7 @@ import { useLatestEntry } from '../entries/use-entries';
 import { Stopwatch } from '../timers/stopwatch';
 
 function RunningFeed({ timer }: { timer: FeedTimer }): ReactNode {
-  const { toggleSide, stopFeed } = useFeedTimerActions();
+  const { toggleSide, stopFeeds } = useFeedTimerActions();
   const openRunningFeed = useOpenRunningFeed();
   const isCompact = useIsCompact();
   const { side } = timer.payload;
@@ -69,7 +69,7 @@ function RunningFeed({ timer }: { timer: FeedTimer }): ReactNode {
           tone="feed"
           onPress={() => toggleSide(timer, getOppositeSide(side))}
         />
-        <Button grows label="Stop" tone="feed" onPress={() => stopFeed(timer)} />
+        <Button grows label="Stop" tone="feed" onPress={() => stopFeeds([timer])} />
       </Row>
     </>
   );

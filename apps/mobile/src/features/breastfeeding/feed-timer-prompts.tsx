@@ -8,7 +8,7 @@ import { useActiveTimers } from '../timers/use-timers';
 /** Asks about one timer at a time, oldest first, because an answer can open that timer's form. */
 export function FeedTimerPrompts(): ReactNode {
   const { babies } = useBabies();
-  const { stopFeed } = useFeedTimerActions();
+  const { stopFeeds } = useFeedTimerActions();
   const [keptTimerIds, setKeptTimerIds] = useState<string[]>([]);
   const timer = useActiveTimers('feed_timer')?.find(({ id }) => !keptTimerIds.includes(id));
   const baby = babies.find(({ id }) => id === timer?.babyId);
@@ -20,7 +20,7 @@ export function FeedTimerPrompts(): ReactNode {
       key={timer.id}
       timer={timer}
       title={`Is ${baby.payload.name} still feeding?`}
-      onStop={() => stopFeed(timer)}
+      onStop={() => stopFeeds([timer])}
       onKeepRunning={() => setKeptTimerIds((timerIds) => [...timerIds, timer.id])}
     />
   );

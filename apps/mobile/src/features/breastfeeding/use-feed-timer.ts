@@ -43,16 +43,17 @@ interface FeedTimerActions {
   updateFeedTimers: (timers: FeedTimer[], update: FeedTimerUpdate) => Promise<void>;
   toggleSide: (timer: FeedTimer, side: Side) => Promise<void>;
   /**
-   * Resolves to whether the timer has ended. A side over the limit opens the form instead, and a
-   * timer at 0 seconds is discarded, because saving it would change the last feed and the next side.
+   * Saves the feeds of `timers` with one Undo. A timer at 0 seconds is discarded, because saving it
+   * would change the last feed and the next side. Resolves to the timers with a side over the
+   * limit, which keep running while the form of the first one opens.
    */
-  stopFeed: (timer: FeedTimer) => Promise<boolean>;
+  stopFeeds: (timers: FeedTimer[]) => Promise<FeedTimer[]>;
 }
 
 export function useFeedTimerActions(): FeedTimerActions {
   const { clock } = useServices();
   const { runWrite } = useWrites();
-  const { startTimer, finishTimer, discardTimer } = useTimerActions();
+  const { startTimer, finishTimers, discardTimers } = useTimerActions();
 
   async function updateFeedTimers(timers: FeedTimer[], update: FeedTimerUpdate): Promise<void> {
     const now = clock.getNow();
@@ -69,23 +70,34 @@ export function useFeedTimerActions(): FeedTimerActions {
     });
   }
 
+  async function stopFeeds(timers: FeedTimer[]): Promise<FeedTimer[]> {
+    const now = clock.getNow();
+    const emptyTimers = timers.filter(({ payload }) => getFeedTimerSeconds(payload, now) === 0);
+    const overLimitTimers = timers.filter((timer) =>
+      exceedsSideLimit(stopFeedTimer(timer, now).payload),
+    );
+    const results = timers
+      .filter((timer) => !emptyTimers.includes(timer) && !overLimitTimers.includes(timer))
+      .map((timer) => ({ timer, content: stopFeedTimer(timer, now) }));
+
+    if (emptyTimers.length > 0) {
+      await discardTimers(emptyTimers);
+    }
+    if (results.length > 0) {
+      await finishTimers(results, results.length === 1 ? 'Breastfeed saved' : 'Both feeds saved');
+    }
+    if (overLimitTimers.length > 0) {
+      openEntryForm('feed', overLimitTimers[0]);
+    }
+    return overLimitTimers;
+  }
+
   return {
     startFeed: (baby, side) =>
       startTimer(baby, (entryId, now) => startFeedTimer(entryId, side, now)),
     updateFeedTimers,
     toggleSide: (timer, side) =>
       updateFeedTimers([timer], (storedTimer, now) => toggleFeedTimerSide(storedTimer, side, now)),
-    async stopFeed(timer) {
-      const now = clock.getNow();
-      if (getFeedTimerSeconds(timer.payload, now) === 0) {
-        return discardTimer(timer);
-      }
-      const feed = stopFeedTimer(timer, now);
-      if (exceedsSideLimit(feed.payload)) {
-        openEntryForm('feed', timer);
-        return false;
-      }
-      return finishTimer(timer, feed);
-    },
+    stopFeeds,
   };
 }

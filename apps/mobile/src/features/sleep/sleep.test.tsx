@@ -42,6 +42,15 @@ test('a discarded timer saves no sleep', async () => {
   expect([...server.listRecords('sleep_timer'), ...server.listRecords('sleep')]).toEqual([]);
 });
 
+test('a timer stopped at 0 seconds saves no sleep', async () => {
+  const { server } = await renderSleepingBaby(0);
+  await pressButton(/^Mia is asleep/);
+
+  await pressButton('Stop and save');
+
+  expect([...server.listRecords('sleep_timer'), ...server.listRecords('sleep')]).toEqual([]);
+});
+
 test('an answered 3-hour prompt does not return at the next launch', async () => {
   const app = await renderSleepingBaby(3 * HOUR_MS);
   await pressButton('Still asleep');

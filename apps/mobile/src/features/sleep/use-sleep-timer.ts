@@ -27,16 +27,22 @@ export function useSleepingBabies(): { baby: Baby; timer: SleepTimer }[] {
   );
 }
 
-/** Returns a function that saves a timer's sleep. A timer over the limit opens the form instead. */
+/**
+ * Returns a function that saves a timer's sleep. A timer over the limit opens the form instead, and
+ * a timer at 0 seconds is discarded, because saving it would reset the time awake.
+ */
 export function useStopSleep(): (timer: SleepTimer) => Promise<void> {
   const { clock } = useServices();
-  const { finishTimer } = useTimerActions();
+  const { finishTimer, discardTimer } = useTimerActions();
   return async (timer) => {
     const now = clock.getNow();
+    const sleep = stopSleepTimer(timer, now);
     if (exceedsSleepLimit(timer, now)) {
       openEntryForm('sleep', timer);
+    } else if (sleep.payload.durationSeconds === 0) {
+      await discardTimer(timer);
     } else {
-      await finishTimer(timer, stopSleepTimer(timer, now));
+      await finishTimer(timer, sleep);
     }
   };
 }

@@ -60,7 +60,7 @@ function BabyReadout({ baby, timer, lastFeed }: TandemFeed): ReactNode {
 
 export function TandemColumn({ feed }: { feed: TandemFeed }): ReactNode {
   const { baby, side, timer } = feed;
-  const { startFeed, toggleSide, stopFeed } = useFeedTimerActions();
+  const { startFeed, toggleSide, stopFeeds } = useFeedTimerActions();
   return (
     <Column flex={1} gap={useIsCompact() ? 12 : 20}>
       <BabyReadout {...feed} />
@@ -79,7 +79,7 @@ export function TandemColumn({ feed }: { feed: TandemFeed }): ReactNode {
         variant="tinted"
         size="minimum"
         isDisabled={timer === null}
-        onPress={() => timer && stopFeed(timer)}
+        onPress={() => timer && stopFeeds([timer])}
       />
     </Column>
   );

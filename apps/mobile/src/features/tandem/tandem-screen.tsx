@@ -1,9 +1,4 @@
-import {
-  buildDeleteChange,
-  selectTandemPair,
-  switchFeedTimerSide,
-  type Baby,
-} from '@baby-tracker/domain';
+import { selectTandemPair, switchFeedTimerSide, type Baby } from '@baby-tracker/domain';
 import { Redirect } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState, type ReactNode } from 'react';
@@ -18,12 +13,12 @@ import { StackHeader } from '../../ui/layout/headers';
 import { Screen } from '../../ui/layout/screen';
 import { Row } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
-import { useWrites } from '../account/use-writes';
+import { TOUCH_TARGET } from '../../ui/theme/tokens';
 import { useBabies } from '../babies/babies-provider';
 import { useRouteBaby } from '../babies/use-route-baby';
 import { useFeedTimerActions } from '../breastfeeding/use-feed-timer';
 import { useCloseAfterTimer } from '../timers/use-close-after-timer';
-import { useActiveTimers } from '../timers/use-timers';
+import { useActiveTimers, useTimerActions } from '../timers/use-timers';
 
 interface PairProps {
   pair: [Baby, Baby];
@@ -54,17 +49,12 @@ function PairChooser({ pair, onChooseBaby }: PairProps): ReactNode {
 
 function TandemTimers({ pair, onChooseBaby }: PairProps): ReactNode {
   const { updateFeedTimers } = useFeedTimerActions();
-  const { saveWithUndo } = useWrites();
+  const { discardTimers } = useTimerActions();
   const [isSwapped, setIsSwapped] = useState(false);
   const feeds = useTandemFeeds(pair, isSwapped);
   const timers = feeds?.flatMap(({ timer }) => timer ?? []) ?? [];
   const hasTimer = timers.length > 0;
   useCloseAfterTimer(hasTimer);
-
-  function discardTimers(): Promise<boolean> {
-    const message = timers.length === 1 ? 'Timer discarded' : 'Both timers discarded';
-    return saveWithUndo(message, timers.map(buildDeleteChange));
-  }
 
   if (feeds === undefined) {
     return <Screen />;
@@ -78,7 +68,12 @@ function TandemTimers({ pair, onChooseBaby }: PairProps): ReactNode {
           closeAction="minimize"
           action={
             hasTimer && (
-              <Button label="Discard" variant="plain" tone="feed" onPress={discardTimers} />
+              <Button
+                label="Discard"
+                variant="plain"
+                tone="feed"
+                onPress={() => discardTimers(timers)}
+              />
             )
           }
         />
@@ -90,7 +85,13 @@ function TandemTimers({ pair, onChooseBaby }: PairProps): ReactNode {
       }
     >
       {timers.length < pair.length && <PairChooser pair={pair} onChooseBaby={onChooseBaby} />}
-      <Row justify="center">
+      <Row gap={16} align="stretch" style={{ flexGrow: 1 }}>
+        {feeds.map((feed) => (
+          <TandemColumn key={feed.baby.id} feed={feed} />
+        ))}
+      </Row>
+      {/* A toast covers this row. Over the Stop buttons, its Undo would take a tap meant for them. */}
+      <Row justify="center" style={{ minHeight: TOUCH_TARGET.minimum }}>
         <Chip
           icon={ArrowLeftRight}
           label="Switch sides"
@@ -98,11 +99,6 @@ function TandemTimers({ pair, onChooseBaby }: PairProps): ReactNode {
             hasTimer ? updateFeedTimers(timers, switchFeedTimerSide) : setIsSwapped(!isSwapped)
           }
         />
-      </Row>
-      <Row gap={16} align="stretch" style={{ flexGrow: 1 }}>
-        {feeds.map((feed) => (
-          <TandemColumn key={feed.baby.id} feed={feed} />
-        ))}
       </Row>
     </Screen>
   );

@@ -55,6 +55,8 @@ interface TimerActions {
   /** Like `finishTimer`, with one transaction and one Undo beside `message`. */
   finishTimers: (results: TimerResult[], message: string) => Promise<boolean>;
   discardTimer: (timer: Timer) => Promise<boolean>;
+  /** Like `discardTimer`, with one transaction and one Undo. */
+  discardTimers: (timers: Timer[]) => Promise<boolean>;
 }
 
 export function useTimerActions(): TimerActions {
@@ -91,12 +93,18 @@ export function useTimerActions(): TimerActions {
     return isSaved;
   }
 
+  function discardTimers(timers: Timer[]): Promise<boolean> {
+    const message = timers.length === 1 ? 'Timer discarded' : 'Timers discarded';
+    return saveWithUndo(message, timers.map(buildDeleteChange));
+  }
+
   return {
     startTimer: (baby, buildContent) => startTimers([{ baby, buildContent }]),
     startTimers,
     finishTimer: (timer, content) =>
       finishTimers([{ timer, content }], `${ENTRY_KINDS[content.type].label} saved`),
     finishTimers,
-    discardTimer: (timer) => saveWithUndo('Timer discarded', [buildDeleteChange(timer)]),
+    discardTimer: (timer) => discardTimers([timer]),
+    discardTimers,
   };
 }
