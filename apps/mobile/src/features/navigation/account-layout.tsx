@@ -16,7 +16,7 @@ export function AccountLayout(): ReactNode {
   return (
     <AccountProvider key={session.profile.id} session={session}>
       <PumpProvider>
-        <AppStack />
+        <AppStack fullScreenRouteName="call" />
       </PumpProvider>
       <ReminderScheduler />
       <LockScreenUpdater />

@@ -9,7 +9,7 @@ import { Text } from '../text';
 import { Entrance } from './entrance';
 import { useOverlays, type OpenDialog } from './overlays';
 import { useColors } from '../theme/theme';
-import { RADIUS } from '../theme/tokens';
+import { RADIUS, SCREEN_PADDING } from '../theme/tokens';
 
 function Dialog({ title, message, choices, cancelLabel, resolveChoice }: OpenDialog): ReactNode {
   const colors = useColors();
@@ -32,11 +32,18 @@ function Dialog({ title, message, choices, cancelLabel, resolveChoice }: OpenDia
       style={[
         StyleSheet.absoluteFill,
         styles.scrim,
-        { backgroundColor: colors.scrim, paddingTop: insets.top, paddingBottom: insets.bottom },
+        { backgroundColor: colors.scrim, paddingTop: insets.top },
       ]}
     >
       <Entrance
-        style={[styles.dialog, { backgroundColor: colors.background, borderColor: colors.border }]}
+        style={[
+          styles.dialog,
+          {
+            backgroundColor: colors.background,
+            boxShadow: `0 -1px 0 ${colors.border}`,
+            paddingBottom: insets.bottom,
+          },
+        ]}
       >
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <Text variant="heading" role="heading" align="center">
@@ -86,11 +93,9 @@ const styles = StyleSheet.create({
   scrim: { justifyContent: 'flex-end' },
   dialog: {
     flexShrink: 1,
-    margin: 12,
-    borderWidth: 1,
-    borderRadius: RADIUS.sheet,
-    overflow: 'hidden',
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
   },
-  content: { gap: 8, padding: 20, paddingTop: 28 },
+  content: { gap: 8, paddingHorizontal: SCREEN_PADDING, paddingTop: 28, paddingBottom: 12 },
   message: { marginBottom: 12 },
 });

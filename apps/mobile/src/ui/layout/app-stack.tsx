@@ -2,6 +2,7 @@ import { Stack, type NativeStackNavigationOptions } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
 import { DialogOutlet } from '../feedback/dialog-outlet';
+import { ColorSchemeContext } from '../theme/theme';
 
 const SHEET_OPTIONS: NativeStackNavigationOptions = {
   presentation: 'transparentModal',
@@ -10,30 +11,38 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
   contentStyle: { backgroundColor: 'transparent' },
 };
 
-/** A call can start while a sheet is open, and iOS would push an ordinary screen below that sheet. */
-const CALL_OPTIONS: NativeStackNavigationOptions = { presentation: 'fullScreenModal' };
+const FULL_SCREEN_OPTIONS: NativeStackNavigationOptions = { presentation: 'fullScreenModal' };
 
-function renderScreenLayout({
-  route,
-  children,
-}: {
-  route: { name: string };
-  children: ReactElement;
-}): ReactElement {
-  // "(account)" and "(parent)" hold stacks of their own, whose screens have the outlets.
-  const isNestedStack = route.name.startsWith('(') && route.name !== '(tabs)';
-  return isNestedStack ? children : <DialogOutlet>{children}</DialogOutlet>;
+interface AppStackProps {
+  /**
+   * A route that is dark in both themes, with its dialogs, and also covers an open sheet. iOS would
+   * push an ordinary screen below that sheet.
+   */
+  fullScreenRouteName?: string;
 }
 
 /** A stack without native headers, which presents every route under `sheets/` over the screen below. */
-export function AppStack(): ReactNode {
+export function AppStack({ fullScreenRouteName }: AppStackProps): ReactNode {
+  function renderScreen(routeName: string, content: ReactElement): ReactElement {
+    // "(account)" and "(parent)" hold stacks of their own, whose screens have the outlets.
+    if (routeName.startsWith('(') && routeName !== '(tabs)') {
+      return content;
+    }
+    const screen = <DialogOutlet>{content}</DialogOutlet>;
+    return routeName === fullScreenRouteName ? (
+      <ColorSchemeContext value="dark">{screen}</ColorSchemeContext>
+    ) : (
+      screen
+    );
+  }
+
   return (
     <Stack
-      screenLayout={renderScreenLayout}
+      screenLayout={({ route, children }) => renderScreen(route.name, children)}
       screenOptions={({ route }) => ({
         headerShown: false,
         ...(route.name.startsWith('sheets/') && SHEET_OPTIONS),
-        ...(route.name === 'call' && CALL_OPTIONS),
+        ...(route.name === fullScreenRouteName && FULL_SCREEN_OPTIONS),
       })}
     />
   );
