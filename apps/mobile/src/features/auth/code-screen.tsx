@@ -20,6 +20,8 @@ import { useIsCompact } from '../../ui/theme/theme';
 import { useSessionStore } from '../session/session-store';
 
 const RESEND_DELAY_SECONDS = 30;
+const STORAGE_FAILURE_MESSAGE =
+  'Your phone couldn’t remember this sign-in, so we may ask again. It may be out of space.';
 
 function ResendButton({
   email,
@@ -59,6 +61,7 @@ export function CodeScreen(): ReactNode {
   const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const { authClient } = useServices();
   const { saveSession } = useSessionStore();
+  const { showToast } = useOverlays();
   const isCompact = useIsCompact();
   const [code, setCode] = useState('');
   const [isVerifying, setIsVerifying] = useState(false);
@@ -68,7 +71,9 @@ export function CodeScreen(): ReactNode {
     setIsVerifying(true);
     const result = await authClient.verifyCode(email, enteredCode);
     if (result.status === 'ok') {
-      await saveSession(result.data);
+      await saveSession(result.data).catch(() =>
+        showToast({ message: STORAGE_FAILURE_MESSAGE, isError: true }),
+      );
       router.dismissTo('/');
       return;
     }

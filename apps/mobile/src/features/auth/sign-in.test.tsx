@@ -80,3 +80,14 @@ test('a storage error at launch is not treated as being signed out', async () =>
 
   expect(screen.getByText('We couldn’t open the app')).toBeOnTheScreen();
 });
+
+test('a session that cannot be stored still opens the log, with a message', async () => {
+  const { services } = await renderApp({ isSignedIn: false });
+  await requestCode();
+  services.secureStorage.setItem = () => Promise.reject(new Error('disk full'));
+
+  await fillField('Sign-in code', FAKE_SIGN_IN_CODE);
+
+  expect(screen.getByRole('button', { name: /^Switch baby: Mia/ })).toBeOnTheScreen();
+  expect(screen.getByText(/couldn’t remember this sign-in/)).toBeOnTheScreen();
+});
