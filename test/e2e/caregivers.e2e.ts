@@ -10,6 +10,17 @@ async function openCaregivers(phone) {
   await phone.tapButton(/^Caregivers/);
 }
 
+async function openFamilyPhones(server, openPhone) {
+  const owner = await createParent(server);
+  const caregiver = await createCaregiver(server, owner, { displayName: 'Dad' });
+  const [ownerPhone, caregiverPhone] = await Promise.all([
+    openPhone({ account: owner }),
+    openPhone({ account: caregiver }),
+  ]);
+  await caregiverPhone.getText('Either side').waitFor();
+  return { ownerPhone, caregiverPhone };
+}
+
 test('caregiver: an invitee sees the invitation before Add Baby, and joins the log', async ({
   server,
   openPhone,
@@ -34,13 +45,7 @@ test('caregiver: a timer started by the owner is stopped by the caregiver', asyn
   server,
   openPhone,
 }) => {
-  const owner = await createParent(server);
-  const caregiver = await createCaregiver(server, owner, { displayName: 'Dad' });
-  const [ownerPhone, caregiverPhone] = await Promise.all([
-    openPhone({ account: owner }),
-    openPhone({ account: caregiver }),
-  ]);
-  await caregiverPhone.getText('Either side').waitFor();
+  const { ownerPhone, caregiverPhone } = await openFamilyPhones(server, openPhone);
 
   await ownerPhone.tapButton('Left');
   await caregiverPhone.advanceClock(10 * MINUTE_MS);
@@ -54,13 +59,7 @@ test('caregiver: removal clears the log from their phone at once', async ({
   server,
   openPhone,
 }) => {
-  const owner = await createParent(server);
-  const caregiver = await createCaregiver(server, owner, { displayName: 'Dad' });
-  const [ownerPhone, caregiverPhone] = await Promise.all([
-    openPhone({ account: owner }),
-    openPhone({ account: caregiver }),
-  ]);
-  await caregiverPhone.getText('Either side').waitFor();
+  const { ownerPhone, caregiverPhone } = await openFamilyPhones(server, openPhone);
   await openCaregivers(ownerPhone);
 
   await ownerPhone.tapButton('Remove Dad');

@@ -2,7 +2,7 @@ import { DAY_MS } from '@baby-tracker/domain';
 
 import { captureScreen } from './capture-screen';
 import { createParent, requestCode, signIn } from '../e2e/support/accounts';
-import { test } from '../e2e/support/fixtures';
+import { expect, test } from '../e2e/support/fixtures';
 
 test('welcome and code entry', async ({ openPhone }) => {
   const phone = await openPhone();
@@ -49,7 +49,10 @@ test('restoring on a new phone', async ({ server, openPhone }) => {
     (route) => route.request().postDataJSON().syncVersion === 0 && route.continue(),
   );
   await phone.setAirplaneMode(false);
-  await phone.page.locator('[role=progressbar]:not([aria-valuenow="0"])').waitFor();
+  await expect(phone.getByRole('progressbar', 'Restoring your entries')).toHaveAttribute(
+    'aria-valuenow',
+    /^[1-9]/,
+  );
   await captureScreen(phone, 'restore', 'progress');
 });
 

@@ -101,13 +101,18 @@ test('a bad response and a damaged cache fall back to the bundle', async () => {
   expect(screen.getByText('A deeper latch')).toBeOnTheScreen();
 });
 
-test('an empty library waits for a connection and then fills', async () => {
+test('an empty library without a connection says when articles will appear', async () => {
+  await openArticlesTab({ bundledArticles: [], isAirplaneMode: true });
+
+  expect(screen.getByText("Articles will appear when you're online.")).toBeOnTheScreen();
+});
+
+test('an empty library fills once there is a connection', async () => {
   const app = await openArticlesTab({
     bundledArticles: [],
     serverArticles: [LATCH_ARTICLE],
     isAirplaneMode: true,
   });
-  expect(screen.getByText("Articles will appear when you're online.")).toBeOnTheScreen();
 
   await app.setAirplaneMode(false);
 

@@ -32,6 +32,12 @@ function buildDocument({ fileName, csvText }: ImportFile) {
   };
 }
 
+function buildUnreadableDocument() {
+  const document = buildDocument(HUCKLEBERRY_FILE);
+  document.readBytes.mockRejectedValue(new Error('Read failed'));
+  return document;
+}
+
 async function pickDocuments(documents, appOptions?) {
   const app = await renderApp(appOptions);
   app.documentPicker.selectDocuments(documents);
@@ -64,14 +70,21 @@ test('the preview counts the entries that are already here', async () => {
   expect(screen.getByRole('button', { name: 'Import 1 entry' })).toBeEnabled();
 });
 
-test('a skipped row is listed with its line and reason, and Back returns to the preview', async () => {
+test('a skipped row is listed with its line and reason', async () => {
   await pickFile(HUCKLEBERRY_FILE);
 
   await pressButton(/^1 row skipped/);
+
   expect(screen.getByText('“Bath” entries can’t be imported.')).toBeOnTheScreen();
   expect(screen.getByText('Line 3 · export.csv')).toBeOnTheScreen();
+});
+
+test('Back from the skipped rows returns to the preview', async () => {
+  await pickFile(HUCKLEBERRY_FILE);
+  await pressButton(/^1 row skipped/);
 
   await pressButton('Back');
+
   expect(screen.getByRole('button', { name: 'Import 2 entries' })).toBeEnabled();
 });
 
@@ -84,13 +97,19 @@ test('the answer about day and month decides the dates', async () => {
   expect(screen.getByRole('button', { name: 'Import 1 entry' })).toBeEnabled();
 });
 
-test('an unknown child becomes a new baby once it has a birth date', async () => {
-  const { server } = await pickFile(buildDiaperFile('Leo,"12/20/26, 8:05 AM",Wet,'));
-  await pressButton('Import 1 entry');
-  expect(screen.getByText('Choose the birth date')).toBeOnTheScreen();
+test('a new baby needs a birth date', async () => {
+  await pickFile(buildDiaperFile('Leo,"12/20/26, 8:05 AM",Wet,'));
 
+  await pressButton('Import 1 entry');
+
+  expect(screen.getByText('Choose the birth date')).toBeOnTheScreen();
+});
+
+test('an unknown child becomes a new baby', async () => {
+  const { server } = await pickFile(buildDiaperFile('Leo,"12/20/26, 8:05 AM",Wet,'));
   await pressButton(/^Birth date/);
   await fillField('Birth date', '2026-11-25');
+
   await pressButton('Import 1 entry');
   await flushUpdates();
 
@@ -156,13 +175,21 @@ test('an import can be undone after a relaunch', async () => {
   expect(app.server.listRecords('bottle')).toEqual([]);
 });
 
-test('a failed write keeps the preview for another try', async () => {
+test('a failed write says that nothing was imported', async () => {
+  const { phone } = await pickFile(HUCKLEBERRY_FILE);
+  phone.setState({ diskFault: 'full' });
+
+  await pressButton('Import 2 entries');
+
+  expect(screen.getByText(/^Nothing was imported/)).toBeOnTheScreen();
+});
+
+test('a failed write can be retried from the preview', async () => {
   const { phone } = await pickFile(HUCKLEBERRY_FILE);
   phone.setState({ diskFault: 'full' });
   await pressButton('Import 2 entries');
-  expect(screen.getByText(/^Nothing was imported/)).toBeOnTheScreen();
-
   phone.setState({ diskFault: null });
+
   await pressButton('Import 2 entries');
 
   expect(screen.getByText('2 entries added to your log.')).toBeOnTheScreen();
@@ -177,13 +204,17 @@ test('a file over the limit is refused without being read', async () => {
   expect(document.readBytes).not.toHaveBeenCalled();
 });
 
-test('a file that cannot be read is reported, and its copy is deleted', async () => {
-  const document = buildDocument(HUCKLEBERRY_FILE);
-  document.readBytes.mockRejectedValue(new Error('Read failed'));
+test('a file that cannot be read is reported', async () => {
+  await pickDocuments([buildUnreadableDocument()]);
+
+  expect(screen.getByText(/^The file couldn’t be opened/)).toBeOnTheScreen();
+});
+
+test('the copy of a file that cannot be read is deleted', async () => {
+  const document = buildUnreadableDocument();
 
   await pickDocuments([document]);
 
-  expect(screen.getByText(/^The file couldn’t be opened/)).toBeOnTheScreen();
   expect(document.deleteCopy).toHaveBeenCalled();
 });
 

@@ -36,6 +36,13 @@ test('the composer opens with the summary, a PDF and a CSV file', async () => {
       { fileName: 'Mia-log-2027-01-02-to-2027-01-08.csv' },
     ],
   });
+});
+
+test('opening the composer does not claim that the e-mail was sent', async () => {
+  await openShare();
+
+  await pressButton('Write e-mail');
+
   expect(screen.queryByText(/sent/i)).toBeNull();
 });
 
