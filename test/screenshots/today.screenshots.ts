@@ -62,6 +62,13 @@ test('a long name and the baby switcher', async ({ server, openPhone }) => {
   const phone = await openPhone({ account });
   await phone.getButton(/^Diapers:/).waitFor();
   await captureScreen(phone, 'today', 'long-name');
+  await phone.openTab('History');
+  await phone
+    .getButton(/^Breastfeed · /)
+    .first()
+    .waitFor();
+  await captureScreen(phone, 'history', 'several-babies');
+  await phone.openTab('Today');
 
   await phone.tapButton(/^Switch baby/);
   await captureScreen(phone, 'baby-switcher', 'long-name');

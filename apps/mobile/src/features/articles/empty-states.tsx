@@ -2,24 +2,12 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useIsOnline } from '../../services/use-is-online';
-import { Halo } from '../../ui/art/halo';
-import { Sticker } from '../../ui/art/sticker';
-import type { StickerName } from '../../ui/art/sticker-drawings';
+import { StickerHalo } from '../../ui/art/sticker-halo';
 import { Button } from '../../ui/controls/button';
 import type { PressHandler } from '../../ui/controls/touchable';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Skeleton } from '../../ui/feedback/skeleton';
 import { Column } from '../../ui/layout/stacks';
-import { useIsCompact } from '../../ui/theme/theme';
-
-function Illustration({ stickerName }: { stickerName: StickerName }): ReactNode {
-  const size = useIsCompact() ? 110 : 180;
-  return (
-    <Halo tone="sleep" size={size}>
-      <Sticker name={stickerName} size={size * 0.58} />
-    </Halo>
-  );
-}
 
 export function LoadingBlocks({ heights }: { heights: readonly number[] }): ReactNode {
   return (
@@ -33,7 +21,7 @@ export function LoadingBlocks({ heights }: { heights: readonly number[] }): Reac
 
 export function EmptyLibrary({ onRetry }: { onRetry: PressHandler }): ReactNode {
   const isOnline = useIsOnline();
-  const illustration = <Illustration stickerName="cloud" />;
+  const illustration = <StickerHalo name="cloud" tone="sleep" />;
   if (!isOnline) {
     return (
       <EmptyState illustration={illustration} title="Articles will appear when you're online." />
@@ -61,7 +49,7 @@ export function NoResults({
   onClearTopic,
   onClearFilters,
 }: NoResultsProps): ReactNode {
-  const illustration = <Illustration stickerName="whale" />;
+  const illustration = <StickerHalo name="whale" tone="sleep" />;
   if (hasMatchesInOtherTopics) {
     return (
       <EmptyState
@@ -88,7 +76,7 @@ export function ArticleNotFound(): ReactNode {
   const isOnline = useIsOnline();
   return (
     <EmptyState
-      illustration={<Illustration stickerName="whale" />}
+      illustration={<StickerHalo name="whale" tone="sleep" />}
       title="This article isn’t here"
       message={isOnline ? 'The link may be out of date.' : 'It may appear when you’re back online.'}
     >

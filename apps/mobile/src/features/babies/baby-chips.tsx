@@ -1,27 +1,39 @@
 import type { Baby } from '@baby-tracker/domain';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { useBabies } from './babies-provider';
+import { ACTIVE_BABY_ID, useBabies } from './babies-provider';
+import { BabyAvatar } from './baby-avatar';
 import { Chip } from '../../ui/controls/chip';
 import { Row } from '../../ui/layout/stacks';
+import { useLocalValue } from '../account/use-local-value';
 
 interface BabyChipsProps {
   babyId: string;
-  onChange: (baby: Baby) => void;
+  onChange: (baby: Baby) => unknown;
+  /** Offers only the babies in this owner's log. */
+  ownerId?: string;
   justify?: 'center';
 }
 
-/** Chooses the baby of one screen without changing the active baby. Renders nothing for one baby. */
-export function BabyChips({ babyId, onChange, justify }: BabyChipsProps): ReactNode {
+/** Names the baby of a screen, and offers the others. Renders nothing for an only baby. */
+export function BabyChips({ babyId, onChange, ownerId, justify }: BabyChipsProps): ReactNode {
   const { babies } = useBabies();
+  const options = babies.filter((baby) => ownerId === undefined || baby.ownerId === ownerId);
   return (
     babies.length > 1 && (
       <Row wraps justify={justify} role="radiogroup" aria-label="Baby">
-        {babies.map((baby) => (
+        {options.map((baby) => (
           <Chip
             key={baby.id}
             role="radio"
             label={baby.payload.name}
+            leading={
+              <View style={styles.avatar}>
+                <BabyAvatar baby={baby} size={28} />
+              </View>
+            }
+            labelLineCount={1}
             isSelected={baby.id === babyId}
             onPress={() => onChange(baby)}
           />
@@ -30,3 +42,14 @@ export function BabyChips({ babyId, onChange, justify }: BabyChipsProps): ReactN
     )
   );
 }
+
+/** `BabyChips` that switch the active baby. */
+export function ActiveBabyChips(): ReactNode {
+  const { activeBaby } = useBabies();
+  const [, setActiveBabyId] = useLocalValue(ACTIVE_BABY_ID);
+  return <BabyChips babyId={activeBaby.id} onChange={({ id }) => setActiveBabyId(id)} />;
+}
+
+const styles = StyleSheet.create({
+  avatar: { marginLeft: -9 },
+});

@@ -25,7 +25,10 @@ function TypeSwitches({ title, types }: { title: string; types: EntryType[] }): 
       const otherTypes = store.getValue(HIDDEN_ENTRY_TYPES).filter((other) => other !== type);
       const hiddenTypes = isTracked ? otherTypes : [...otherTypes, type];
       if (hiddenTypes.length === ENTRY_TYPES.length) {
-        showToast({ message: 'Keep at least one on, so there is something to log.' });
+        showToast({
+          message: 'Keep at least one on, so there is something to log.',
+          isError: true,
+        });
       } else {
         await writer.setValue(HIDDEN_ENTRY_TYPES, hiddenTypes);
       }

@@ -10,37 +10,9 @@ import { Chip } from '../../ui/controls/chip';
 import { Notice } from '../../ui/feedback/notice';
 import { Field } from '../../ui/fields/field';
 import { Sheet } from '../../ui/layout/sheet';
-import { Row } from '../../ui/layout/stacks';
-import { Text } from '../../ui/text';
-import { useBabies } from '../babies/babies-provider';
+import { BabyChips } from '../babies/baby-chips';
 import { TimeChooser } from '../forms/time-chooser';
 import { useFormatter } from '../forms/use-formatter';
-
-/** Names the baby that the entry is saved for, and offers the others in the same log. */
-function BabyChooser({ baby, setBaby }: Pick<EntryEditor, 'baby' | 'setBaby'>): ReactNode {
-  const { babies } = useBabies();
-  if (babies.length === 1) {
-    return null;
-  }
-  return (
-    <Row wraps role="radiogroup" aria-label="Baby">
-      <Text variant="caption" color="textMuted">
-        For
-      </Text>
-      {babies
-        .filter(({ ownerId }) => ownerId === baby.ownerId)
-        .map((option) => (
-          <Chip
-            key={option.id}
-            role="radio"
-            label={option.payload.name}
-            isSelected={option.id === baby.id}
-            onPress={() => setBaby(option)}
-          />
-        ))}
-    </Row>
-  );
-}
 
 export interface EditorSheetProps<Type extends EntryType> {
   editor: EntryEditor<Type>;
@@ -107,7 +79,11 @@ export function EditorSheet<Type extends EntryType>({
         />
       )}
       {!isParentRecordType(editor.type) && (
-        <BabyChooser baby={editor.baby} setBaby={editor.setBaby} />
+        <BabyChips
+          babyId={editor.baby.id}
+          ownerId={editor.baby.ownerId}
+          onChange={editor.setBaby}
+        />
       )}
       {children}
     </Sheet>

@@ -16,8 +16,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AssessmentNotice } from './assessment-notice';
 import { useMeasurementDateFormat } from './use-measurement-date-format';
-import { Halo } from '../../ui/art/halo';
-import { Sticker } from '../../ui/art/sticker';
+import { StickerHalo } from '../../ui/art/sticker-halo';
 import { PercentileChart } from '../../ui/charts/percentile-chart';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Card } from '../../ui/layout/card';
@@ -37,11 +36,7 @@ function EmptyChart({ indicator }: { indicator: GrowthIndicator }): ReactNode {
   return (
     <Card>
       <EmptyState
-        illustration={
-          <Halo tone="growth">
-            <Sticker name="flower" size={104} />
-          </Halo>
-        }
+        illustration={<StickerHalo name="flower" tone="growth" />}
         title={`No ${INDICATOR_NOUNS[indicator]} yet.`}
         message="Add one from home or a check-up to start the curve."
       />

@@ -5,7 +5,6 @@ import {
   WHO_CREDIT,
   type GrowthIndicator,
 } from '@baby-tracker/domain';
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -17,10 +16,11 @@ import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { StackHeader } from '../../ui/layout/headers';
 import { ListGroup } from '../../ui/layout/list';
 import { Screen } from '../../ui/layout/screen';
+import { ScreenList } from '../../ui/layout/screen-list';
 import { Column } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
-import { SCREEN_PADDING } from '../../ui/theme/tokens';
 import { useBabies } from '../babies/babies-provider';
+import { ActiveBabyChips } from '../babies/baby-chips';
 import { openEntryForm } from '../entries/entry-kinds';
 import { useEntries } from '../entries/use-entries';
 
@@ -30,8 +30,8 @@ const INDICATOR_OPTIONS = GROWTH_INDICATORS.map((value) => ({
 }));
 
 export function GrowthScreen(): ReactNode {
-  const { babies, activeBaby } = useBabies();
-  const { name, birthDate, sex } = activeBaby.payload;
+  const { activeBaby } = useBabies();
+  const { birthDate, sex } = activeBaby.payload;
   const [indicator, setIndicator] = useState<GrowthIndicator>('weight');
   const storedEntries = useEntries({ types: ['growth'] });
   const entries = useMemo(
@@ -57,7 +57,7 @@ export function GrowthScreen(): ReactNode {
       }
     >
       {entries && (
-        <FlashList
+        <ScreenList
           data={entries}
           keyExtractor={({ id }) => id}
           renderItem={({ item, index }) => (
@@ -67,11 +67,7 @@ export function GrowthScreen(): ReactNode {
           )}
           ListHeaderComponent={
             <Column gap={12} style={styles.header}>
-              {babies.length > 1 && (
-                <Text variant="labelSmall" color="textMuted">
-                  For {name}
-                </Text>
-              )}
+              <ActiveBabyChips />
               <GrowthChartCard baby={activeBaby} indicator={indicator} entries={entries} />
             </Column>
           }
@@ -82,10 +78,6 @@ export function GrowthScreen(): ReactNode {
               </Text>
             )
           }
-          maintainVisibleContentPosition={{ disabled: true }}
-          showsVerticalScrollIndicator={false}
-          tabIndex={0}
-          contentContainerStyle={styles.content}
         />
       )}
     </Screen>
@@ -93,7 +85,6 @@ export function GrowthScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 12 },
   header: { paddingTop: 2, paddingBottom: 12 },
   credit: { paddingTop: 12 },
 });

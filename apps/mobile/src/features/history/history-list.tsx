@@ -5,7 +5,6 @@ import {
   joinDetails,
   type Entry,
 } from '@baby-tracker/domain';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -14,9 +13,9 @@ import type { HistoryDay } from './read-history-page';
 import { useToday } from '../../services/use-clock';
 import { useSetOpenRow } from '../../ui/controls/swipe-actions';
 import { ListGroup } from '../../ui/layout/list';
+import { ScreenList } from '../../ui/layout/screen-list';
 import { Row } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
-import { SCREEN_PADDING } from '../../ui/theme/tokens';
 import { useFormatter } from '../forms/use-formatter';
 
 const MAX_TOTAL_COUNT = 3;
@@ -81,23 +80,18 @@ export function HistoryList({
     [setOpenRow],
   );
   return (
-    <FlashList
+    <ScreenList
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => (item.kind === 'day' ? item.date : item.entry.id)}
       getItemType={(item) => item.kind}
-      // A new entry or day at the top must come into view, not be held above it.
-      maintainVisibleContentPosition={{ disabled: true }}
       onScrollBeginDrag={() => setOpenRow(null)}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 24 },
   dayHeader: { rowGap: 0, paddingTop: 14, paddingBottom: 10 },
 });

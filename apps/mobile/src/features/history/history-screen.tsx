@@ -9,8 +9,7 @@ import { useState, type ReactNode } from 'react';
 import { HistoryList } from './history-list';
 import { readHistoryPage, type HistoryDay, type HistoryPage } from './read-history-page';
 import { useToday } from '../../services/use-clock';
-import { Halo } from '../../ui/art/halo';
-import { Sticker } from '../../ui/art/sticker';
+import { StickerHalo } from '../../ui/art/sticker-halo';
 import { Button, IconButton } from '../../ui/controls/button';
 import { Chip, ChipScroller } from '../../ui/controls/chip';
 import { EmptyState } from '../../ui/feedback/empty-state';
@@ -18,6 +17,7 @@ import { Notice } from '../../ui/feedback/notice';
 import { TabHeader } from '../../ui/layout/headers';
 import { Screen } from '../../ui/layout/screen';
 import { getLocalQueryKey, LOCAL_QUERY_OPTIONS } from '../account/use-local-query';
+import { ActiveBabyChips } from '../babies/baby-chips';
 import { ENTRY_KINDS, startLogging } from '../entries/entry-kinds';
 import { useEntrySource } from '../entries/use-entries';
 import { useTrackedTypes } from '../entries/use-tracked-types';
@@ -39,9 +39,7 @@ function EmptyHistory({
   jumpDate: LocalDate | null;
 }): ReactNode {
   const illustration = (
-    <Halo tone={type === null ? 'sleep' : ENTRY_KINDS[type].tone}>
-      <Sticker name="moon" size={104} />
-    </Halo>
+    <StickerHalo name="moon" tone={type === null ? 'sleep' : ENTRY_KINDS[type].tone} />
   );
   if (jumpDate !== null) {
     return <EmptyState illustration={illustration} title="Nothing was logged this far back." />;
@@ -121,6 +119,7 @@ export function HistoryScreen(): ReactNode {
               onClose={() => setIsPickingDate(false)}
             />
           )}
+          <ActiveBabyChips />
           <ChipScroller label="Type of entry">
             <Chip
               role="radio"

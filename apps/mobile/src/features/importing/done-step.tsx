@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 
 import { SkippedRowsLink } from './skipped-rows';
 import type { ImportDraft } from './use-import-flow';
-import { Halo } from '../../ui/art/halo';
-import { Sticker } from '../../ui/art/sticker';
+import { StickerHalo } from '../../ui/art/sticker-halo';
 import { Button } from '../../ui/controls/button';
 import type { PressHandler } from '../../ui/controls/touchable';
 import { EmptyState } from '../../ui/feedback/empty-state';
@@ -57,9 +56,7 @@ export function DoneStep({
       <EmptyState
         illustration={
           <Entrance>
-            <Halo tone="diaper">
-              <Sticker name="star" size={104} />
-            </Halo>
+            <StickerHalo name="star" tone="diaper" />
           </Entrance>
         }
         title="Your history is here"

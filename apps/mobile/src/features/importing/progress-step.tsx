@@ -2,8 +2,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 
 import type { ImportTask } from './use-import-flow';
-import { Halo } from '../../ui/art/halo';
-import { Sticker } from '../../ui/art/sticker';
+import { StickerHalo } from '../../ui/art/sticker-halo';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { useOverlays } from '../../ui/feedback/overlays';
 import { ProgressBar } from '../../ui/feedback/progress-bar';
@@ -31,11 +30,7 @@ export function ProgressStep({
   return (
     <Screen header={<StackHeader title="Import" />}>
       <EmptyState
-        illustration={
-          <Halo tone="sleep">
-            <Sticker name="whale" size={104} />
-          </Halo>
-        }
+        illustration={<StickerHalo name="whale" tone="sleep" />}
         title={TITLES[task]}
         message="Keep the app open for a moment."
       >

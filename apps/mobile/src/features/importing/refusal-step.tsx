@@ -1,8 +1,7 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactNode } from 'react';
 
-import { Halo } from '../../ui/art/halo';
-import { Sticker } from '../../ui/art/sticker';
+import { StickerHalo } from '../../ui/art/sticker-halo';
 import { Button } from '../../ui/controls/button';
 import type { PressHandler } from '../../ui/controls/touchable';
 import { EmptyState } from '../../ui/feedback/empty-state';
@@ -23,11 +22,7 @@ export function RefusalStep({ message, onPickFiles }: RefusalStepProps): ReactNo
       footer={<Button label="Choose other files" icon={FolderOpen} onPress={onPickFiles} />}
     >
       <EmptyState
-        illustration={
-          <Halo tone="sleep">
-            <Sticker name="cloud" size={104} />
-          </Halo>
-        }
+        illustration={<StickerHalo name="cloud" tone="sleep" />}
         title="We couldn’t import that"
         message={message}
       />

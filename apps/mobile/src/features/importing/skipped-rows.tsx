@@ -1,5 +1,4 @@
 import { formatCount, type SkippedRow } from '@baby-tracker/domain';
-import { FlashList } from '@shopify/flash-list';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import ListX from 'lucide-react-native/icons/list-x';
 import type { ReactNode } from 'react';
@@ -8,8 +7,8 @@ import { StyleSheet } from 'react-native';
 import { StackHeader } from '../../ui/layout/headers';
 import { ListGroup, ListRow } from '../../ui/layout/list';
 import { Screen } from '../../ui/layout/screen';
+import { ScreenList } from '../../ui/layout/screen-list';
 import { Text } from '../../ui/text';
-import { SCREEN_PADDING } from '../../ui/theme/tokens';
 
 export function SkippedRowsLink({
   rowCount,
@@ -42,8 +41,7 @@ export function SkippedRowList({
   usePreventRemove(true, onClose);
   return (
     <Screen header={<StackHeader title="Skipped rows" />} isScrollable={false}>
-      <FlashList
-        tabIndex={0}
+      <ScreenList
         data={rows}
         ListHeaderComponent={
           <Text color="textMuted" style={styles.introduction}>
@@ -56,13 +54,11 @@ export function SkippedRowList({
             <ListRow title={item.reason} detail={`Line ${item.lineNumber} · ${item.fileName}`} />
           </ListGroup>
         )}
-        contentContainerStyle={styles.content}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 24 },
   introduction: { paddingTop: 4, paddingBottom: 16 },
 });

@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { OnboardingHeader } from './onboarding-header';
-import { Halo } from '../../ui/art/halo';
 import { MotherAndBaby } from '../../ui/art/mother-and-baby';
-import { Sticker } from '../../ui/art/sticker';
+import { StickerHalo } from '../../ui/art/sticker-halo';
 import { Button } from '../../ui/controls/button';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { ProgressBar } from '../../ui/feedback/progress-bar';
@@ -48,11 +47,7 @@ export function RestoreScreen(): ReactNode {
       }
     >
       <EmptyState
-        illustration={
-          <Halo tone="sleep">
-            <Sticker name="cloud" size={104} />
-          </Halo>
-        }
+        illustration={<StickerHalo name="cloud" tone="sleep" />}
         title="We can’t reach your log yet"
         message={
           isExpired

@@ -15,8 +15,7 @@ import type { ReactNode } from 'react';
 import { AsleepReadout, AwakeReadout } from './sleep-readouts';
 import { useSleepTimer, useStopSleep, type SleepTimer } from './use-sleep-timer';
 import { useCurrentMinute } from '../../services/use-clock';
-import { Halo } from '../../ui/art/halo';
-import { Sticker } from '../../ui/art/sticker';
+import { StickerHalo } from '../../ui/art/sticker-halo';
 import { Button } from '../../ui/controls/button';
 import { DoubleTapGuard } from '../../ui/controls/double-tap-guard';
 import { ListGroup, ListRow } from '../../ui/layout/list';
@@ -92,9 +91,7 @@ function BabySleepScreen({ baby }: { baby: Baby }): ReactNode {
       />
       <Centered gap={8}>
         <Row style={{ marginBottom: haloSize / 12 }}>
-          <Halo tone="sleep" size={haloSize}>
-            <Sticker name="moon" size={haloSize * 0.58} />
-          </Halo>
+          <StickerHalo name="moon" tone="sleep" size={haloSize} />
         </Row>
         {timer ? (
           <AsleepReadout timer={timer} baby={baby} />

@@ -98,6 +98,14 @@ test('one Undo brings both timers back', async () => {
   expect(screen.getAllByText('05:00')).toHaveLength(2);
 });
 
+test('"Stop both" at 0 seconds saves no feed', async () => {
+  const { server } = await runTandem(0);
+
+  await pressButton('Stop both');
+
+  expect([...server.listRecords('feed'), ...server.listRecords('feed_timer')]).toEqual([]);
+});
+
 test('"Stop both" saves the feed within the limit and asks about the other', async () => {
   const app = await runTandem(10 * MINUTE_MS);
   await pressButton('Mia, Left, Tap to pause');
@@ -172,6 +180,15 @@ test('both sleep timers are started on one screen', async () => {
 
   const babyIds = server.listRecords('sleep_timer').map(({ babyId }) => babyId);
   expect(new Set(babyIds)).toEqual(new Set([TEST_BABY_ID, leo.id]));
+});
+
+test('History switches to the other baby in one tap', async () => {
+  await renderFamily({ contents: [buildBottle()] });
+  await pressControl('tab', 'History');
+
+  await pressControl('radio', 'Leo');
+
+  expect(screen.getByText('Everything you log will appear here.')).toBeOnTheScreen();
 });
 
 test('an entry can be moved to the other baby', async () => {

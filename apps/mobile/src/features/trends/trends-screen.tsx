@@ -7,8 +7,7 @@ import { BarTrendCard } from './bar-trend-card';
 import { isWeek } from './day-axis';
 import { RhythmCard } from './rhythm-card';
 import { useTrends, type TrendsData } from './use-trends';
-import { Halo } from '../../ui/art/halo';
-import { Sticker } from '../../ui/art/sticker';
+import { StickerHalo } from '../../ui/art/sticker-halo';
 import { Button } from '../../ui/controls/button';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { EmptyState } from '../../ui/feedback/empty-state';
@@ -16,8 +15,7 @@ import { TabHeader } from '../../ui/layout/headers';
 import { Screen } from '../../ui/layout/screen';
 import { Column } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
-import { useIsCompact } from '../../ui/theme/theme';
-import { useBabies } from '../babies/babies-provider';
+import { ActiveBabyChips } from '../babies/baby-chips';
 import { GrowthLink } from '../growth/growth-card';
 
 const BABY_METRICS = [
@@ -30,14 +28,9 @@ const BABY_METRICS = [
 const PERIOD_OPTIONS = TREND_DAY_COUNTS.map((value) => ({ value, label: `${value} days` }));
 
 function EmptyTrends({ dayCount }: { dayCount: TrendDayCount }): ReactNode {
-  const isCompact = useIsCompact();
   return (
     <EmptyState
-      illustration={
-        <Halo tone="pump" size={isCompact ? 116 : 180}>
-          <Sticker name="whale" size={isCompact ? 72 : 104} />
-        </Halo>
-      }
+      illustration={<StickerHalo name="whale" tone="pump" />}
       title="Nothing to chart yet."
       message={`Feeds, pumping, diapers and sleep from the last ${dayCount} days appear here.`}
     >
@@ -72,7 +65,6 @@ const TrendCards = memo(function TrendCards({ period, trends, rhythm }: TrendsDa
 });
 
 export function TrendsScreen(): ReactNode {
-  const { babies, activeBaby } = useBabies();
   const [dayCount, setDayCount] = useState<TrendDayCount>(7);
   const data = useTrends(dayCount);
   return (
@@ -90,11 +82,7 @@ export function TrendsScreen(): ReactNode {
         </TabHeader>
       }
     >
-      {babies.length > 1 && (
-        <Text variant="labelSmall" color="textMuted">
-          For {activeBaby.payload.name}
-        </Text>
-      )}
+      <ActiveBabyChips />
       {data && (
         <>
           <TrendCards {...data} />

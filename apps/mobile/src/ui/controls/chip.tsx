@@ -20,6 +20,8 @@ interface ChipProps {
   icon?: Glyph;
   /** Shown before the label, such as a color swatch. */
   leading?: ReactNode;
+  /** Limits the label to this many lines. */
+  labelLineCount?: number;
 }
 
 export function Chip({
@@ -31,6 +33,7 @@ export function Chip({
   tone = 'neutral',
   icon,
   leading,
+  labelLineCount,
 }: ChipProps): ReactNode {
   const { surface } = useColors();
   const { strong } = useToneColors(tone);
@@ -46,7 +49,7 @@ export function Chip({
     >
       {leading}
       {icon && <Icon glyph={icon} size={16} color={foreground} />}
-      <Text variant="labelSmall" color={foreground} align="center">
+      <Text variant="labelSmall" color={foreground} align="center" numberOfLines={labelLineCount}>
         {label}
       </Text>
     </Touchable>

@@ -5,7 +5,7 @@ import { Centered, Column } from '../layout/stacks';
 import { Text } from '../text';
 
 interface EmptyStateProps {
-  /** `MotherAndBaby`, or a `Halo` around a sticker or an icon. */
+  /** `MotherAndBaby`, a `StickerHalo`, or a `Halo` around an icon. */
   illustration: ReactNode;
   title: string;
   message?: string;

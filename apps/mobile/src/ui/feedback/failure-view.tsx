@@ -3,8 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyState } from './empty-state';
-import { Halo } from '../art/halo';
-import { Sticker } from '../art/sticker';
+import { StickerHalo } from '../art/sticker-halo';
 import { Button } from '../controls/button';
 import type { PressHandler } from '../controls/touchable';
 import { useColors } from '../theme/theme';
@@ -31,11 +30,7 @@ export function FailureView({
   return (
     <ScrollView style={{ backgroundColor: background }} contentContainerStyle={styles.content}>
       <EmptyState
-        illustration={
-          <Halo tone="sleep">
-            <Sticker name="cloud" size={104} />
-          </Halo>
-        }
+        illustration={<StickerHalo name="cloud" tone="sleep" />}
         title={title}
         message={message}
       >

@@ -12,6 +12,9 @@ import { SCREEN_PADDING } from '../theme/tokens';
 /** True inside the tabs, where the tab bar already covers the bottom safe area. */
 export const HasTabBarContext = createContext(false);
 
+/** The height at the bottom of a screen's content that lies in the safe-area inset. */
+export const ContentInsetContext = createContext(0);
+
 /** Holds a screen's main actions below its scrolling content, and above the keyboard. */
 export function Footer({ children }: { children: ReactNode }): ReactNode {
   // A shadow in the background color fades the content that scrolls under the footer.
@@ -24,7 +27,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Spans the full width below everything else. */
   bottomBar?: ReactNode;
-  /** Set to false when `children` is a list that scrolls and pads itself. */
+  /** Set to false when `children` is a `ScreenList`. */
   isScrollable?: boolean;
   children?: ReactNode;
 }
@@ -69,7 +72,7 @@ export function Screen({
               {children}
             </FormScrollView>
           ) : (
-            children
+            <ContentInsetContext value={contentInset}>{children}</ContentInsetContext>
           )}
           <ToastOutlet bottomInset={contentInset} />
         </View>
