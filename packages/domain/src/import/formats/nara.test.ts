@@ -102,6 +102,34 @@ test('the Nara format splits a combo feed into a breastfeed and a bottle', () =>
   expect(entries).toMatchObject([{ payload: { leftSeconds: 300 } }, { payload: { amountMl: 30 } }]);
 });
 
+test('the Nara format keeps the breastfeed of a combo feed whose bottle has no amount', () => {
+  const { entries } = parseRow('Combo Feed', { 'Left Duration (Seconds)': '300', Type: 'Formula' });
+
+  expect(entries).toMatchObject([
+    { type: 'feed', payload: { leftSeconds: 300, note: 'With a bottle, amount not recorded' } },
+  ]);
+});
+
+test('the Nara format keeps the bottle of a combo feed whose sides have no time', () => {
+  const cells = { 'Formula Volume': '30', 'Formula Volume Unit': 'ML' };
+
+  const { entries } = parseRow('Combo Feed', cells, { Note: 'Sleepy' });
+
+  expect(entries).toMatchObject([
+    {
+      type: 'bottle',
+      payload: { amountMl: 30, note: 'Sleepy\nWith a breastfeed, time not recorded' },
+    },
+  ]);
+});
+
+test('the Nara format lists a combo feed without a time or an amount as skipped', () => {
+  expect(parseRow('Combo Feed', { Type: 'Formula' })).toMatchObject({
+    entries: [],
+    skippedRows: [{ cause: 'incomplete' }],
+  });
+});
+
 test('the Nara format splits a medical row into a medicine and a temperature', () => {
   const { entries } = parseRow('Medical', {
     Medication: 'Iron, 1.25 (ML)',

@@ -82,13 +82,37 @@ function readBottle(row: CsvRow, group: string, rowNote: string): EntryDraft {
   if (breastMilkMl > 0) {
     return buildBottleDraft(breastMilkMl, 'breast_milk', note);
   }
-  return formulaMl > 0
-    ? buildBottleDraft(formulaMl, 'formula', note)
-    : buildBottleDraft(
-        readQuantity(row, `${group} volume`, 'volume'),
-        parseBottleContent(getCell(row, `${group} type`)),
-        note,
-      );
+  if (formulaMl > 0) {
+    return buildBottleDraft(formulaMl, 'formula', note);
+  }
+  const content = parseBottleContent(getCell(row, `${group} type`));
+  return buildBottleDraft(readQuantity(row, `${group} volume`, 'volume'), content, note);
+}
+
+/** Returns null instead of throwing when `readDraft` finds a required value missing. */
+function readOptionalDraft(readDraft: () => EntryDraft): EntryDraft | null {
+  try {
+    return readDraft();
+  } catch (error) {
+    if (error instanceof RowError && error.skipCause === 'incomplete') {
+      return null;
+    }
+    throw error;
+  }
+}
+
+/** A half without its time or amount is named in the note of the other half. */
+function readComboDrafts(row: CsvRow, note: string): EntryDraft[] {
+  const group = '[combo feed]';
+  const bottle = readOptionalDraft(() => readBottle(row, group, ''));
+  if (bottle === null) {
+    return [readFeed(row, group, appendDetails(note, ['With a bottle, amount not recorded']))];
+  }
+  const feed = readOptionalDraft(() => readFeed(row, group, note));
+  if (feed === null) {
+    return [readBottle(row, group, appendDetails(note, ['With a breastfeed, time not recorded']))];
+  }
+  return [feed, bottle];
 }
 
 function readMedicine(medication: string, note: string): EntryDraft {
@@ -118,7 +142,7 @@ function readDrafts(row: CsvRow, occurredAt: number): EntryDraft[] {
     case 'bottle feed':
       return [readBottle(row, '[bottle feed]', note)];
     case 'combo feed':
-      return [readFeed(row, '[combo feed]', note), readBottle(row, '[combo feed]', '')];
+      return readComboDrafts(row, note);
     case 'pump':
       return [
         buildPumpDraft({
