@@ -1,5 +1,11 @@
-import { buildImportFile, parseValidFiles } from '@baby-tracker/test/support/import-fixtures';
+import {
+  buildImportFile,
+  IMPORT_OPTIONS,
+  parseValidFiles,
+} from '@baby-tracker/test/support/import-fixtures';
 import { expect, test } from 'vitest';
+
+import { parseImportFiles } from '../parse-import-files';
 
 function parseRow(fileName: string, titles: string, cells: string) {
   const lines = [`Baby,Time,${titles},Note`, `Mia,"1/15/27, 8:05 AM",${cells}`];
@@ -131,4 +137,26 @@ test('the Baby Tracker format reads the pump file, which names no child', () => 
       },
     },
   ]);
+});
+
+test('the Baby Tracker format reads the single amount of a 2017 pump file as the total', () => {
+  const file = buildImportFile(['Time,Amount,Note', '"1/15/27, 8:05 AM",90 ml'], 'pump.csv');
+
+  expect(parseValidFiles([file]).entries).toMatchObject([
+    { type: 'pump_session', payload: { totalMl: 90 } },
+  ]);
+});
+
+test('the Baby Tracker format reads a formula file without its "Baby" column as bottles', () => {
+  const file = buildImportFile(['Time,Amount (ml),Note', '1/15/27 08:05,90'], 'Mia_formula.csv');
+
+  expect(parseValidFiles([file]).entries).toMatchObject([
+    { type: 'bottle', payload: { amountMl: 90, content: 'formula' } },
+  ]);
+});
+
+test('a file with "Time", "Amount", "Note" and a column of its own is not a pump file', () => {
+  const file = buildImportFile(['Time,Activity,Amount (ml),Note', '1/15/27 08:05,Bottle,90']);
+
+  expect(parseImportFiles([file], IMPORT_OPTIONS)).toMatchObject({ cause: 'unknown_format' });
 });

@@ -1,6 +1,6 @@
 import { getOppositeSide } from '../../feeding';
 import type { BottleContent } from '../../records';
-import { getCell, hasColumns, type CsvRow, type CsvTable } from '../csv-table';
+import { getCell, hasColumns, type Columns, type CsvRow, type CsvTable } from '../csv-table';
 import {
   appendDetails,
   buildBottleDraft,
@@ -22,7 +22,7 @@ type DraftReader = (row: CsvRow, note: string, occurredAt: number) => EntryDraft
 /** The columns that do not tell which type of entry a file holds. */
 const GENERIC_COLUMN_PATTERN = /^(?:baby|time|note|amount|duration)\b|^$/;
 /** Finds the last type in a file name, since the child's name comes first. */
-const FILE_TYPE_PATTERN = /.*(formula|expressed|pumped|sleep)(?![a-z])/;
+const FILE_TYPE_PATTERN = /.*(formula|expressed|pumped|pump|sleep)(?![a-z])/;
 
 const BOTTLE_CONTENTS_BY_FILE_TYPE = new Map<string, BottleContent>([
   ['formula', 'formula'],
@@ -67,11 +67,15 @@ function createFailingReader(error: RowError): DraftReader {
   };
 }
 
+/** Returns the title of the first column that is specific to one type of entry. */
+function findTypeTitle(columns: Columns): string | undefined {
+  return [...columns].find(([name]) => !GENERIC_COLUMN_PATTERN.test(name))?.[1].title;
+}
+
 /** Supplements also have "Amount" and activities "Duration", but beside a column of their own. */
-function selectBottleOrSleepReader({ fileName, columns }: CsvTable): DraftReader {
-  const fileType = FILE_TYPE_PATTERN.exec(fileName.toLowerCase())?.[1] ?? '';
+function selectBottleOrSleepReader(columns: Columns, fileType: string): DraftReader {
   const content = BOTTLE_CONTENTS_BY_FILE_TYPE.get(fileType);
-  const typeTitle = [...columns].find(([name]) => !GENERIC_COLUMN_PATTERN.test(name))?.[1].title;
+  const typeTitle = findTypeTitle(columns);
   if (columns.has('amount') && content !== undefined) {
     return (row, note) => buildBottleDraft(readQuantity(row, 'amount', 'volume'), content, note);
   }
@@ -80,15 +84,15 @@ function selectBottleOrSleepReader({ fileName, columns }: CsvTable): DraftReader
   }
   if (columns.has('amount') && typeTitle === undefined) {
     const reason =
-      'Only the file’s name says what was in this bottle. End the name with “_formula.csv” or “_expressed.csv”.';
+      'Only the file’s name says what this amount is. Give the file its exported name, which ends in “formula.csv”, “expressed.csv” or “pump.csv”.';
     return createFailingReader(new RowError('incomplete', reason));
   }
   return createFailingReader(createUnsupportedTypeError(typeTitle ?? ''));
 }
 
-function selectDraftReader(table: CsvTable): DraftReader {
-  const { columns } = table;
-  if (!columns.has('baby') || columns.has('total amount')) {
+function selectDraftReader({ fileName, columns }: CsvTable): DraftReader {
+  const fileType = FILE_TYPE_PATTERN.exec(fileName.toLowerCase())?.[1] ?? '';
+  if (columns.has('total amount') || (fileType === 'pump' && !columns.has('baby'))) {
     return readPumpSession;
   }
   if (hasColumns(columns, ['left duration', 'right duration'])) {
@@ -104,7 +108,16 @@ function selectDraftReader(table: CsvTable): DraftReader {
     return (row, note) =>
       buildTemperatureDraft(readQuantity(row, 'temperature', 'temperature'), note);
   }
-  return selectBottleOrSleepReader(table);
+  return selectBottleOrSleepReader(columns, fileType);
+}
+
+function matchesHeader(columns: Columns): boolean {
+  // The pump file of 2017 has no column but "Time", "Amount" and "Note".
+  const hasOnlyAmount =
+    hasColumns(columns, ['amount', 'note']) && findTypeTitle(columns) === undefined;
+  return (
+    columns.has('time') && (columns.has('baby') || columns.has('total amount') || hasOnlyAmount)
+  );
 }
 
 const GROWTH_COLUMNS = {
@@ -120,9 +133,7 @@ export const BABY_TRACKER_FORMAT: ImportFormat = {
   appName: 'Baby Tracker',
   timeColumn: 'time',
   childColumn: 'baby',
-  matchesHeader: (columns) =>
-    columns.has('time') &&
-    (columns.has('baby') || columns.has('total amount') || hasColumns(columns, ['amount', 'note'])),
+  matchesHeader,
   createRowReader: (timeReader, table) => {
     if (table.columns.has('weight')) {
       return (row) => readGrowthRow(row, GROWTH_COLUMNS, timeReader);
