@@ -57,6 +57,21 @@ test.each([
     { durationSeconds: 1800 },
   ],
   [
+    'a sleep that ends in the second pass of the repeated hour by its duration',
+    'Sleep,2026-10-31 23:30,2026-11-01 01:30,03:00,,,,',
+    { durationSeconds: 3 * 3600 },
+  ],
+  [
+    'a sleep by its duration when only the assumed zone has a clock change',
+    'Sleep,2026-03-07 22:00,2026-03-08 06:00,08:00,,,,',
+    { durationSeconds: 8 * 3600 },
+  ],
+  [
+    'a sleep by its end when a spreadsheet has turned its duration into a time of day',
+    'Sleep,2027-01-05 08:00,2027-01-05 08:34,12:34:00 AM,,,,',
+    { durationSeconds: 34 * 60 },
+  ],
+  [
     'a medicine',
     'Meds,2027-01-05 08:00,,,2drops,Vitamin D,,',
     { name: 'Vitamin D', dose: '2drops' },

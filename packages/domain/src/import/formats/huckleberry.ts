@@ -25,25 +25,39 @@ const END_CONDITION = 'end condition';
 const HOURS_AND_MINUTES_PATTERN = /^(\d+):([0-5]\d)(?::00)?\s*[lr]?$/i;
 const UNUSED_SIDE_PATTERN = /^null [lr]$/i;
 const DIAPER_SIZE_PATTERN = /[,:].*/;
+const MAX_ROUNDING_SECONDS = 60;
 
-/** Returns the seconds of "00:34" or "00:14R", and 0 for an empty cell or an unused side. */
+/** Returns the seconds of "00:34" or "00:14R", or null for any other text. */
+function parseHoursAndMinutes(text: string): number | null {
+  const match = HOURS_AND_MINUTES_PATTERN.exec(text);
+  return match === null ? null : Number(match[1]) * 3600 + Number(match[2]) * 60;
+}
+
+/** Returns seconds, and 0 for an empty cell or an unused side. */
 function readHoursAndMinutes(row: CsvRow, columnName: string): number {
   const text = getCell(row, columnName);
   if (text === '' || UNUSED_SIDE_PATTERN.test(text)) {
     return 0;
   }
-  const match = HOURS_AND_MINUTES_PATTERN.exec(text);
-  if (match === null) {
+  const seconds = parseHoursAndMinutes(text);
+  if (seconds === null) {
     throw createCellError(text, 'hours and minutes');
   }
-  return Number(match[1]) * 3600 + Number(match[2]) * 60;
+  return seconds;
 }
 
-/** "Duration" is rounded down, so it serves only where "End" is not after the start. */
+/**
+ * Prefers the time from "Start" to "End", since "Duration" is rounded down. Those two have no UTC
+ * offset, so "Duration" decides where a clock change makes them disagree by more than that rounding.
+ */
 function readElapsedSeconds(row: CsvRow, occurredAt: number, timeReader: TimeReader): number {
   const endText = getCell(row, 'end');
   const endedAt = endText === '' ? occurredAt : timeReader.readTime(endText).occurredAt;
-  return getElapsedSeconds(occurredAt, endedAt) || readHoursAndMinutes(row, 'duration');
+  const elapsedSeconds = getElapsedSeconds(occurredAt, endedAt);
+  const statedSeconds = parseHoursAndMinutes(getCell(row, 'duration')) ?? elapsedSeconds;
+  return elapsedSeconds > 0 && Math.abs(elapsedSeconds - statedSeconds) <= MAX_ROUNDING_SECONDS
+    ? elapsedSeconds
+    : readHoursAndMinutes(row, 'duration');
 }
 
 function readFeed(row: CsvRow, note: string): EntryDraft {
