@@ -1,6 +1,7 @@
 import { BOTTLE_CONTENT_LABELS } from '../bottles';
 import { getEntryDurationSeconds } from '../entries';
 import { SIDE_LABELS } from '../feeding';
+import { resolveImportedVolumes } from '../pumping/pump-session';
 import type { DiaperKind, EntryContent, EntryType, Payload } from '../records';
 import { SECOND_MS, type LocalDate } from '../time';
 import type { CsvValues } from './csv-columns';
@@ -70,10 +71,7 @@ export const ENTRY_MAPPINGS: { [Type in EntryType]: EntryMapping<Type> } = {
       endedAt: durationSeconds === null ? null : occurredAt + durationSeconds * SECOND_MS,
       source: 'manual',
       deviceId: null,
-      leftMl,
-      rightMl,
-      totalMl: amountMl,
-      volumeMissing: amountMl === null,
+      ...resolveImportedVolumes({ leftMl, rightMl, totalMl: amountMl }),
     }),
   },
   diaper: {

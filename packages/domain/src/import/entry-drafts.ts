@@ -1,7 +1,7 @@
 import { STOOL_COLORS } from '../diapers';
+import { resolveImportedVolumes, type PumpVolumes } from '../pumping/pump-session';
 import type { BottleContent, DiaperKind, Side } from '../records';
 import { SECOND_MS } from '../time';
-import { roundToDecimals } from '../units';
 import { createCellError, RowError } from './import-errors';
 import type { EntryDraft } from './import-format';
 
@@ -73,31 +73,22 @@ export function buildBottleDraft(
   return { type: 'bottle', payload: { amountMl, content, note } };
 }
 
-export function buildPumpDraft(fields: {
+interface PumpFields extends PumpVolumes {
   occurredAt: number;
   /** A length that is not positive is unknown. */
   durationSeconds: number;
-  leftMl: number | null;
-  rightMl: number | null;
-  /** Counts only if the sides hold no milk. */
-  totalMl: number | null;
   note: string;
-}): EntryDraft {
+}
+
+export function buildPumpDraft(fields: PumpFields): EntryDraft {
   const { occurredAt, durationSeconds, note } = fields;
-  const sideSumMl = roundToDecimals((fields.leftMl ?? 0) + (fields.rightMl ?? 0), 2);
-  const hasSides = (fields.leftMl ?? fields.rightMl) !== null;
-  const usesSides = sideSumMl > 0 || (hasSides && (fields.totalMl ?? 0) === 0);
-  const totalMl = usesSides ? sideSumMl : fields.totalMl;
   return {
     type: 'pump_session',
     payload: {
       endedAt: durationSeconds > 0 ? occurredAt + durationSeconds * SECOND_MS : null,
       source: 'manual',
       deviceId: null,
-      leftMl: usesSides ? fields.leftMl : null,
-      rightMl: usesSides ? fields.rightMl : null,
-      totalMl,
-      volumeMissing: totalMl === null,
+      ...resolveImportedVolumes(fields),
       note,
     },
   };

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { BLANK_SESSION_PAYLOAD } from './pump-session';
+import { BLANK_SESSION_PAYLOAD, calculatePumpTotalMl, type PumpVolumes } from './pump-session';
 import { getEntryDurationSeconds } from '../entries';
 import type { Formatter } from '../format';
 import type { EntryContent, Payload } from '../records';
@@ -17,8 +17,6 @@ import {
   MAX_FUTURE_ENTRY_MS,
   PUMP_SIDE_LIMITS_ML,
   PUMP_TOTAL_LIMITS_ML,
-  roundToDecimals,
-  UNIT_DEFINITIONS,
   type Limits,
   type QuantityInput,
 } from '../units';
@@ -37,7 +35,6 @@ export interface PumpFormValues {
 }
 
 type PumpSession = EntryContent<'pump_session'>;
-type PumpVolumes = Pick<Payload<'pump_session'>, 'leftMl' | 'rightMl' | 'totalMl'>;
 
 export interface PumpFormOutput extends PumpVolumes {
   /** Null if the duration of a stored session was not edited. */
@@ -94,17 +91,10 @@ function clearHiddenVolumes(values: PumpFormValues): PumpFormValues {
     : { ...values, leftMl: editQuantityText(leftMl, ''), rightMl: editQuantityText(rightMl, '') };
 }
 
-function calculateTotalMl({ leftMl, rightMl, totalMl }: PumpVolumes): number | null {
-  if (leftMl === null && rightMl === null) {
-    return totalMl;
-  }
-  return roundToDecimals((leftMl ?? 0) + (rightMl ?? 0), UNIT_DEFINITIONS.ml.storedDecimals);
-}
-
 /** Returns the total that a save would store, or null if the volume is blank or invalid. */
 export function getPumpFormTotalMl(values: PumpFormValues): number | null {
   const result = v.safeParse(volumeFieldsSchema, clearHiddenVolumes(values));
-  return result.success ? calculateTotalMl(result.output) : null;
+  return result.success ? calculatePumpTotalMl(result.output) : null;
 }
 
 interface DurationRules {
@@ -166,7 +156,7 @@ export function buildPumpPayload(
   const { durationSeconds, leftMl, rightMl, note } = output;
   const storedDurationMs = storedSession && getStoredDurationMs(storedSession);
   const durationMs = durationSeconds === null ? storedDurationMs : durationSeconds * SECOND_MS;
-  const totalMl = calculateTotalMl(output);
+  const totalMl = calculatePumpTotalMl(output);
   return {
     ...(storedSession?.payload ?? BLANK_SESSION_PAYLOAD),
     endedAt: durationMs === null ? null : occurredAt + durationMs,

@@ -139,6 +139,17 @@ test('the Baby Tracker format reads the pump file, which names no child', () => 
   ]);
 });
 
+test('the Baby Tracker format reads sides of 0 beside a total as an unsplit volume', () => {
+  const file = buildImportFile(
+    ['Time,Left amount (ml),Right amount (ml),Total amount (ml)', '1/15/27 08:05,0,0,75'],
+    'pump.csv',
+  );
+
+  expect(parseValidFiles([file]).entries).toMatchObject([
+    { payload: { leftMl: null, rightMl: null, totalMl: 75 } },
+  ]);
+});
+
 test('the Baby Tracker format reads the single amount of a 2017 pump file as the total', () => {
   const file = buildImportFile(['Time,Amount,Note', '"1/15/27, 8:05 AM",90 ml'], 'pump.csv');
 

@@ -11,7 +11,7 @@ import {
   buildTemperature,
   TEST_NOW,
 } from '@baby-tracker/test/support/build-entries';
-import { parseValidFiles } from '@baby-tracker/test/support/import-fixtures';
+import { buildImportFile, parseValidFiles } from '@baby-tracker/test/support/import-fixtures';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -73,3 +73,17 @@ test.each(['=SUM(A1)', "'=quoted", "'tis fine", '- one\n- two', 'Zoë 🍼, "yes
     expect(exportAndImport([buildNote({ note })])).toMatchObject([{ payload: { note } }]);
   },
 );
+
+test.each([
+  ['blank', ''],
+  ['not their sum', '100'],
+])('our CSV takes a pump total from the sides when "Amount" is %s', (_, amountText) => {
+  const file = buildImportFile([
+    'Baby,Time,Type,Details,Amount (ml),Left amount (ml),Right amount (ml)',
+    `,2027-01-08 08:00,Pump,,${amountText},60,70`,
+  ]);
+
+  expect(parseValidFiles([file]).entries).toMatchObject([
+    { payload: { totalMl: 130, volumeMissing: false } },
+  ]);
+});
