@@ -13,6 +13,8 @@ export interface ImportOptions {
   timeZone: string;
   /** Applies only to files whose own dates leave the order open. */
   dateOrder?: DateOrder;
+  /** Epoch milliseconds. If given, a row dated in the future is skipped. */
+  now?: number;
 }
 
 export type ImportedEntry = EntryContent & {

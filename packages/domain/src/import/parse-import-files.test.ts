@@ -117,6 +117,25 @@ test('parseImportFiles lists a row with more cells than the header instead of cu
   expect(result).toMatchObject({ entries: [], skippedRows: [{ cause: 'unreadable' }] });
 });
 
+const NOW = Date.parse('2027-01-15T09:00-05:00');
+
+test.each(['Diaper,2027-01-15 09:06,,,,,Pee,', 'Growth,2027-01-16 00:00,,,4kg,,,'])(
+  'parseImportFiles lists the row %j, which is after options.now, as skipped',
+  (row) => {
+    expect(parseValidFiles([buildHuckleberryFile(row)], { now: NOW })).toMatchObject({
+      entries: [],
+      skippedRows: [{ cause: 'over_limit', reason: 'This entry is dated in the future.' }],
+    });
+  },
+);
+
+test.each([
+  ['a time 5 minutes after options.now', 'Diaper,2027-01-15 09:05,,,,,Pee,'],
+  ['growth on the date of options.now', 'Growth,2027-01-15 00:00,,,4kg,,,'],
+])('parseImportFiles accepts %s', (_, row) => {
+  expect(parseValidFiles([buildHuckleberryFile(row)], { now: NOW }).entries).toHaveLength(1);
+});
+
 test.each([
   [
     'another kind of CSV',

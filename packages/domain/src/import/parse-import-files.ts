@@ -37,7 +37,7 @@ function createDateOrderResolver(
 
 function* readFiles(
   files: readonly ImportFile[],
-  { timeZone, dateOrder }: ImportOptions,
+  { timeZone, dateOrder, now = Infinity }: ImportOptions,
 ): Generator<number, ImportResult> {
   const sourceFiles: SourceFile[] = [];
   for (const [fileIndex, file] of files.entries()) {
@@ -64,6 +64,7 @@ function* readFiles(
   for (const sourceFile of sourceFiles) {
     const importRow = createRowImporter(sourceFile, {
       timeZone,
+      now,
       getDateOrder: () => resolveDateOrder(sourceFile),
       output,
     });

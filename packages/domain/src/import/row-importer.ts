@@ -1,5 +1,7 @@
 import { unescapeFormula } from '../export/csv-columns';
-import { isParentRecordType } from '../records';
+import { isParentRecordType, type EntryContent } from '../records';
+import { getZonedTime } from '../time';
+import { MAX_FUTURE_ENTRY_MS } from '../units';
 import { getCell, type CsvRow } from './csv-table';
 import { RowError } from './import-errors';
 import type { DateOrder, ImportedEntry, ParsedImport } from './import-result';
@@ -9,6 +11,7 @@ import { validateDraft } from './validate-draft';
 
 interface RowImporterOptions {
   timeZone: string;
+  now: number;
   getDateOrder: () => DateOrder | null;
   /** Receives the entries, the profile or the reason of every row. */
   output: ParsedImport;
@@ -21,10 +24,17 @@ function checkCellCount({ cells }: CsvRow, columnCount: number): void {
   }
 }
 
+/** The `occurredAt` of a growth entry only orders it, so the start of its date counts. */
+function isInFuture(entry: EntryContent, now: number, timeZone: string): boolean {
+  const time =
+    entry.type === 'growth' ? getZonedTime(entry.payload.date, 0, timeZone) : entry.occurredAt;
+  return time > now + MAX_FUTURE_ENTRY_MS;
+}
+
 /** Returns a function that adds a row of `file` to `output`: all of its entries, or one reason. */
 export function createRowImporter(
   { fileIndex, format, table }: SourceFile,
-  { timeZone, getDateOrder, output }: RowImporterOptions,
+  { timeZone, now, getDateOrder, output }: RowImporterOptions,
 ): (row: CsvRow) => void {
   const readRow = format.createRowReader(createTimeReader(timeZone, getDateOrder), table);
 
@@ -45,8 +55,11 @@ export function createRowImporter(
       childName: childName === '' || isParentRecordType(draft.type) ? null : childName,
       fileIndex,
       sourceTime,
-    }));
-    output.entries.push(...(entries as ImportedEntry[]));
+    })) as ImportedEntry[];
+    if (entries.some((entry) => isInFuture(entry, now, timeZone))) {
+      throw new RowError('over_limit', 'This entry is dated in the future.');
+    }
+    output.entries.push(...entries);
     if (isZoneAssumed) {
       output.assumedTimeZone = timeZone;
     }
