@@ -30,6 +30,16 @@ test('a highlight of one has a singular noun', () => {
   expect(buildSummary([buildFeed()], SUMMARY_OPTIONS).highlights[0].label).toBe('breastfeed today');
 });
 
+const FIRST_WEIGHT = { ...buildGrowth({ weightKg: 4.26 }), createdAt: 1 };
+const SECOND_WEIGHT = { ...buildGrowth({ weightKg: 4.62 }), createdAt: 2 };
+
+test.each([
+  ['oldest', [FIRST_WEIGHT, SECOND_WEIGHT]],
+  ['newest', [SECOND_WEIGHT, FIRST_WEIGHT]],
+])('the later of two weights of one date is the highlight, given the %s first', (_, entries) => {
+  expect(buildSummary(entries, SUMMARY_OPTIONS).highlights).toMatchObject([{ value: '4.62 kg' }]);
+});
+
 test('a chart has a gap for an unrecorded day', () => {
   const entries = [buildFeed({ occurredAt: TEST_NOW - 2 * DAY_MS }), buildFeed(), buildFeed()];
 

@@ -1,8 +1,9 @@
 import { calculateDailyTotals, calculateTotals } from '../entries';
 import { formatAge, joinDetails, type Formatter } from '../format';
+import { compareGrowthEntries } from '../growth';
 import { getAgeCorrectionDays } from '../growth/corrected-age';
 import { filterByType, type EntryContent, type EntryType, type Payload } from '../records';
-import { countDaysBetween, getTimeRange, type DateRange, type LocalDate } from '../time';
+import { getTimeRange, type DateRange, type LocalDate } from '../time';
 import { listColumnGroups, type SummaryActivity } from './summary-columns';
 import {
   buildAverageRow,
@@ -85,7 +86,8 @@ function summarizeGrowth(
     birthWeightText:
       baby.birthWeightKg === null ? null : formatter.formatWeight(baby.birthWeightKg),
     rows: filterByType(entries, 'growth')
-      .sort((first, second) => countDaysBetween(first.payload.date, second.payload.date))
+      .sort(compareGrowthEntries)
+      .reverse()
       .map(({ payload }) => buildGrowthRow(payload, baby, formatter)),
   };
 }

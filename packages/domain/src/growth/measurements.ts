@@ -1,4 +1,4 @@
-import type { Entry, Payload } from '../records';
+import type { Payload } from '../records';
 import { countDaysBetween, type LocalDate } from '../time';
 import { GROWTH_INDICATORS, type GrowthIndicator } from './indicators';
 
@@ -9,7 +9,12 @@ export interface GrowthMeasurement {
   value: number;
 }
 
-export type GrowthEntry = Pick<Entry<'growth'>, 'payload' | 'occurredAt' | 'createdAt'>;
+export interface GrowthEntry {
+  payload: Payload<'growth'>;
+  occurredAt: number;
+  /** Absent in an entry that is not stored. */
+  createdAt?: number;
+}
 
 const PAYLOAD_FIELDS = {
   weight: 'weightKg',
@@ -33,7 +38,7 @@ export function compareGrowthEntries(first: GrowthEntry, second: GrowthEntry): n
   return (
     countDaysBetween(second.payload.date, first.payload.date) ||
     first.occurredAt - second.occurredAt ||
-    first.createdAt - second.createdAt
+    (first.createdAt ?? 0) - (second.createdAt ?? 0)
   );
 }
 
