@@ -49,6 +49,11 @@ export const SOURCES = {
     publisher: 'CDC',
     url: 'https://cdc.gov/infant-toddler-nutrition/foods-and-drinks/when-what-and-how-to-introduce-solid-foods.html',
   },
+  cdcStorageQuestions: {
+    title: 'Breast milk storage: frequently asked questions',
+    publisher: 'CDC',
+    url: 'https://www.cdc.gov/breastfeeding/recommendations/faq.html',
+  },
   cdcTravel: {
     title: 'Travel recommendations for breastfeeding',
     publisher: 'CDC',
@@ -93,6 +98,11 @@ export const SOURCES = {
     title: 'Honey: never for babies under age 1',
     publisher: 'Institut national de santé publique du Québec',
     url: 'https://www.inspq.qc.ca/en/tiny-tot/feeding-your-child/foods/honey-never-babies-under-age-1',
+  },
+  kidsPlusStorage: {
+    title: 'Breast milk storage and use guidelines',
+    publisher: 'Kids Plus',
+    url: 'https://kidsplus.com/parent-resources/doctors-notes/breast-milk-storage',
   },
   lllBottles: {
     title: 'Bottles',
@@ -203,5 +213,10 @@ export const SOURCES = {
     title: 'Steps and signs of a good latch',
     publisher: 'US Department of Agriculture, WIC',
     url: 'https://wicbreastfeeding.fns.usda.gov/steps-and-signs-good-latch',
+  },
+  wicPumping: {
+    title: 'Pumping and storing your milk',
+    publisher: 'Delaware WIC',
+    url: 'https://delaware.wicresources.org/breastfeeding/pumping-and-storing-your-milk',
   },
 } satisfies Record<string, Source>;

@@ -21,13 +21,14 @@ export const CLEANING_PUMP_PARTS: Article = {
   suggestedAge: null,
   sources: [
     SOURCES.lllPumpCleaning,
+    SOURCES.wicPumping,
     SOURCES.cdcWorkplace,
     SOURCES.aapFever,
     SOURCES.nhsSeriousIllness,
   ],
   updatedAt: Date.parse('2027-01-08'),
   bodyMarkdown: `
-Wash every part that touches your breast or your milk **after each use**, and let it air-dry completely. Sanitize the parts once a day as well, especially if your baby is under 2 months old, was born early or has a weakened immune system.
+Wash every part that touches your breast or your milk **after each use**, and let it air-dry completely. Sanitize the parts once a day as well, especially if your baby is under 3 months old, was born early or has a weakened immune system.
 
 It is the dullest part of pumping. It is also the part that someone else can do from start to finish, so feel free to hand them this page.
 

@@ -23,7 +23,10 @@ export const MILK_STORAGE: Article = {
   ],
   suggestedAge: { minDays: 63, maxDays: 76 },
   sources: [
+    SOURCES.kidsPlusStorage,
+    SOURCES.wicPumping,
     SOURCES.overlakeStorage,
+    SOURCES.cdcStorageQuestions,
     SOURCES.cdcWorkplace,
     SOURCES.cdcTravel,
     SOURCES.cdcFormula,
@@ -41,10 +44,11 @@ These are the limits commonly used in the US for healthy, full-term babies. Othe
 | --- | --- | --- |
 | Room, up to 77 °F (25 °C) | 4 hours | 1 to 2 hours |
 | Fridge, 40 °F (4 °C) | 4 days | 24 hours |
-| Freezer, 0 °F (−18 °C) | Best within 6 months | Never refreeze |
+| Freezer, 0 °F (−18 °C) or colder | Best within 6 months | Never refreeze |
 
 The 24 hours for thawed milk start when it has thawed completely, not when it leaves the freezer.
 
+- **In a freezer compartment inside the fridge,** with no outer door of its own: up to 2 weeks.
 - **Left in the bottle after a feed:** use it within 2 hours of the end of that feed.
 - **Warmed:** use it within 2 hours.
 - **In a cooler with frozen ice packs:** up to 24 hours. Then use, refrigerate or freeze it.
