@@ -53,7 +53,7 @@ The evening alone can’t tell you, so look at the whole day. Encouraging signs 
 
 ## When to get help
 
-Call your baby’s doctor today if wet diapers drop off, you don’t hear swallowing, your baby never seems satisfied, or you are worried about weight. See a lactation consultant if feeds hurt. And if the evenings leave you feeling hopeless, tell your own doctor.
+Call your baby’s doctor now if wet diapers drop off or you don’t hear swallowing. Call today if your baby never seems satisfied, or you are worried about weight. See a lactation consultant if feeds hurt. And if the evenings leave you feeling hopeless, tell your own doctor.
 
 > **Get emergency care** for crying that will not stop, a weak or high-pitched cry, a baby who is very hard to wake, or a temperature of 100.4 °F (38 °C) or more under 3 months.
 `,

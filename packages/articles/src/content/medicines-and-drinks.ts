@@ -50,7 +50,7 @@ Newborns and babies born early clear caffeine slowly. If your baby seems fussy o
 
 ## Alcohol
 
-Up to one standard drink a day is not known to harm a baby, especially if you wait before feeding. Some countries advise less. In the US, one drink is:
+Up to one standard drink a day is not known to harm a baby, especially if you wait before feeding. Some countries advise drinking less and waiting longer. In the US, one drink is:
 
 - 12 oz of beer
 - 5 oz of wine

@@ -34,13 +34,13 @@ At first, more food may end up on the floor than in your baby. That still counts
 
 ## Signs of being ready
 
-Your baby:
+Watch your baby at the table with you. They may be ready when they:
 
-- sits up, alone or with support
-- has good control of their head and neck
-- opens their mouth when food is offered
-- swallows food instead of pushing it back out
-- reaches for things and brings them to their mouth
+- hold their head steady
+- stay upright in a seat, even if it takes some propping
+- grab things and aim them at their mouth
+- open up as a spoon comes near
+- get some food down, instead of pushing it all back out
 
 ## The first weeks of food
 
@@ -52,7 +52,7 @@ Your baby:
 
 For most babies, the order doesn’t matter. If you use infant cereal, rotate oat, barley and multigrain instead of giving only rice. Never put cereal in a bottle. Give no honey before the first birthday, even in cooked food, because it can cause infant botulism.
 
-Foods that can cause allergies, such as egg, fish, wheat, soy, sesame and peanut, can be introduced along with other foods, in a soft form that your baby can swallow. If you are concerned about allergies, ask the doctor first.
+Foods that can cause allergies, such as egg, fish, wheat, soy, sesame and peanut, can be introduced along with other foods, in a soft form that your baby can swallow. Ask the doctor first if your baby has severe eczema or has already reacted to a food, or if you are concerned about allergies.
 
 > **Stay with your baby whenever they eat.** Keep them sitting upright, and avoid hard or round pieces that could cause choking.
 
@@ -66,6 +66,6 @@ Weight gain is naturally slower now than in the first months. Keep giving vitami
 
 Talk to your baby’s doctor if your baby shows no signs of being ready at around 6 months, keeps refusing food, or is falling across the lines of the growth chart. If your baby was born early, ask when to begin. Call right away for a rash or repeated vomiting after a food.
 
-> **Call emergency services** if your baby is choking, struggles to breathe, has blue lips or goes floppy.
+> **Call emergency services** if your baby is choking, struggles to breathe, has blue lips, has a swollen mouth or tongue, or goes floppy.
 `,
 };
