@@ -1,6 +1,6 @@
-import { isTimerOverdue } from '../entries';
+import { getSleepEndTime, isTimerOverdue } from '../entries';
 import type { EntryContent, RecordContent } from '../records';
-import { getElapsedSeconds, SECOND_MS } from '../time';
+import { getElapsedSeconds } from '../time';
 import { MAX_SLEEP_SECONDS } from '../units';
 
 type SleepTimerContent = RecordContent<'sleep_timer'>;
@@ -42,10 +42,6 @@ export function isSleepPromptDue(
     (isTimerOverdue(timer, now) && !isTimerOverdue(timer, checkedAt)) ||
     (exceedsSleepLimit(timer, now) && !exceedsSleepLimit(timer, checkedAt))
   );
-}
-
-export function getSleepEndTime({ occurredAt, payload }: EntryContent<'sleep'>): number {
-  return occurredAt + payload.durationSeconds * SECOND_MS;
 }
 
 /** Returns null when `lastSleep` is missing or too old to show how long the baby has been awake. */

@@ -2,9 +2,9 @@ import { BOTTLE_CONTENT_LABELS } from '../bottles';
 import { getStoolColorLabel } from '../diapers';
 import { describeFeedSides } from '../feeding';
 import { formatDuration, joinDetails, type Formatter } from '../format';
+import { isPumpSessionRunning } from '../pumping/pump-session';
 import type { DiaperKind, EntryContent } from '../records';
-import { SECOND_MS } from '../time';
-import { getEntryDurationSeconds } from './entry-time';
+import { getEntryDurationSeconds, getSleepEndTime } from './entry-time';
 
 /** The two lines of an entry in a list. `detail` may be empty, and excludes the note. */
 export interface EntryDescription {
@@ -22,14 +22,13 @@ function describePumpSession(
   entry: EntryContent<'pump_session'>,
   { formatVolume }: Formatter,
 ): EntryDescription {
-  const { leftMl, rightMl, totalMl, source, endedAt } = entry.payload;
+  const { leftMl, rightMl, totalMl } = entry.payload;
   const durationSeconds = getEntryDurationSeconds(entry);
   const duration = durationSeconds !== null && formatDuration(durationSeconds);
   if (totalMl === null) {
-    const isRunning = source === 'device' && endedAt === null;
     return {
       title: joinDetails(['Pump', duration]),
-      detail: isRunning ? 'Running now' : 'Volume missing',
+      detail: isPumpSessionRunning(entry) ? 'Running now' : 'Volume missing',
     };
   }
   return {
@@ -80,7 +79,7 @@ export function describeEntry(entry: EntryContent, formatter: Formatter): EntryD
     case 'sleep':
       return {
         title: `Sleep · ${formatDuration(entry.payload.durationSeconds)}`,
-        detail: `Woke at ${formatter.formatTime(entry.occurredAt + entry.payload.durationSeconds * SECOND_MS)}`,
+        detail: `Woke at ${formatter.formatTime(getSleepEndTime(entry))}`,
       };
     case 'medicine':
       return { title: joinDetails(['Medicine', entry.payload.name]), detail: entry.payload.dose };

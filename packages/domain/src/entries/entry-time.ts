@@ -1,5 +1,5 @@
 import type { EntryContent } from '../records';
-import { getElapsedSeconds, getLocalDate, type LocalDate } from '../time';
+import { getElapsedSeconds, getLocalDate, SECOND_MS, type LocalDate } from '../time';
 import { MAX_FUTURE_ENTRY_MS } from '../units';
 
 export function findEntryTimeError(time: number, now: number): string | undefined {
@@ -20,4 +20,8 @@ export function getEntryDurationSeconds(entry: EntryContent): number | null {
     return getElapsedSeconds(entry.occurredAt, entry.payload.endedAt);
   }
   return entry.type === 'sleep' ? entry.payload.durationSeconds : null;
+}
+
+export function getSleepEndTime({ occurredAt, payload }: EntryContent<'sleep'>): number {
+  return occurredAt + payload.durationSeconds * SECOND_MS;
 }

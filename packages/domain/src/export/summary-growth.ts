@@ -1,6 +1,8 @@
 import { joinDetails, type Formatter } from '../format';
 import {
   assessGrowthMeasurement,
+  calculateChangePercent,
+  describeBirthWeightChange,
   describeGrowthAssessment,
   formatGrowthValue,
   type GrowthAssessmentLabels,
@@ -41,18 +43,14 @@ export function buildGrowthRow(
     };
   }
 
-  function describeChangeFromBirth(): GrowthAssessmentLabels | null {
-    if (weightKg === null || baby.birthWeightKg === null) {
-      return null;
-    }
-    const changePercent = (weightKg / baby.birthWeightKg - 1) * 100;
-    return describeGrowthAssessment({ kind: 'birth_weight_change', changePercent }, formatter);
-  }
-
+  const changeFromBirth =
+    weightKg === null || baby.birthWeightKg === null
+      ? null
+      : describeBirthWeightChange(calculateChangePercent(weightKg, baby.birthWeightKg), formatter);
   return {
     dateText: formatter.formatDate(date),
     weight: buildMeasurement('weight', weightKg),
-    changeFromBirth: describeChangeFromBirth(),
+    changeFromBirth,
     height: buildMeasurement('length', heightCm),
     head: buildMeasurement('head_circumference', headCm),
   };

@@ -15,11 +15,18 @@ export type GrowthAssessment =
   | { kind: 'birth_weight_change'; changePercent: number }
   | { kind: 'unavailable'; reason: 'missing_birth_weight' | 'missing_sex' | 'age_out_of_range' };
 
+export function calculateChangePercent(weightKg: number, birthWeightKg: number): number {
+  return (weightKg / birthWeightKg - 1) * 100;
+}
+
 function compareWithBirthWeight(weightKg: number, birthWeightKg: number | null): GrowthAssessment {
   if (birthWeightKg === null) {
     return { kind: 'unavailable', reason: 'missing_birth_weight' };
   }
-  return { kind: 'birth_weight_change', changePercent: (weightKg / birthWeightKg - 1) * 100 };
+  return {
+    kind: 'birth_weight_change',
+    changePercent: calculateChangePercent(weightKg, birthWeightKg),
+  };
 }
 
 export function assessGrowthMeasurement(
@@ -57,7 +64,7 @@ export interface GrowthAssessmentLabels {
   label: string;
 }
 
-function describeBirthWeightChange(
+export function describeBirthWeightChange(
   changePercent: number,
   formatter: Formatter,
 ): GrowthAssessmentLabels {

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import type { Payload } from '../records';
 import { noteSchema } from '../text';
-import { getZonedTime, localDateSchema, type LocalDate } from '../time';
+import { getZonedTime, localDateSchema, NOON_MINUTE_OF_DAY, type LocalDate } from '../time';
 import {
   createOptionalQuantitySchema,
   HEAD_LIMITS_CM,
@@ -11,8 +11,6 @@ import {
   type QuantityInput,
   type WeightInput,
 } from '../units';
-
-const NOON_MINUTE_OF_DAY = 12 * 60;
 
 export interface GrowthFormInput {
   date: LocalDate;

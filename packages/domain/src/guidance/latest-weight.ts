@@ -1,5 +1,10 @@
 import type { Formatter } from '../format';
-import { describeGrowthAssessment, listGrowthMeasurements, type GrowthEntry } from '../growth';
+import {
+  calculateChangePercent,
+  describeBirthWeightChange,
+  listGrowthMeasurements,
+  type GrowthEntry,
+} from '../growth';
 import type { Payload } from '../records';
 
 interface LatestWeightLabels {
@@ -21,21 +26,16 @@ export function describeLatestWeight(
     return { changeLabel: 'Weight not recorded', weightLabel: null };
   }
   const weightText = formatter.formatWeight(latest.value);
-  if (birthWeightKg !== null && weights.length === 1) {
+  const weightLabel = `${weightText} on ${formatter.formatMonthDay(latest.date)}`;
+  if (birthWeightKg === null) {
+    return { changeLabel: 'Birth weight not recorded', weightLabel };
+  }
+  if (weights.length === 1) {
     return {
       changeLabel: 'Weight not recorded since birth',
       weightLabel: `${weightText} at birth`,
     };
   }
-  const change =
-    birthWeightKg === null
-      ? null
-      : describeGrowthAssessment(
-          { kind: 'birth_weight_change', changePercent: (latest.value / birthWeightKg - 1) * 100 },
-          formatter,
-        );
-  return {
-    changeLabel: change?.label ?? 'Birth weight not recorded',
-    weightLabel: `${weightText} on ${formatter.formatMonthDay(latest.date)}`,
-  };
+  const changePercent = calculateChangePercent(latest.value, birthWeightKg);
+  return { changeLabel: describeBirthWeightChange(changePercent, formatter).label, weightLabel };
 }

@@ -1,4 +1,6 @@
 import { STOOL_COLORS } from '../diapers';
+import { getOnlySide } from '../feeding';
+import { joinDetails } from '../format';
 import { resolveImportedVolumes, type PumpVolumes } from '../pumping/pump-session';
 import type { BottleContent, DiaperKind, Side } from '../records';
 import { SECOND_MS } from '../time';
@@ -9,8 +11,7 @@ import type { EntryDraft } from './import-format';
 
 /** Keeps `details` that our entry has no field for, on a line below the parent's own note. */
 export function appendDetails(note: string, details: string[]): string {
-  const detailText = details.filter(Boolean).join(' · ');
-  return note === '' || detailText === '' ? note + detailText : `${note}\n${detailText}`;
+  return [note, joinDetails(details)].filter(Boolean).join('\n');
 }
 
 /** Parses "Left" or "RIGHT.nonTimer". */
@@ -45,8 +46,7 @@ export function buildFeedDraft(fields: {
   if (leftSeconds === 0 && rightSeconds === 0) {
     throw new RowError('incomplete', 'This breastfeed has no time on either side.');
   }
-  const onlySide = leftSeconds === 0 ? 'right' : 'left';
-  const lastSide = leftSeconds > 0 && rightSeconds > 0 ? fields.lastSide : onlySide;
+  const lastSide = getOnlySide({ left: leftSeconds, right: rightSeconds }) ?? fields.lastSide;
   return {
     type: 'feed',
     payload: { leftSeconds, rightSeconds, lastSide, source: 'manual', note: fields.note },

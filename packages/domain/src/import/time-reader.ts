@@ -1,5 +1,12 @@
 import { memoizeFunction } from '../export/memoize-function';
-import { getUtcMidnight, getZonedTime, MINUTE_MS, SECOND_MS, type LocalDate } from '../time';
+import {
+  getUtcMidnight,
+  getZonedTime,
+  MINUTE_MS,
+  NOON_MINUTE_OF_DAY,
+  SECOND_MS,
+  type LocalDate,
+} from '../time';
 import { parseDate } from './date-text';
 import { createCellError, ImportAbortError } from './import-errors';
 import type { DateOrder } from './import-result';
@@ -23,8 +30,6 @@ export interface TimeReader {
   /** Reads a date whose time of day is optional. `occurredAt` is on `date` in the import's zone. */
   readDate: (text: string) => RowDateTime;
 }
-
-const NOON_MINUTE = 12 * 60;
 
 function resolveDate(dateText: string, getDateOrder: () => DateOrder | null): LocalDate | null {
   const dayFirstDate = parseDate(dateText, 'day_first');
@@ -83,7 +88,11 @@ export function createTimeReader(
     }
     const minuteOfDay = findClockTime(clockText)?.minuteOfDay ?? 0;
     // Apps and spreadsheets write midnight for a date that has no time of day.
-    const occurredAt = getZonedTime(date, minuteOfDay === 0 ? NOON_MINUTE : minuteOfDay, timeZone);
+    const occurredAt = getZonedTime(
+      date,
+      minuteOfDay === 0 ? NOON_MINUTE_OF_DAY : minuteOfDay,
+      timeZone,
+    );
     return { date, occurredAt, sourceTime: getMidnight(date), isZoneAssumed: false };
   }
 

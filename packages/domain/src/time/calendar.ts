@@ -2,6 +2,8 @@ import { DAY_MS, MINUTE_MS } from './durations';
 import { addDays, getUtcDate, getUtcMidnight, type DateRange, type LocalDate } from './local-date';
 import { getUtcOffsetMs } from './utc-offset';
 
+export const NOON_MINUTE_OF_DAY = 12 * 60;
+
 /** Epoch milliseconds. `startTime` is inclusive and `endTime` is exclusive. */
 export interface TimeRange {
   startTime: number;
