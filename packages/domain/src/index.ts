@@ -21,3 +21,4 @@ export * from './text';
 export * from './time';
 export * from './trends';
 export * from './units';
+export * from './utilities';

@@ -1,6 +1,7 @@
 import { countDiapers, type DiaperCounts } from '../diapers';
 import { filterByType, type BottleContent, type EntryContent } from '../records';
 import { getZonedTime, groupByLocalDate, listDates, type DateRange, type LocalDate } from '../time';
+import { sumBy } from '../utilities';
 
 /** The figures that Today, History, Trends and the summaries show. Volumes are not rounded. */
 export interface EntryTotals extends DiaperCounts {
@@ -24,10 +25,6 @@ export interface EntryTotals extends DiaperCounts {
 
 export interface DayTotals extends EntryTotals {
   date: LocalDate;
-}
-
-export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
 export function calculateTotals(entries: readonly EntryContent[]): EntryTotals {

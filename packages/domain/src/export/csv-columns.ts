@@ -1,6 +1,4 @@
-import { DISPLAY_UNITS, type Unit, type UnitSystem } from '../units';
-
-export type Dimension = keyof (typeof DISPLAY_UNITS)[UnitSystem];
+import { DISPLAY_UNITS, type Dimension, type Unit, type UnitSystem } from '../units';
 
 /** The columns between "Type" and "Note", in order. */
 export const VALUE_COLUMNS = [

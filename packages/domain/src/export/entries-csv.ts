@@ -17,8 +17,7 @@ import {
   type ValueColumn,
 } from './csv-columns';
 import { ENTRY_MAPPINGS, getCsvValues } from './entry-mappings';
-import { memoizeFunction } from './memoize-function';
-import { splitIntoChunks } from './split-into-chunks';
+import { memoizeFunction, splitIntoChunks } from '../utilities';
 
 export interface EntriesCsvOptions {
   babyName: string;

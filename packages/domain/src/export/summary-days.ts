@@ -1,14 +1,15 @@
-import { sumBy, type DayTotals } from '../entries';
+import type { DayTotals } from '../entries';
 import { formatCount, joinDetails, type Formatter } from '../format';
 import type { LocalDate } from '../time';
-import { splitIntoChunks } from './split-into-chunks';
 import {
   formatColumnValue,
   type ColumnGroup,
   type SummaryActivity,
   type SummaryColumn,
 } from './summary-columns';
+import { splitIntoChunks, sumBy } from '../utilities';
 
+export const NOT_RECORDED = 'not recorded';
 /** Beyond this many days, a bar is the mean of several. */
 const MAX_BAR_COUNT = 31;
 
@@ -38,6 +39,10 @@ export interface DayContext {
   groups: ColumnGroup[];
   today: LocalDate;
   formatter: Formatter;
+}
+
+export function hasRecordedCell({ cells }: SummaryRow): boolean {
+  return cells.some(({ values }) => values !== null);
 }
 
 function hasMissingVolume(group: ColumnGroup, day: DayTotals): boolean {

@@ -1,11 +1,10 @@
 import { joinDetails } from '../format';
 import { APP_NAME, escapeHtml } from '../text';
-import { splitIntoChunks } from './split-into-chunks';
 import type { Summary } from './summary';
-import type { SummaryChart } from './summary-days';
+import { hasRecordedCell, NOT_RECORDED, type SummaryChart } from './summary-days';
 import { SUMMARY_STYLES } from './summary-styles';
 import { renderDayTable, renderEach, renderGrowthTable, renderList } from './summary-tables';
-import { hasRecordedCell, NOT_RECORDED } from './summary-text';
+import { splitIntoChunks } from '../utilities';
 
 const MIN_CHART_DAY_COUNT = 7;
 /** As a fraction of the distance between bars. */

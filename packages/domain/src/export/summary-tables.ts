@@ -1,9 +1,8 @@
 import { escapeHtml } from '../text';
 import type { ColumnGroup } from './summary-columns';
-import type { SummaryCell, SummaryRow } from './summary-days';
+import { NOT_RECORDED, type SummaryCell, type SummaryRow } from './summary-days';
 import type { GrowthRow, SummaryMeasurement } from './summary-growth';
 import type { SummaryList } from './summary-lists';
-import { NOT_RECORDED } from './summary-text';
 
 const GROWTH_HEADERS = ['Date', 'Weight', 'Change from birth', 'Height', 'Head'];
 

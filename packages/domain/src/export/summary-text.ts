@@ -1,20 +1,15 @@
 import { joinDetails } from '../format';
 import type { Summary } from './summary';
-import type { SummaryCell, SummaryRow } from './summary-days';
+import { hasRecordedCell, NOT_RECORDED, type SummaryCell, type SummaryRow } from './summary-days';
 import { describeMeasurement, type GrowthRow } from './summary-growth';
 import type { SummaryList } from './summary-lists';
 
-export const NOT_RECORDED = 'not recorded';
 /** Android limits the size of the text that one app hands to another. */
 const MAX_DAY_COUNT = 31;
 
 /** Joins the lines that are present. */
 function joinLines(lines: readonly (string | false | null)[]): string {
   return lines.filter(Boolean).join('\n');
-}
-
-export function hasRecordedCell({ cells }: SummaryRow): boolean {
-  return cells.some(({ values }) => values !== null);
 }
 
 function renderCell({ group, values, hasMissingVolume }: SummaryCell): string {

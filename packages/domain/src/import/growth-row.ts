@@ -3,7 +3,7 @@ import { RowError } from './import-errors';
 import type { RowContent } from './import-format';
 import { readQuantity } from './number-cells';
 import type { TimeReader } from './time-reader';
-import type { Dimension } from '../export/csv-columns';
+import type { Dimension } from '../units';
 
 type GrowthColumnNames = Record<'date' | 'weight' | 'height' | 'head' | 'note', string>;
 

@@ -1,5 +1,4 @@
 import { getCsvValues } from '../export/entry-mappings';
-import { memoizeFunction } from '../export/memoize-function';
 import {
   getRecordScope,
   isParentRecordType,
@@ -11,6 +10,7 @@ import { SECOND_MS } from '../time';
 import type { ImportedEntry } from './import-result';
 import { formatRecordId, hashText } from './record-id';
 import { finishSteps, ROWS_PER_STEP } from './steps';
+import { memoizeFunction } from '../utilities';
 
 /** The `RecordChange` that creates an imported entry. */
 export interface ImportChange {

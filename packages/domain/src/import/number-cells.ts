@@ -1,5 +1,4 @@
-import type { Dimension } from '../export/csv-columns';
-import { convertToMetric, OZ_PER_LB, parseDecimal, type Unit } from '../units';
+import { convertToMetric, OZ_PER_LB, parseDecimal, type Dimension, type Unit } from '../units';
 import { getCell, type CsvRow } from './csv-table';
 import { createCellError, quoteCell, RowError } from './import-errors';
 

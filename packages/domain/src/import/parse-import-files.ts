@@ -1,4 +1,3 @@
-import { sumBy } from '../entries';
 import { detectDateOrder } from './date-order';
 import { buildRefusal, ImportAbortError } from './import-errors';
 import type {
@@ -12,7 +11,7 @@ import { createRowImporter } from './row-importer';
 import { MAX_IMPORT_BYTES, TOO_LARGE_REFUSAL } from './size-limit';
 import { readSourceFile, type SourceFile } from './source-file';
 import { finishSteps, ROWS_PER_STEP } from './steps';
-import { memoizeFunction } from '../export/memoize-function';
+import { memoizeFunction, sumBy } from '../utilities';
 
 /** A file's own dates decide first, then the other files of its app, then `chosenOrder`. */
 function createDateOrderResolver(

@@ -1,4 +1,3 @@
-import { memoizeFunction } from '../export/memoize-function';
 import {
   getUtcMidnight,
   getZonedTime,
@@ -11,6 +10,7 @@ import { parseDate } from './date-text';
 import { createCellError, ImportAbortError } from './import-errors';
 import type { DateOrder } from './import-result';
 import { parseClockTime, splitDateTime } from './time-text';
+import { memoizeFunction } from '../utilities';
 
 export interface RowTime {
   occurredAt: number;

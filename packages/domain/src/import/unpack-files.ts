@@ -1,9 +1,9 @@
 import { Unzip, UnzipInflate, unzipSync } from 'fflate';
 
-import { sumBy } from '../entries';
 import { buildRefusal } from './import-errors';
 import type { ImportFile, ImportRefusal } from './import-result';
 import { MAX_IMPORT_BYTES, TOO_LARGE_REFUSAL } from './size-limit';
+import { sumBy } from '../utilities';
 
 export interface PickedImportFile {
   fileName: string;

@@ -1,4 +1,4 @@
-import { calculateDailyTotals, sumBy } from '../entries';
+import { calculateDailyTotals } from '../entries';
 import type { EntryContent } from '../records';
 import {
   getTrailingDateRange,
@@ -13,6 +13,7 @@ import {
   type TrendPartId,
   type TrendTotals,
 } from './trend-metrics';
+import { sumBy } from '../utilities';
 
 export const TREND_DAY_COUNTS = [7, 30] as const;
 export type TrendDayCount = (typeof TREND_DAY_COUNTS)[number];

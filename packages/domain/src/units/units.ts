@@ -40,6 +40,8 @@ interface DisplayUnits {
   temperature: TemperatureUnit;
 }
 
+export type Dimension = keyof DisplayUnits;
+
 export const DISPLAY_UNITS: Record<UnitSystem, DisplayUnits> = {
   metric: { volume: 'ml', length: 'cm', weight: 'kg', temperature: '°C' },
   imperial: { volume: 'oz', length: 'in', weight: 'lb', temperature: '°F' },
