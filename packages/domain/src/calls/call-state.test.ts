@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { MINUTE_MS, SECOND_MS } from '../time';
 import {
@@ -53,7 +53,7 @@ test('an expired request cannot be accepted', () => {
   expect(state.status).toBe('expired');
 });
 
-test.each([
+describe.each([
   { name: 'a waiting request', state: waitingCall, timeoutMs: 15 * MINUTE_MS, status: 'expired' },
   {
     name: 'an unconnected call',
@@ -73,9 +73,14 @@ test.each([
     timeoutMs: 2 * MINUTE_MS,
     status: 'ended',
   },
-])('$name becomes $status after exactly $timeoutMs ms', ({ state, timeoutMs, status }) => {
-  expect(applyCallDeadlines(state, timeoutMs - 1)).toBe(state);
-  expect(applyCallDeadlines(state, timeoutMs).status).toBe(status);
+])('$name with a timeout of $timeoutMs ms', ({ state, timeoutMs, status }) => {
+  test('is unchanged 1 ms before the timeout', () => {
+    expect(applyCallDeadlines(state, timeoutMs - 1)).toBe(state);
+  });
+
+  test(`becomes ${status} at the timeout`, () => {
+    expect(applyCallDeadlines(state, timeoutMs).status).toBe(status);
+  });
 });
 
 test('a connected call with a participant in its room has no deadline', () => {

@@ -84,10 +84,13 @@ test('entries of unselected dates change nothing', () => {
   expect(renderText([buildFeed(), ...otherEntries])).toBe(renderText([buildFeed()]));
 });
 
-test('the birth weight appears only when growth is selected', () => {
+test('the birth weight appears when growth is selected', () => {
   expect(renderText([buildFeed()], { types: ['feed', 'growth'] })).toContain(
     'Birth weight: 3.3 kg',
   );
+});
+
+test('the birth weight is omitted when growth is not selected', () => {
   expect(renderText([buildFeed()], { types: ['feed'] })).not.toContain('3.3 kg');
 });
 
