@@ -24,7 +24,7 @@ export function buildFinishTimerChanges(timer: Timer, content: EntryContent): Re
 
 /**
  * Undoes a stop. The deleted entry still marks `timer` as finished, so a copy of the timer with
- * new IDs takes over.
+ * new IDs replaces it.
  */
 export function buildResumeTimerChanges(timer: Timer, createId: () => string): RecordChange[] {
   const { type, occurredAt, payload, ownerId } = timer;

@@ -107,7 +107,7 @@ export function buildCharts(days: DayTotals[], { groups, formatter }: DayContext
         `${formatCount(daysPerBar, 'day')} a bar`,
         `tallest ${formatColumnValue(column, maxMean, formatter)}`,
       ]),
-      fractions: means.map((mean) => mean && mean / maxMean),
+      fractions: means.map((mean) => (mean === null || mean === 0 ? mean : mean / maxMean)),
     };
   });
 }

@@ -4,7 +4,7 @@ import { hasRecordedCell, NOT_RECORDED, type SummaryCell, type SummaryRow } from
 import { describeMeasurement, type GrowthRow } from './summary-growth';
 import type { SummaryList } from './summary-lists';
 
-/** Android limits the size of the text that one app hands to another. */
+/** Android limits the size of the text that one app passes to another in an intent. */
 const MAX_DAY_COUNT = 31;
 
 /** Joins the lines that are present. */

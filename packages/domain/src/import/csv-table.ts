@@ -77,13 +77,13 @@ export function* listHeaderCandidates(csvText: string): Generator<HeaderCandidat
 export function readCsvTable({ fileName, csvText }: ImportFile, header: HeaderCandidate): CsvTable {
   const { data, errors } = parseCsv(csvText, header.delimiter);
   // After an unbalanced quote, later rows may have become part of one cell.
-  const damagedRowIndex = errors[0]?.row;
+  const malformedRowIndex = errors[0]?.row;
   const { columns } = header;
   const headerText = header.cells.join('');
   const rows: CsvRow[] = [];
   let lineNumber = 1;
   data.forEach((cells, rowIndex) => {
-    if (rowIndex === damagedRowIndex) {
+    if (rowIndex === malformedRowIndex) {
       const message = `“${fileName}” has an unmatched quotation mark on line ${lineNumber}. Correct that line, or export the file again.`;
       throw new ImportAbortError(buildRefusal('damaged', message));
     }

@@ -6,7 +6,7 @@ import type { DateOrder } from './import-result';
 const DAY_FIRST_PATTERN = /^\D*(?:1[3-9]|2\d|3[01])[-/. ]+(?:0?\d|1[0-2])[-/.]/;
 const MONTH_FIRST_PATTERN = /^\D*(?:0?\d|1[0-2])[-/. ]+(?:1[3-9]|2\d|3[01])[-/.]/;
 
-/** Returns the order that the dates in `timeColumn` prove, or null if they leave it open. */
+/** Returns the order of the dates in `timeColumn`, or null if no date determines it. */
 export function detectDateOrder(
   { fileName, rows }: CsvTable,
   timeColumn: string,

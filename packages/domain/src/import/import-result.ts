@@ -11,7 +11,7 @@ export type DateOrder = 'day_first' | 'month_first';
 export interface ImportOptions {
   /** The zone of every time for which the file gives neither a zone nor an offset. */
   timeZone: string;
-  /** Applies only to files whose own dates leave the order open. */
+  /** Applies only to files whose own dates do not determine the order. */
   dateOrder?: DateOrder;
   /** Epoch milliseconds. If given, a row dated in the future is skipped. */
   now?: number;

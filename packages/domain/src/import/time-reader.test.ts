@@ -37,7 +37,7 @@ test('parseImportFiles reads 12 AM as midnight', () => {
 const AMBIGUOUS_TIME = '3/2/27, 08:00';
 const DAY_FIRST_TIME = Date.parse('2027-02-03T08:00-05:00');
 
-test('parseImportFiles asks for the date order when no date settles it', () => {
+test('parseImportFiles asks for the date order when every date is ambiguous', () => {
   expect(parseImportFiles([buildDiaperFile(AMBIGUOUS_TIME)], IMPORT_OPTIONS)).toEqual({
     status: 'needs_date_order',
     dateText: '3/2/27',

@@ -14,7 +14,7 @@ const RUN_OPTIONS = { seed: 20270108, numRuns: 300 };
 
 const transmissionArbitrary = fc.record({
   intervalMinutes: fc.integer({ min: 1, max: 15 }),
-  outcome: fc.constantFrom('delivered', 'delivered', 'dropped', 'garbled'),
+  outcome: fc.constantFrom('delivered', 'delivered', 'dropped', 'corrupted'),
   corruptedByteIndex: fc.nat(60),
   delayMs: fc.constantFrom(0, 700, 3 * MINUTE_MS, 25 * MINUTE_MS),
   repeatDelaysMs: fc.subarray([0, MINUTE_MS, HOUR_MS, 5 * HOUR_MS, 30 * DAY_MS]),
@@ -55,7 +55,7 @@ function buildTimeline({ format, clockErrorMs, sessions }: Scenario) {
     const ts = (time + clockErrorMs) / SECOND_MS;
     const bytes = encodePumpFrame({ event, sessionNo, ts }, format);
     const frame = standardPumpFrameDecoder.decodeFrame(
-      outcome === 'garbled' ? corruptFrame(bytes, corruptedByteIndex) : bytes,
+      outcome === 'corrupted' ? corruptFrame(bytes, corruptedByteIndex) : bytes,
     );
     if (outcome === 'dropped' || frame === null) {
       return;

@@ -98,7 +98,8 @@ export function buildUndoChange(
   key: RecordKey,
   previousRecord: SyncRecord | undefined,
 ): RecordChange {
-  if (previousRecord?.deletedAt !== null) {
+  const didExist = previousRecord?.deletedAt === null;
+  if (!didExist) {
     return { kind: 'delete', key };
   }
   const { babyId, occurredAt, payload } = previousRecord;

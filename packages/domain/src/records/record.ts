@@ -28,7 +28,7 @@ export type SyncRecord = v.InferOutput<typeof syncRecordSchema>;
 
 export type RecordKey = Pick<SyncRecord, 'ownerId' | 'id'>;
 
-/** What a record says, without its identity and version. */
+/** A record's type, time and payload, without its identity and version. */
 export type RecordContent<Type extends RecordType = RecordType> = {
   [Member in Type]: { type: Member; occurredAt: number; payload: Payload<Member> };
 }[Type];

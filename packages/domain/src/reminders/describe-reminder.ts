@@ -24,7 +24,7 @@ export function formatFireTime(fireTime: number, now: number, formatter: Formatt
     : formatter.formatRelativeTime(fireTime, now);
 }
 
-/** Says when `reminder` fires, or what it waits for. */
+/** Describes the fire time of `reminder`, or why it has none. */
 export function describeReminderStatus(
   reminder: PlannedReminder,
   now: number,

@@ -49,7 +49,7 @@ function buildNotificationBody(type: ReminderType, lastTimeText: string): string
   }
 }
 
-/** Returns the type of `lastEntry`, or the other way of feeding if that type is hidden. */
+/** Returns the type of `lastEntry`, or the other type of feed if that type is hidden. */
 function getTargetType(
   lastEntry: ReminderEntry,
   hiddenTypes: readonly EntryType[],

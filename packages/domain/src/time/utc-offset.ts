@@ -49,8 +49,8 @@ function calculateOffset(time: number, cache: TimeZoneCache): number {
   return wallClockTime - Math.floor(time / SECOND_MS) * SECOND_MS;
 }
 
-function calculateWeekOffsets(week: number, cache: TimeZoneCache): WeekOffsets {
-  let startTime = week * WEEK_MS;
+function calculateWeekOffsets(weekIndex: number, cache: TimeZoneCache): WeekOffsets {
+  let startTime = weekIndex * WEEK_MS;
   let endTime = startTime + WEEK_MS;
   const startOffset = calculateOffset(startTime, cache);
   const endOffset = calculateOffset(endTime, cache);
@@ -72,11 +72,11 @@ function calculateWeekOffsets(week: number, cache: TimeZoneCache): WeekOffsets {
  */
 export function getUtcOffsetMs(time: number, timeZone: string): number {
   const cache = getTimeZoneCache(timeZone);
-  const week = Math.floor(time / WEEK_MS);
-  let offsets = cache.offsetsByWeek.get(week);
+  const weekIndex = Math.floor(time / WEEK_MS);
+  let offsets = cache.offsetsByWeek.get(weekIndex);
   if (offsets === undefined) {
-    offsets = calculateWeekOffsets(week, cache);
-    cache.offsetsByWeek.set(week, offsets);
+    offsets = calculateWeekOffsets(weekIndex, cache);
+    cache.offsetsByWeek.set(weekIndex, offsets);
   }
   return time < offsets.transitionTime ? offsets.startOffset : offsets.endOffset;
 }

@@ -57,7 +57,7 @@ export function getTrendQueryRange({ today, dayCount }: TrendPeriod): DateRange 
   return getTrailingDateRange(today, 2 * dayCount);
 }
 
-/** A bottle volume or nursing time of 0 on every day only means that she feeds the other way. */
+/** A bottle volume or nursing time of 0 is not data: it follows from the other type of feed. */
 export function hasTrendData({ metric, days }: TrendSeries): boolean {
   const isZeroImplied = metric === 'bottleVolume' || metric === 'nursingMinutes';
   return days.some(({ value }) => value !== null && (value.total > 0 || !isZeroImplied));

@@ -57,7 +57,7 @@ test.each([
     { durationSeconds: 1800 },
   ],
   [
-    'a sleep that ends in the second pass of the repeated hour by its duration',
+    'a sleep that ends in the second occurrence of the repeated hour by its duration',
     'Sleep,2026-10-31 23:30,2026-11-01 01:30,03:00,,,,',
     { durationSeconds: 3 * 3600 },
   ],
