@@ -79,6 +79,14 @@ test('a skipped row is listed with its line and reason', async () => {
   expect(screen.getByText('Line 3 · export.csv')).toBeOnTheScreen();
 });
 
+test('a row dated in the future is skipped', async () => {
+  await pickFile(buildHuckleberryFile('Diaper,2027-01-09 09:00,,,,,Pee,'));
+
+  await pressButton(/^1 row skipped/);
+
+  expect(screen.getByText('This entry is dated in the future.')).toBeOnTheScreen();
+});
+
 test('Back from the skipped rows returns to the preview', async () => {
   await pickFile(HUCKLEBERRY_FILE);
   await pressButton(/^1 row skipped/);

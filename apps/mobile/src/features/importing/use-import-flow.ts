@@ -57,7 +57,7 @@ interface ImportFlow {
 }
 
 export function useImportFlow(): ImportFlow {
-  const { createId, documentPicker } = useServices();
+  const { clock, createId, documentPicker } = useServices();
   const { store } = useAccount();
   const { timeZone } = useRegionSettings();
   const { askConfirmation, showToast } = useOverlays();
@@ -77,7 +77,7 @@ export function useImportFlow(): ImportFlow {
   }
 
   async function parseFiles(files: ImportFile[], dateOrder?: DateOrder): Promise<void> {
-    const steps = parseImportFilesInSteps(files, { timeZone, dateOrder });
+    const steps = parseImportFilesInSteps(files, { timeZone, dateOrder, now: clock.getNow() });
     const result = await runSteps(steps, startTask('reading'));
     if (result.status === 'refused') {
       setStep({ name: 'refused', message: result.message });
