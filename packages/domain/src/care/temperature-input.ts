@@ -12,13 +12,9 @@ const FIRST_STEP_CELSIUS = 37;
 const STEP_DEGREES = 0.1;
 
 /** Steps by a tenth of a degree. A blank field starts at 37 °C, not at the lower limit. */
-export function stepTemperatureInput(
-  input: QuantityInput,
-  direction: 1 | -1,
-  decimalSeparator: string,
-): QuantityInput {
+export function stepTemperatureInput(input: QuantityInput, direction: 1 | -1): QuantityInput {
   if (getQuantityValue(input) === null) {
-    return createQuantityInput(FIRST_STEP_CELSIUS, input.unit, decimalSeparator);
+    return createQuantityInput(FIRST_STEP_CELSIUS, input.unit, input.decimalSeparator);
   }
   return stepQuantityInput(input, {
     step: direction * STEP_DEGREES,
@@ -27,13 +23,9 @@ export function stepTemperatureInput(
 }
 
 /** Converts a valid reading. Other text, such as 101 typed under °C, is kept as meant for `unit`. */
-export function changeTemperatureUnit(
-  input: QuantityInput,
-  unit: Unit,
-  decimalSeparator: string,
-): QuantityInput {
+export function changeTemperatureUnit(input: QuantityInput, unit: Unit): QuantityInput {
   const celsius = getQuantityValue(input);
   return celsius !== null && isWithinLimits(celsius, TEMPERATURE_LIMITS_CELSIUS)
-    ? createQuantityInput(celsius, unit, decimalSeparator)
+    ? createQuantityInput(celsius, unit, input.decimalSeparator)
     : { ...input, unit, storedValue: null };
 }

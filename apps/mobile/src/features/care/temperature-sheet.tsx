@@ -37,7 +37,6 @@ const UNIT_OPTIONS: SegmentOption<Unit>[] = [
 ];
 
 function ReadingField({ value, onChange, error }: FieldBinding<QuantityInput>): ReactNode {
-  const { decimalSeparator } = useFormatter();
   return (
     <AmountField
       label="Reading"
@@ -46,14 +45,14 @@ function ReadingField({ value, onChange, error }: FieldBinding<QuantityInput>): 
       text={value.text}
       error={error}
       onChangeText={(text) => onChange(editQuantityText(value, text))}
-      onStep={(direction) => onChange(stepTemperatureInput(value, direction, decimalSeparator))}
+      onStep={(direction) => onChange(stepTemperatureInput(value, direction))}
       illustration={<ThermometerIllustration celsius={getQuantityValue(value)} />}
       unitControl={
         <SegmentedControl
           label="Unit"
           options={UNIT_OPTIONS}
           value={value.unit}
-          onChange={(unit) => onChange(changeTemperatureUnit(value, unit, decimalSeparator))}
+          onChange={(unit) => onChange(changeTemperatureUnit(value, unit))}
         />
       }
     />

@@ -1,4 +1,10 @@
-import { getDayRange, getLocalDate, getZonedTime, type LocalDate } from '@baby-tracker/domain';
+import {
+  getDayRange,
+  getLocalDate,
+  getZonedTime,
+  NOON_MINUTE_OF_DAY,
+  type LocalDate,
+} from '@baby-tracker/domain';
 import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactNode } from 'react';
 
@@ -6,8 +12,6 @@ import { PlatformPicker } from './platform-picker';
 import { useFormatter } from './use-formatter';
 import { useRegionSettings, useToday } from '../../services/use-clock';
 import { PickerField } from '../../ui/fields/picker-field';
-
-const NOON_MINUTE = 12 * 60;
 
 interface DatePickerProps {
   label: string;
@@ -30,7 +34,7 @@ export function DatePicker({
     <PlatformPicker
       {...props}
       mode="date"
-      time={getZonedTime(value, NOON_MINUTE, timeZone)}
+      time={getZonedTime(value, NOON_MINUTE_OF_DAY, timeZone)}
       minimumTime={
         minimumDate === undefined ? undefined : getDayRange(minimumDate, timeZone).startTime
       }
