@@ -127,6 +127,12 @@ test('a caregiver cannot move an entry to a deleted baby', async () => {
   expect(results).toMatchObject([{ status: 'superseded', record: { babyId: baby.id } }]);
 });
 
+test('a caregiver edits a baby', async () => {
+  const results = await pushAsCaregiver({ ...baby, updatedAt: baby.updatedAt + 1 });
+
+  expect(results).toEqual([{ status: 'accepted' }]);
+});
+
 test('a caregiver cannot delete a baby', async () => {
   const deletedAt = baby.updatedAt + 1;
 
@@ -142,6 +148,15 @@ test('a later edit by a caregiver does not restore a deleted baby', async () => 
   const results = await pushAsCaregiver({ ...baby, updatedAt: deletedAt + 1 });
 
   expect(results).toMatchObject([{ status: 'superseded', record: { deletedAt } }]);
+});
+
+test('a caregiver cannot block the deletion of a baby with an earlier createdAt', async () => {
+  await pushAsCaregiver({ ...baby, createdAt: 0 });
+  const deletedAt = baby.updatedAt + 1;
+
+  const results = await pushRecords(server, owner, [{ ...baby, updatedAt: deletedAt, deletedAt }]);
+
+  expect(results).toEqual([{ status: 'accepted' }]);
 });
 
 test('an entry outlives the deleted account of its caregiver, without an author', async () => {

@@ -52,9 +52,11 @@ const UPSERT_RECORDS = {
       WHERE (-excluded.created_at, excluded.updated_at, excluded.updated_by_client_id)
           > (-stored.created_at, stored.updated_at, stored.updated_by_client_id)
         AND excluded.type = stored.type
-        -- A caregiver cannot overwrite the parent's own records, or delete or restore a baby.
-        AND ($1 = $2 OR (stored.baby_id IS NOT NULL
-          AND (stored.type <> 'baby' OR coalesce(stored.deleted_at, excluded.deleted_at) IS NULL)))
+        -- A caregiver cannot overwrite the parent's own records, delete or restore a baby, or
+        -- backdate a baby, which would win over its later deletion.
+        AND ($1 = $2 OR (stored.baby_id IS NOT NULL AND (stored.type <> 'baby'
+          OR (coalesce(stored.deleted_at, excluded.deleted_at) IS NULL
+            AND excluded.created_at = stored.created_at))))
         -- Nor can a caregiver hide an entry by moving it to a missing or deleted baby.
         AND ((SELECT is_trusted FROM caller) OR excluded.baby_id = stored.baby_id OR (
           SELECT type = 'baby' AND deleted_at IS NULL FROM records
