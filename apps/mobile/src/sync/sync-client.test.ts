@@ -1,5 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
-
 import { buildDiaper } from '@baby-tracker/test/support/build-entries';
 import { buildRecord } from '@baby-tracker/test/support/build-record';
 import { startServerForFile } from '@baby-tracker/test/support/server-fixture';
@@ -22,7 +20,12 @@ async function startSyncClient() {
   return { account, device, client };
 }
 
-test('a local edit is pushed again after a failure, without another request', async () => {
+/** A sync that a message requests starts in a microtask. No timer can fire during this wait. */
+function flushMicrotasks() {
+  return new Promise((resolve) => process.nextTick(resolve));
+}
+
+test('a failed sync is retried without a call to requestSync', async () => {
   const { account, device } = await startSyncClient();
   device.transport.fetch.mockRejectedValueOnce(new Error('connection refused'));
 
@@ -46,8 +49,7 @@ test('the announcement of its own push starts no second sync', async () => {
   await device.createRecords(buildDiaper());
   client.handleMessage(await socket.receiveMessage('records_changed'));
 
-  // A sync that the message requests starts in a microtask.
-  await setImmediate();
+  await flushMicrotasks();
   await expect.poll(() => client.status.getState().isSyncing).toBe(false);
   const paths = device.transport.fetch.mock.calls.map(([url]) => new URL(url).pathname);
   expect(paths).toEqual(['/sync/logs', '/sync/push']);
@@ -61,4 +63,15 @@ test('the announcement of another phone’s push pulls its record', async () => 
   client.handleMessage(await socket.receiveMessage('records_changed'));
 
   await expect.poll(device.listAllEntries).toHaveLength(1);
+});
+
+test('an announcement after a failed sync does not bypass the backoff', async () => {
+  const { account, device, client } = await startSyncClient();
+  device.transport.fetch.mockRejectedValue(new Error('response lost'));
+  await client.requestSync();
+
+  client.handleMessage({ type: 'records_changed', ownerId: account.id, syncVersion: 1 });
+
+  await flushMicrotasks();
+  expect(device.transport.fetch).toHaveBeenCalledTimes(1);
 });

@@ -53,14 +53,16 @@ export class SyncClient {
     }
   }
 
-  /** This phone's own push is announced too, often while the sync that pulls it is still running. */
+  /**
+   * This phone's own push is announced too, often while its sync is still running. If that sync
+   * fails, only its retry follows: an immediate one would push and be announced again, in a loop.
+   */
   private async syncToVersion(ownerId: string, syncVersion: number | undefined): Promise<void> {
-    await this.lastSync;
-    if (
-      !this.cursors.some(
-        (cursor) => cursor.ownerId === ownerId && cursor.syncVersion === syncVersion,
-      )
-    ) {
+    const hasSucceeded = await this.lastSync;
+    const isAtVersion = this.cursors.some(
+      (cursor) => cursor.ownerId === ownerId && cursor.syncVersion === syncVersion,
+    );
+    if (hasSucceeded && !isAtVersion) {
       await this.requestSync();
     }
   }
