@@ -10,6 +10,7 @@ import {
   startFeedTimer,
   stopFeedTimer,
 } from '@baby-tracker/domain';
+import { MAX_JSON_VALUE_COUNT } from '@baby-tracker/server/http/json-parser';
 import { changeRestoreGeneration } from '@baby-tracker/server/sync/logs';
 import { buildBaby, buildBottle, buildDiaper } from '@baby-tracker/test/support/build-entries';
 import { buildRecord } from '@baby-tracker/test/support/build-record';
@@ -56,9 +57,9 @@ function interceptNextPush(onPushed) {
 }
 
 /** Answers every request of `device` to `path` with `body`. */
-function replaceResponses(path, body) {
+function replaceResponses(path, body, status = 200) {
   device.transport.fetch = async (url, init) =>
-    url.endsWith(path) ? Response.json(body) : fetch(url, init);
+    url.endsWith(path) ? Response.json(body, { status }) : fetch(url, init);
 }
 
 async function stopTimer({ store, clock }) {
@@ -183,6 +184,37 @@ test('a refused record stays on the phone as rejected, and the others sync', asy
     { syncState: 'rejected' },
     { syncState: 'synced' },
   ]);
+});
+
+test('valid records that together exceed a limit of one request all sync', async () => {
+  const samples = Array(4000).fill(0);
+  const recordCount = Math.ceil(MAX_JSON_VALUE_COUNT / samples.length);
+  await device.createRecords(...Array(recordCount).fill(buildDiaper({ samples })));
+
+  await device.runSync();
+
+  expect(await pullRecords(server, account)).toHaveLength(recordCount);
+});
+
+test('a push that is refused at every batch size fails, and its records stay pending', async () => {
+  await device.createRecords(buildDiaper(), buildDiaper(), buildDiaper());
+  replaceResponses('/sync/push', { code: 'invalid_request', message: 'Refused' }, 400);
+
+  await expect(device.runSync()).rejects.toThrow('Refused');
+
+  expect(await countUnsyncedRecords(device.store.reader)).toMatchObject({ pendingCount: 3 });
+});
+
+test('a pulled record whose payload has the key __proto__ can be deleted', async () => {
+  // The server stores this key without its NUL.
+  const diaper = buildRecord(account.id, buildDiaper({ extra: { '__proto__\0': 1 } }));
+  await pushRecords(server, account, [diaper]);
+  await device.runSync();
+
+  await device.store.applyChanges([buildDeleteChange(diaper)]);
+  await device.runSync();
+
+  expect(await pullRecords(server, account)).toMatchObject([{ deletedAt: expect.any(Number) }]);
 });
 
 test('a phone pushes its records again after the server is restored from a backup', async () => {

@@ -26,7 +26,8 @@ import {
   savePushResults,
 } from '../database/sync-repository';
 
-const PUSH_BATCH_SIZE = 500;
+/** A batch of the largest valid records, at about 39 kB each, is within the server's 16 MiB. */
+const PUSH_BATCH_SIZE = 400;
 /** Long enough for a full batch or page on a weak mobile connection. */
 const TRANSFER_TIMEOUT_MS = 2 * MINUTE_MS;
 /** For writes that the next sync repeats if a power loss undoes them. */
@@ -99,13 +100,18 @@ async function pushPendingRecords(
   const filter = { maxUpdatedAt, limit: PUSH_BATCH_SIZE };
   let records = await listPendingRecords(store.reader, ownerId, filter);
   while (records.length > 0) {
-    const { results, page } = getDataOrThrow(
-      await api.sendRequest(
-        pushEndpoint,
-        { ownerId, records, cursor: log.cursor },
-        TRANSFER_TIMEOUT_MS,
-      ),
-    );
+    const request = { ownerId, records, cursor: log.cursor };
+    const response = await api.sendRequest(pushEndpoint, request, TRANSFER_TIMEOUT_MS);
+    if (
+      response.status === 'refused' &&
+      response.code === 'invalid_request' &&
+      records.length > 1
+    ) {
+      // The unknown fields of valid records can add up to more JSON values than a body may hold.
+      records = records.slice(0, Math.ceil(records.length / 2));
+      continue;
+    }
+    const { results, page } = getDataOrThrow(response);
     if (results.length !== records.length) {
       throw new Error(`Expected ${records.length} push results, received ${results.length}`);
     }

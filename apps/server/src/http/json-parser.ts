@@ -51,7 +51,8 @@ function findLimitViolation(json: string): string | null {
 
 /** Checks the limits before parsing, which blocks the event loop for seconds on millions of values. */
 export function registerJsonParser(app: FastifyInstance): void {
-  const parseJson = app.getDefaultJsonParser('error', 'error');
+  // Refusing a "__proto__" or "constructor" key would let one record block every push of its phone.
+  const parseJson = app.getDefaultJsonParser('remove', 'remove');
   app.addContentTypeParser<string>(
     'application/json',
     { parseAs: 'string' },
