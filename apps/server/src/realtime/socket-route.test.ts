@@ -5,7 +5,7 @@ import {
   SOCKET_CLOSE_CODES,
 } from '@baby-tracker/domain';
 import { startServerForFile } from '@baby-tracker/test/support/server-fixture';
-import { connectAccount } from '@baby-tracker/test/support/server-helpline';
+import { connectAccount, startServerForTest } from '@baby-tracker/test/support/server-helpline';
 import { openSocket } from '@baby-tracker/test/support/test-socket';
 import { waitForBlockedQuery } from '@baby-tracker/test/support/wait-for-blocked-query';
 import { eq } from 'drizzle-orm';
@@ -61,9 +61,11 @@ test('messages above the rate limit close the socket', async () => {
 });
 
 test('signing out closes the socket of that session on another instance', async () => {
-  const client = await connectAccount(await server.startInstance(), await server.createAccount());
+  // On the shared server, a second instance would expire the first one's lease at a clock jump.
+  const { createAccount, sendRequest, startInstance } = await startServerForTest();
+  const client = await connectAccount(await startInstance(), await createAccount());
 
-  await server.sendRequest(client, signOutEndpoint);
+  await sendRequest(client, signOutEndpoint);
 
   expect(await client.closeCode).toBe(SOCKET_CLOSE_CODES.unauthorized);
 });
