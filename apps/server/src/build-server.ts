@@ -107,7 +107,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
     intervalMs: HOUR_MS,
     runTask: async () => {
       await deleteExpiredSignInCodes(context);
-      await deleteExpiredUsage(context.database, context.clock.getNow());
+      await deleteExpiredUsage(context);
     },
   });
 

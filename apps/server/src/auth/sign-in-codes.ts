@@ -15,33 +15,35 @@ import { createKeyedHash } from './keyed-hash';
 import { signInCodes } from './tables';
 
 export const MAX_ATTEMPTS_PER_CODE = 5;
-export const FAILURE_LIMIT_BY_ADDRESS: UsageLimit = { maxCount: 20, windowMs: DAY_MS };
-export const SEND_LIMIT_BY_ADDRESS: UsageLimit = { maxCount: 6, windowMs: HOUR_MS };
+export const FAILURE_LIMIT_BY_ADDRESS: UsageLimit = {
+  name: 'failures-by-address',
+  maxCount: 20,
+  windowMs: DAY_MS,
+};
+export const SEND_LIMIT_BY_ADDRESS: UsageLimit = {
+  name: 'sends-by-address',
+  maxCount: 6,
+  windowMs: HOUR_MS,
+};
 /** A maternity ward or a mobile carrier puts many parents behind one IP address. */
-export const SEND_LIMIT_BY_IP: UsageLimit = { maxCount: 60, windowMs: HOUR_MS };
+export const SEND_LIMIT_BY_IP: UsageLimit = {
+  name: 'sends-by-ip',
+  maxCount: 60,
+  windowMs: HOUR_MS,
+};
 
 type CodeIssuance = { status: 'issued'; code: string } | { status: 'rate_limited' };
 type CodeCheck = 'valid' | 'invalid' | 'rate_limited';
 
 export async function issueSignInCode(
-  { config, clock, database }: ServerContext,
+  context: ServerContext,
   email: string,
   ipAddress: string,
 ): Promise<CodeIssuance> {
-  const now = clock.getNow();
+  const { config, clock, database } = context;
   const isAllowed =
-    (await consumeUsage(
-      database,
-      createKeyedHash(config, 'sends-by-ip', ipAddress),
-      SEND_LIMIT_BY_IP,
-      now,
-    )) &&
-    (await consumeUsage(
-      database,
-      createKeyedHash(config, 'sends-by-address', email),
-      SEND_LIMIT_BY_ADDRESS,
-      now,
-    ));
+    (await consumeUsage(context, SEND_LIMIT_BY_IP, ipAddress)) &&
+    (await consumeUsage(context, SEND_LIMIT_BY_ADDRESS, email));
   if (!isAllowed) {
     return { status: 'rate_limited' };
   }
@@ -49,7 +51,7 @@ export async function issueSignInCode(
   const values = {
     codeHash: createKeyedHash(config, 'sign-in-code', `${email}:${code}`),
     attemptCount: 0,
-    expiresAt: new Date(now + SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS),
+    expiresAt: new Date(clock.getNow() + SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS),
   };
   await database
     .insert(signInCodes)
@@ -60,11 +62,11 @@ export async function issueSignInCode(
 
 /** A valid code is deleted, so it works once. */
 export async function redeemSignInCode(
-  { config, clock, database }: ServerContext,
+  context: ServerContext,
   email: string,
   code: string,
 ): Promise<CodeCheck> {
-  const now = clock.getNow();
+  const { config, clock, database } = context;
   // Both limits count an attempt before the code is compared, so concurrent guesses cannot pass them.
   const [attempt] = await database
     .update(signInCodes)
@@ -72,7 +74,7 @@ export async function redeemSignInCode(
     .where(
       and(
         eq(signInCodes.email, email),
-        gt(signInCodes.expiresAt, new Date(now)),
+        gt(signInCodes.expiresAt, new Date(clock.getNow())),
         lt(signInCodes.attemptCount, MAX_ATTEMPTS_PER_CODE),
       ),
     )
@@ -80,8 +82,7 @@ export async function redeemSignInCode(
   if (attempt === undefined) {
     return 'invalid';
   }
-  const failureKey = createKeyedHash(config, 'failures-by-address', email);
-  if (!(await consumeUsage(database, failureKey, FAILURE_LIMIT_BY_ADDRESS, now))) {
+  if (!(await consumeUsage(context, FAILURE_LIMIT_BY_ADDRESS, email))) {
     return 'rate_limited';
   }
   if (attempt.codeHash !== createKeyedHash(config, 'sign-in-code', `${email}:${code}`)) {
@@ -93,7 +94,7 @@ export async function redeemSignInCode(
   if (deletion.rowCount === 0) {
     return 'invalid';
   }
-  await resetUsage(database, failureKey);
+  await resetUsage(context, FAILURE_LIMIT_BY_ADDRESS, email);
   return 'valid';
 }
 

@@ -7,7 +7,6 @@ import {
   restoreSubscriptionEndpoint,
 } from '@baby-tracker/domain';
 
-import { createKeyedHash } from '../auth/keyed-hash';
 import { consumeUsage, type UsageLimit } from '../database/usage-counters';
 import { HttpError } from '../http/http-error';
 import type { Router } from '../http/router';
@@ -16,7 +15,11 @@ import { getEntitlement, getStoredEntitlement } from './entitlements';
 import { redeemPurchase, type PurchaseRefusal } from './redeem-purchase';
 
 /** Each purchase or restore request spends the stores' API quota, which all accounts share. */
-export const VERIFICATION_LIMIT: UsageLimit = { maxCount: 60, windowMs: HOUR_MS };
+export const VERIFICATION_LIMIT: UsageLimit = {
+  name: 'verifications-by-account',
+  maxCount: 60,
+  windowMs: HOUR_MS,
+};
 
 /** Any other refusal means that there is nothing to restore. */
 const RESTORE_REFUSALS: PurchaseRefusal[] = ['unavailable', 'not_configured', 'in_use', 'pending'];
@@ -54,12 +57,8 @@ function createRefusalError(refusal: PurchaseRefusal): HttpError {
   }
 }
 
-async function enforceVerificationLimit(
-  { clock, config, database }: ServerContext,
-  accountId: string,
-): Promise<void> {
-  const usageKey = createKeyedHash(config, 'verifications-by-account', accountId);
-  if (!(await consumeUsage(database, usageKey, VERIFICATION_LIMIT, clock.getNow()))) {
+async function enforceVerificationLimit(context: ServerContext, accountId: string): Promise<void> {
+  if (!(await consumeUsage(context, VERIFICATION_LIMIT, accountId))) {
     throw new HttpError(
       429,
       'rate_limited',

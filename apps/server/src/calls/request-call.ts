@@ -7,7 +7,6 @@ import {
   type requestCallEndpoint,
 } from '@baby-tracker/domain';
 
-import { createKeyedHash } from '../auth/keyed-hash';
 import { refreshEntitlement } from '../billing/entitlements';
 import { consumeUsage, type UsageLimit } from '../database/usage-counters';
 import { HttpError } from '../http/http-error';
@@ -18,13 +17,14 @@ import { findLatestCall, findOpenCall } from './read-calls';
 import { callRequests } from './tables';
 
 /** Each request spends the stores' API quota and alerts every consultant. */
-export const CALL_REQUEST_LIMIT: UsageLimit = { maxCount: 30, windowMs: HOUR_MS };
+export const CALL_REQUEST_LIMIT: UsageLimit = {
+  name: 'call-requests-by-account',
+  maxCount: 30,
+  windowMs: HOUR_MS,
+};
 
 async function authorizeCallRequest(context: ServerContext, parentId: string): Promise<void> {
-  const usageKey = createKeyedHash(context.config, 'call-request', parentId);
-  if (
-    !(await consumeUsage(context.database, usageKey, CALL_REQUEST_LIMIT, context.clock.getNow()))
-  ) {
+  if (!(await consumeUsage(context, CALL_REQUEST_LIMIT, parentId))) {
     throw new HttpError(
       429,
       'rate_limited',

@@ -2,14 +2,17 @@ import { DAY_MS, MAX_CAREGIVER_COUNT, type Profile } from '@baby-tracker/domain'
 import { eq } from 'drizzle-orm';
 
 import { profiles } from '../accounts/tables';
-import { createKeyedHash } from '../auth/keyed-hash';
 import { consumeUsage, type UsageLimit } from '../database/usage-counters';
 import { HttpError } from '../http/http-error';
 import type { ServerContext } from '../server-context';
 import { buildInvitationMail } from './invitation-mail';
 import { caregivers } from './tables';
 
-export const INVITATION_LIMIT: UsageLimit = { maxCount: 10, windowMs: DAY_MS };
+export const INVITATION_LIMIT: UsageLimit = {
+  name: 'invitations-by-address',
+  maxCount: 10,
+  windowMs: DAY_MS,
+};
 
 async function insertInvitation(
   { clock, database }: ServerContext,
@@ -47,8 +50,7 @@ export async function inviteCaregiver(
   if (email === owner.email) {
     throw new HttpError(400, 'own_address', 'That’s your own address. Enter theirs instead.');
   }
-  const usageKey = createKeyedHash(context.config, 'invitations-by-address', owner.email);
-  if (!(await consumeUsage(context.database, usageKey, INVITATION_LIMIT, context.clock.getNow()))) {
+  if (!(await consumeUsage(context, INVITATION_LIMIT, owner.email))) {
     throw new HttpError(
       429,
       'rate_limited',

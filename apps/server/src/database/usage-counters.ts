@@ -1,22 +1,29 @@
 import { eq, lte, sql } from 'drizzle-orm';
 
-import type { Executor } from './database';
 import { usageCounters } from './tables';
+import { createKeyedHash } from '../auth/keyed-hash';
+import type { ServerContext } from '../server-context';
 
 export interface UsageLimit {
+  /** Separates this limit's counters from those of other limits. */
+  name: string;
   maxCount: number;
   windowMs: number;
 }
 
-/** Counts one use of `key`, atomically across instances. Returns false once `limit` is exceeded. */
+/**
+ * Counts one use by `subject`, such as an account ID or an address, atomically across instances.
+ * Returns false once `limit` is exceeded.
+ */
 export async function consumeUsage(
-  executor: Executor,
-  key: string,
+  { clock, config, database }: ServerContext,
   limit: UsageLimit,
-  now: number,
+  subject: string,
 ): Promise<boolean> {
+  const now = clock.getNow();
+  const key = createKeyedHash(config, limit.name, subject);
   const isExpired = lte(usageCounters.expiresAt, new Date(now));
-  const [counter] = await executor
+  const [counter] = await database
     .insert(usageCounters)
     .values({ key, useCount: 1, expiresAt: new Date(now + limit.windowMs) })
     .onConflictDoUpdate({
@@ -30,10 +37,17 @@ export async function consumeUsage(
   return counter !== undefined && counter.useCount <= limit.maxCount;
 }
 
-export async function resetUsage(executor: Executor, key: string): Promise<void> {
-  await executor.delete(usageCounters).where(eq(usageCounters.key, key));
+export async function resetUsage(
+  { config, database }: ServerContext,
+  limit: UsageLimit,
+  subject: string,
+): Promise<void> {
+  const key = createKeyedHash(config, limit.name, subject);
+  await database.delete(usageCounters).where(eq(usageCounters.key, key));
 }
 
-export async function deleteExpiredUsage(executor: Executor, now: number): Promise<void> {
-  await executor.delete(usageCounters).where(lte(usageCounters.expiresAt, new Date(now)));
+export async function deleteExpiredUsage({ clock, database }: ServerContext): Promise<void> {
+  await database
+    .delete(usageCounters)
+    .where(lte(usageCounters.expiresAt, new Date(clock.getNow())));
 }
