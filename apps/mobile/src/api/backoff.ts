@@ -1,8 +1,6 @@
-import { SECOND_MS } from '@baby-tracker/domain';
+import { MINUTE_MS, SECOND_MS } from '@baby-tracker/domain';
 
-const MAX_BACKOFF_MS = 60 * SECOND_MS;
-
-/** Doubles from 1 s. The jitter keeps phones from returning all at once after an outage. */
-export function getBackoffMs(failureCount: number): number {
-  return Math.min(MAX_BACKOFF_MS, SECOND_MS * 2 ** (failureCount - 1)) * (0.5 + Math.random() / 2);
+/** Doubles from 1 s. The jitter keeps phones from retrying all at once after an outage. */
+export function getBackoffMs(failureCount: number, maxBackoffMs = MINUTE_MS): number {
+  return Math.min(maxBackoffMs, SECOND_MS * 2 ** (failureCount - 1)) * (0.5 + Math.random() / 2);
 }

@@ -1,10 +1,15 @@
-import type { CallCredentials, CallSignal, ServerMessage } from '@baby-tracker/domain';
+import {
+  SECOND_MS,
+  type CallCredentials,
+  type CallSignal,
+  type ServerMessage,
+} from '@baby-tracker/domain';
 
 import { getBackoffMs } from './backoff';
 import type { CallSignaling } from '../services/call-client';
 
-/** Caps the backoff at 4 s, so that several attempts fit into the join timeout. */
-const MAX_COUNTED_FAILURES = 3;
+/** Several attempts must fit into the join timeout. */
+const MAX_BACKOFF_MS = 4 * SECOND_MS;
 
 export interface NegotiationStart extends Pick<CallCredentials, 'rtcConfiguration'> {
   isOfferer: boolean;
@@ -70,8 +75,9 @@ export class CallRoom {
 
   private scheduleRetry(): void {
     clearTimeout(this.retryTimer);
-    this.failureCount = Math.min(this.failureCount + 1, MAX_COUNTED_FAILURES);
-    this.retryTimer = setTimeout(() => void this.joinRoom(), getBackoffMs(this.failureCount));
+    this.failureCount += 1;
+    const backoffMs = getBackoffMs(this.failureCount, MAX_BACKOFF_MS);
+    this.retryTimer = setTimeout(() => void this.joinRoom(), backoffMs);
   }
 
   private handleMessage(message: ServerMessage): void {

@@ -1,5 +1,6 @@
 import {
   parseJsonAs,
+  SECOND_MS,
   serverMessageSchema,
   SOCKET_CLOSE_CODES,
   SOCKET_IDLE_TIMEOUT_MS,
@@ -14,8 +15,8 @@ import { getBackoffMs } from './backoff';
 import type { Socket } from '../services/network';
 import type { Services } from '../services/services';
 
-/** Caps the backoff at 16 s, well inside the time for which the call queue keeps a position. */
-const MAX_COUNTED_FAILURES = 5;
+/** Several attempts must fit into the time for which the call queue keeps a position. */
+const MAX_BACKOFF_MS = 16 * SECOND_MS;
 
 interface SocketClientOptions extends Pick<Services, 'server' | 'networkStatus'> {
   token: string;
@@ -103,8 +104,8 @@ export class SocketClient {
 
   private handleClose(closeCode: number): void {
     this.disconnect();
-    this.failureCount = Math.min(this.failureCount + 1, MAX_COUNTED_FAILURES);
-    this.scheduleReconnect(getBackoffMs(this.failureCount));
+    this.failureCount += 1;
+    this.scheduleReconnect(getBackoffMs(this.failureCount, MAX_BACKOFF_MS));
     if (closeCode === SOCKET_CLOSE_CODES.unauthorized) {
       this.options.onUnauthorized();
     }

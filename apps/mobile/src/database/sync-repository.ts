@@ -29,10 +29,11 @@ const NEW_RECORD_WINS = sql`
  * Like `NEW_RECORD_WINS`, but an equal version is taken if it differs, as when the server has
  * cleaned its text or cleared its author. The echo of this phone's own push changes nothing.
  */
-const PULLED_RECORD_WINS = sql`
-  (-excluded.created_at, excluded.updated_at, excluded.updated_by_client_id,
-    (excluded.payload, excluded.created_by, 'synced') IS NOT (records.payload, records.created_by, records.sync_state))
-  > (-records.created_at, records.updated_at, records.updated_by_client_id, false)`;
+const PULLED_RECORD_WINS = sql`${NEW_RECORD_WINS} OR (
+  (excluded.created_at, excluded.updated_at, excluded.updated_by_client_id)
+    = (records.created_at, records.updated_at, records.updated_by_client_id)
+  AND (excluded.payload, excluded.created_by, excluded.sync_state)
+    IS NOT (records.payload, records.created_by, records.sync_state))`;
 
 /** Matches the rows that were not edited after `sentRecords` were read. Every edit raises `updated_at`. */
 function buildUnchangedCondition(sentRecords: readonly SyncRecord[]): SQL {

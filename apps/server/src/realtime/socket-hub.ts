@@ -135,8 +135,8 @@ export class SocketHub {
     }
   }
 
-  private listConnections(audience: string): SocketConnection[] {
-    return [...(this.connectionsByAudience.get(audience) ?? [])];
+  private listConnections(audiences: string[]): SocketConnection[] {
+    return audiences.flatMap((audience) => [...(this.connectionsByAudience.get(audience) ?? [])]);
   }
 
   /** Closes the socket on failure, because its client would wait for the lost message forever. */
@@ -159,29 +159,28 @@ export class SocketHub {
   }
 
   private deliverEvent(event: HubEvent): void {
-    if (event.kind === 'stored_message') {
-      for (const connection of this.listConnections(event.connectionId)) {
-        // Each delivery waits for the previous one, since concurrent queries finish in any order.
-        const lastDelivery = this.lastDeliveries.get(connection) ?? Promise.resolve();
-        this.lastDeliveries.set(
-          connection,
-          lastDelivery.then(() => this.deliverStoredMessage(connection, event.messageId)),
-        );
-      }
-      return;
-    }
-    if (event.kind === 'message') {
-      for (const connection of event.audiences.flatMap((audience) =>
-        this.listConnections(audience),
-      )) {
-        connection.sendMessage(event.message);
-      }
-      return;
-    }
-    for (const connection of this.listConnections(event.accountId)) {
-      if (event.tokenHash === undefined || event.tokenHash === connection.session.tokenHash) {
-        connection.closeSocket(SOCKET_CLOSE_CODES.unauthorized);
-      }
+    switch (event.kind) {
+      case 'message':
+        for (const connection of this.listConnections(event.audiences)) {
+          connection.sendMessage(event.message);
+        }
+        return;
+      case 'stored_message':
+        for (const connection of this.listConnections([event.connectionId])) {
+          // Each delivery waits for the previous one, since concurrent queries finish in any order.
+          const lastDelivery = this.lastDeliveries.get(connection) ?? Promise.resolve();
+          this.lastDeliveries.set(
+            connection,
+            lastDelivery.then(() => this.deliverStoredMessage(connection, event.messageId)),
+          );
+        }
+        return;
+      case 'disconnect':
+        for (const connection of this.listConnections([event.accountId])) {
+          if (event.tokenHash === undefined || event.tokenHash === connection.session.tokenHash) {
+            connection.closeSocket(SOCKET_CLOSE_CODES.unauthorized);
+          }
+        }
     }
   }
 
