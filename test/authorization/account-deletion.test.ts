@@ -11,30 +11,11 @@ import { createScenario } from './scenario';
 import { buildDiaper, buildPumpSession } from '../support/build-entries';
 import { buildRecord } from '../support/build-record';
 import { inviteCaregiver } from '../support/caregivers';
+import { listTablesContaining } from '../support/list-tables-containing';
 import { startServerForFile } from '../support/server-fixture';
 import { pushRecords } from '../support/server-records';
-import type { TestAccount } from '../support/test-server';
 
 const server = await startServerForFile();
-
-/** Searches every column of every table in the catalog for the account's ID and address. */
-async function listTablesWithAccount({ id, email }: TestAccount) {
-  const pool = server.database.$client;
-  const { rows: tables } = await pool.query(`
-    SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables
-    WHERE schemaname NOT IN ('pg_catalog', 'information_schema') ORDER BY tablename`);
-  const tableNames = [];
-  for (const { name } of tables) {
-    const { rowCount } = await pool.query(
-      `SELECT FROM ${name} AS stored WHERE strpos(stored::text, $1) + strpos(stored::text, $2) > 0`,
-      [id, email],
-    );
-    if (rowCount > 0) {
-      tableNames.push(name);
-    }
-  }
-  return tableNames;
-}
 
 /** Adds the rows that the scenario lacks, and returns the account of `callerName`. */
 async function createUsedAccount(callerName: string) {
@@ -58,7 +39,7 @@ async function createUsedAccount(callerName: string) {
 test('the catalog search finds an account that is not deleted', async () => {
   const owner = await createUsedAccount('owner');
 
-  expect(await listTablesWithAccount(owner)).toEqual([
+  expect(await listTablesContaining(server, [owner.id, owner.email])).toEqual([
     'public.call_requests',
     'public.caregivers',
     'public.entitlements',
@@ -78,7 +59,7 @@ test.each(['owner', 'caregiver', 'consultant'])(
 
     await server.sendRequest(account, deleteAccountEndpoint);
 
-    expect(await listTablesWithAccount(account)).toEqual([]);
+    expect(await listTablesContaining(server, [account.id, account.email])).toEqual([]);
   },
 );
 

@@ -23,8 +23,8 @@ import { beforeEach, expect, onTestFinished, test } from 'vitest';
 
 import { buildDiaper, buildMedicine } from '../support/build-entries';
 import { buildRecord } from '../support/build-record';
-import { startServerForFile } from '../support/server-fixture';
-import { purchasePlan, startServerForTest } from '../support/server-helpline';
+import { startServerForFile, startServerForTest } from '../support/server-fixture';
+import { purchasePlan } from '../support/server-helpline';
 import { pushRecords } from '../support/server-records';
 import { openSyncDevice } from '../support/sync-device';
 import { createUniqueEmail } from '../support/test-server';

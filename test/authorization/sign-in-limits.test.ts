@@ -2,8 +2,7 @@ import { DAY_MS, requestCodeEndpoint, verifyCodeEndpoint } from '@baby-tracker/d
 import { MAX_ATTEMPTS_PER_CODE, SEND_LIMIT_BY_IP } from '@baby-tracker/server/auth/sign-in-codes';
 import { beforeEach, expect, test } from 'vitest';
 
-import { startServerForFile } from '../support/server-fixture';
-import { startServerForTest } from '../support/server-helpline';
+import { startServerForFile, startServerForTest } from '../support/server-fixture';
 import { createUniqueEmail } from '../support/test-server';
 
 const server = await startServerForFile({ environment: { TRUSTED_PROXIES: '127.0.0.1' } });

@@ -7,8 +7,8 @@ import {
 } from '@baby-tracker/domain';
 import { expect, test } from 'vitest';
 
-import { startServerForFile } from '../support/server-fixture';
-import { connectAccount, purchasePlan } from '../support/server-helpline';
+import { connectAccount, startServerForFile } from '../support/server-fixture';
+import { purchasePlan } from '../support/server-helpline';
 
 const server = await startServerForFile();
 

@@ -12,8 +12,7 @@ import { describe, expect, test } from 'vitest';
 
 import { APP_STORE_STATUSES, encodeJws, startAppStoreMock } from './app-store-mock';
 import { startGooglePlayMock } from './google-play-mock';
-import { startServerForFile } from '../support/server-fixture';
-import { startServerForTest } from '../support/server-helpline';
+import { startServerForFile, startServerForTest } from '../support/server-fixture';
 
 function createVerifiers(environment: object) {
   const config = parseConfig({

@@ -1,46 +1,27 @@
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { fileURLToPath } from 'node:url';
+import { text as readText } from 'node:stream/consumers';
 
 import { SOCKET_CLOSE_CODES, updateProfileEndpoint } from '@baby-tracker/domain';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { startServerForFile } from '../support/server-fixture';
+import { spawnServerProcess, startServerProcess } from '../support/server-process';
 import { sendRequest } from '../support/test-server';
 import { openAuthenticatedSocket } from '../support/test-socket';
 import { waitForBlockedQuery } from '../support/wait-for-blocked-query';
 
-const ENTRY_PATH = fileURLToPath(new URL('../../apps/server/src/main.ts', import.meta.url));
-
 // The production entry uses this server's database and SMTP inbox.
 const server = await startServerForFile();
 
-function spawnEntry(environment = {}) {
-  const child = spawn(process.execPath, ['--import', 'tsx', ENTRY_PATH], {
-    env: {
-      DATABASE_URL: server.databaseUrl,
-      SMTP_URL: server.inbox.url,
-      MAIL_FROM: 'sign-in@example.com',
-      SERVER_SECRET: 's'.repeat(32),
-      PORT: '0',
-      ...environment,
-    },
-  });
-  let output = '';
-  const listeningUrl = new Promise<string>((resolve) => {
-    function appendOutput(chunk) {
-      output += chunk;
-      const match = /listening at (http:[^"]+)/.exec(output);
-      if (match !== null) {
-        resolve(match[1]);
-      }
-    }
-    child.stdout.on('data', appendOutput);
-    child.stderr.on('data', appendOutput);
-  });
-  const result = once(child, 'close').then(([exitCode]) => ({ exitCode, output }));
-  return { child, listeningUrl, result };
+async function runUntilExit(environment) {
+  const child = spawnServerProcess(server, environment);
+  const [stdout, stderr, [exitCode]] = await Promise.all([
+    readText(child.stdout),
+    readText(child.stderr),
+    once(child, 'exit'),
+  ]);
+  return { exitCode, output: stdout + stderr };
 }
 
 test('an unreachable database gives one line without DATABASE_URL', async () => {
@@ -48,11 +29,11 @@ test('an unreachable database gives one line without DATABASE_URL', async () => 
   await once(listener.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => void listener.close());
 
-  const { result } = spawnEntry({
+  const result = await runUntilExit({
     DATABASE_URL: `postgres://user:secret@127.0.0.1:${listener.address().port}/name`,
   });
 
-  expect(await result).toEqual({
+  expect(result).toEqual({
     exitCode: 1,
     output:
       'Cannot connect to or migrate the database. Check DATABASE_URL and that PostgreSQL is running (ECONNRESET)\n',
@@ -62,20 +43,20 @@ test('an unreachable database gives one line without DATABASE_URL', async () => 
 test('a port that is in use gives one line', async () => {
   const { port } = new URL(server.url);
 
-  const { result } = spawnEntry({ PORT: port });
+  const result = await runUntilExit({ PORT: port });
 
-  expect(await result).toEqual({
+  expect(result).toEqual({
     exitCode: 1,
     output: `Cannot listen on 127.0.0.1:${port}. Check HOST and PORT (EADDRINUSE)\n`,
   });
 });
 
 describe('SIGTERM with an open socket, an unresponsive socket and a request in progress', () => {
-  let entry, client, unresponsiveClient, response;
+  let serverProcess, client, unresponsiveClient, response, exitCode;
 
   beforeAll(async () => {
-    entry = spawnEntry();
-    const url = await entry.listeningUrl;
+    serverProcess = await startServerProcess(server);
+    const { url } = serverProcess;
     const account = await server.createAccount();
     client = await openAuthenticatedSocket(url, account);
     unresponsiveClient = await openAuthenticatedSocket(url, account);
@@ -86,14 +67,14 @@ describe('SIGTERM with an open socket, an unresponsive socket and a request in p
       await transaction.execute('SELECT FROM profiles FOR UPDATE');
       response = sendRequest(url, account, updateProfileEndpoint, { displayName: 'Sam' });
       await waitForBlockedQuery(server);
-      entry.child.kill('SIGTERM');
+      exitCode = serverProcess.killProcess('SIGTERM');
       await client.closeCode;
     });
-    await entry.result;
+    await exitCode;
   });
 
-  afterAll(() => {
-    entry.child.kill('SIGKILL');
+  afterAll(async () => {
+    await serverProcess.killProcess();
     unresponsiveClient.socket.terminate();
   });
 
@@ -112,6 +93,6 @@ describe('SIGTERM with an open socket, an unresponsive socket and a request in p
   });
 
   test('exits with status 0', async () => {
-    expect(await entry.result).toMatchObject({ exitCode: 0 });
+    expect(await exitCode).toBe(0);
   });
 });

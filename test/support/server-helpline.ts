@@ -7,31 +7,12 @@ import {
   reportCallConnectedEndpoint,
   requestCallEndpoint,
 } from '@baby-tracker/domain';
-import { expect, onTestFinished } from 'vitest';
+import { expect } from 'vitest';
 
-import {
-  startTestServer,
-  type TestAccount,
-  type TestServer,
-  type TestServerOptions,
-} from './test-server';
-import { openAuthenticatedSocket } from './test-socket';
+import { connectAccount } from './server-fixture';
+import type { TestAccount, TestServer } from './test-server';
 
 type ConnectedAccount = Awaited<ReturnType<typeof connectAccount>>;
-
-/** For a test that stops instances or needs its own settings. */
-export async function startServerForTest(options?: TestServerOptions) {
-  const server = await startTestServer(options);
-  onTestFinished(server.stopServer);
-  return server;
-}
-
-/** Opens a socket that stays open until the calling test finishes. */
-export async function connectAccount({ url }: { url: string }, account: TestAccount) {
-  const testSocket = await openAuthenticatedSocket(url, account);
-  onTestFinished(() => testSocket.socket.close());
-  return { ...account, ...testSocket };
-}
 
 export function purchasePlan(server: TestServer, account: TestAccount, orderOverrides = {}) {
   const purchase = createSandboxPurchase({

@@ -7,15 +7,14 @@ import {
   MINUTE_MS,
   requestCallEndpoint,
 } from '@baby-tracker/domain';
+import { connectAccount, startServerForTest } from '@baby-tracker/test/support/server-fixture';
 import {
-  connectAccount,
   createAcceptedCall,
   createConnectedCall,
   createConsultant,
   createWaitingCall,
   fetchCall,
   joinCall,
-  startServerForTest,
   waitForDisconnection,
 } from '@baby-tracker/test/support/server-helpline';
 import type { TestServer } from '@baby-tracker/test/support/test-server';

@@ -1,12 +1,11 @@
 import { createHmac } from 'node:crypto';
 
 import { issueCallCredentialsEndpoint } from '@baby-tracker/domain';
-import { startServerForFile } from '@baby-tracker/test/support/server-fixture';
+import { startServerForFile, startServerForTest } from '@baby-tracker/test/support/server-fixture';
 import {
   createAcceptedCall,
   createConnectedCall,
   createWaitingCall,
-  startServerForTest,
 } from '@baby-tracker/test/support/server-helpline';
 import { expect, test } from 'vitest';
 

@@ -1,7 +1,6 @@
 import { issueCallCredentialsEndpoint, leaveCallEndpoint } from '@baby-tracker/domain';
-import { startServerForFile } from '@baby-tracker/test/support/server-fixture';
+import { connectAccount, startServerForFile } from '@baby-tracker/test/support/server-fixture';
 import {
-  connectAccount,
   createAcceptedCall,
   createConnectedCall,
   createConsultant,

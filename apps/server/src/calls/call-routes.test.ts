@@ -10,6 +10,7 @@ import {
   reportCallConnectedEndpoint,
   saveCallNoteEndpoint,
 } from '@baby-tracker/domain';
+import { listTablesContaining } from '@baby-tracker/test/support/list-tables-containing';
 import { startServerForFile } from '@baby-tracker/test/support/server-fixture';
 import {
   createAcceptedCall,
@@ -28,15 +29,6 @@ async function createEndedCall() {
   const call = await createAcceptedCall(server);
   await server.sendRequest(call.parent, leaveCallEndpoint, { callId: call.callId });
   return call;
-}
-
-async function listTablesContaining(text: string) {
-  const { rows } = await server.database.$client.query(
-    `SELECT tablename FROM pg_tables WHERE CASE WHEN schemaname = 'public'
-       THEN strpos(query_to_xml(format('TABLE %I', tablename), false, false, '')::text, $1) > 0 END`,
-    [text],
-  );
-  return rows;
 }
 
 test('the consultant who accepted reads the summary as it was written', async () => {
@@ -164,11 +156,11 @@ test.each(['parent', 'consultant'] as const)(
   'deleting the %s during a call leaves no row with her ID',
   async (role) => {
     const account = (await createConnectedCall(server))[role];
-    expect(await listTablesContaining(account.id)).toContainEqual({ tablename: 'call_requests' });
+    expect(await listTablesContaining(server, [account.id])).toContain('public.call_requests');
 
     await server.sendRequest(account, deleteAccountEndpoint);
 
-    expect(await listTablesContaining(account.id)).toEqual([]);
+    expect(await listTablesContaining(server, [account.id])).toEqual([]);
   },
 );
 

@@ -5,12 +5,11 @@ import {
   SOCKET_CLOSE_CODES,
   updateProfileEndpoint,
 } from '@baby-tracker/domain';
+import { connectAccount, startServerForTest } from '@baby-tracker/test/support/server-fixture';
 import {
-  connectAccount,
   createConnectedCall,
   createConsultant,
   createWaitingCall,
-  startServerForTest,
 } from '@baby-tracker/test/support/server-helpline';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';

@@ -7,9 +7,8 @@ import {
   requestCallEndpoint,
   signOutEndpoint,
 } from '@baby-tracker/domain';
-import { startServerForFile } from '@baby-tracker/test/support/server-fixture';
+import { connectAccount, startServerForFile } from '@baby-tracker/test/support/server-fixture';
 import {
-  connectAccount,
   createAcceptedCall,
   createConsultant,
   createWaitingCall,

@@ -9,8 +9,7 @@ import {
 import { buildDiaper } from '@baby-tracker/test/support/build-entries';
 import { buildRecord } from '@baby-tracker/test/support/build-record';
 import { createCaregiver } from '@baby-tracker/test/support/caregivers';
-import { startServerForFile } from '@baby-tracker/test/support/server-fixture';
-import { connectAccount } from '@baby-tracker/test/support/server-helpline';
+import { connectAccount, startServerForFile } from '@baby-tracker/test/support/server-fixture';
 import { beforeEach, expect, test } from 'vitest';
 
 import { logSerializers } from './log-serializers';

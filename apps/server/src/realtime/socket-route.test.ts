@@ -4,8 +4,11 @@ import {
   signOutEndpoint,
   SOCKET_CLOSE_CODES,
 } from '@baby-tracker/domain';
-import { startServerForFile } from '@baby-tracker/test/support/server-fixture';
-import { connectAccount, startServerForTest } from '@baby-tracker/test/support/server-helpline';
+import {
+  connectAccount,
+  startServerForFile,
+  startServerForTest,
+} from '@baby-tracker/test/support/server-fixture';
 import { openSocket } from '@baby-tracker/test/support/test-socket';
 import { waitForBlockedQuery } from '@baby-tracker/test/support/wait-for-blocked-query';
 import { eq } from 'drizzle-orm';
