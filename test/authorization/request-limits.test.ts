@@ -163,7 +163,7 @@ test('a full batch of the largest entries is accepted', async () => {
   expect(results).toEqual(records.map(() => ({ status: 'accepted' })));
 });
 
-test('the app pushes and pulls 130,000 records in fewer requests than one minute allows', async () => {
+test('the request count of a sync, scaled to 130,000 records, is within the rate limit', async () => {
   const device = await openSyncDevice(server.url, account);
   await device.createRecords(...Array.from({ length: PULL_PAGE_SIZE }, () => buildDiaper()));
   const responses = [];

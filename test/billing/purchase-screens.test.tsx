@@ -91,11 +91,19 @@ describe('a purchase that does not complete', () => {
     expect(app.helpline.entitlement.isActive).toBe(true);
   });
 
+  test('a purchase that did not reach the server is reported as safe', async () => {
+    const app = await renderHelpline();
+    app.server.handleEndpoint(purchaseSubscriptionEndpoint, () => Promise.reject(new Error()));
+
+    await pressButton(SUBSCRIBE_LABEL);
+
+    expect(screen.getByText(/^Your purchase is safe/)).toBeOnTheScreen();
+  });
+
   test('a purchase that did not reach the server is verified at the next launch', async () => {
     const app = await renderHelpline();
     app.server.handleEndpoint(purchaseSubscriptionEndpoint, () => Promise.reject(new Error()));
     await pressButton(SUBSCRIBE_LABEL);
-    expect(screen.getByText(/^Your purchase is safe/)).toBeOnTheScreen();
     app.server.handleEndpoint(purchaseSubscriptionEndpoint, () => ACTIVE_ENTITLEMENT);
 
     await app.relaunchApp();

@@ -5,7 +5,7 @@ import type { Simulation } from './simulation';
 
 type DeliverRequest = () => Promise<Response>;
 
-/** Takes the place of the first request to `path` in one sync. */
+/** Replaces the first request to `path` in one sync. */
 interface Interception {
   path: string;
   handleRequest: (deliverRequest: DeliverRequest, simulation: Simulation) => Promise<Response>;

@@ -20,7 +20,7 @@ export interface Fixture {
 export class Simulation {
   readonly model = new Model();
   readonly phones: Phone[];
-  /** Each function delivers one request that the network has held back. */
+  /** Each function delivers one request that a network fault has delayed. */
   readonly delayedRequests: (() => Promise<unknown>)[] = [];
   private idCount = 0;
   private backup;

@@ -12,7 +12,7 @@ export interface Clock {
   getNow: () => number;
 }
 
-/** What every route and background task works with. */
+/** The dependencies of every route and background task. */
 export interface ServerContext {
   config: Config;
   clock: Clock;

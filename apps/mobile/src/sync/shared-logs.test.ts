@@ -123,7 +123,7 @@ test.each([
   ['shared', () => owner, () => caregiver, ['pump_session']],
   ['own', () => caregiver, () => owner, ['baby', 'diaper']],
 ])(
-  'a failing %s log does not hold up the other',
+  'a failing %s log does not block the other',
   async (_title, getFailingOwner, getOtherOwner, expectedTypes) => {
     await logSharedDiaper();
     await device.createRecords(buildPumpSession());

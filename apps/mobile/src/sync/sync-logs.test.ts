@@ -17,7 +17,7 @@ import { buildRecord } from '@baby-tracker/test/support/build-record';
 import { startServerForFile } from '@baby-tracker/test/support/server-fixture';
 import { pullRecords, pushRecords } from '@baby-tracker/test/support/server-records';
 import { openSyncDevice } from '@baby-tracker/test/support/sync-device';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { listActiveTimers } from '../database/record-queries';
 import { countUnsyncedRecords } from '../database/sync-repository';
@@ -172,7 +172,7 @@ test('a timer stopped at 15 minutes, and offline at 80, is one feed of 15 minute
   expect(feeds.map(({ payload }) => Math.floor(payload.leftSeconds / 60))).toEqual([15]);
 });
 
-test('a refused record stays on the phone as rejected, and the others sync', async () => {
+test('an invalid record stays on the phone as rejected, and the others sync', async () => {
   await device.createRecords(
     buildBottle({ amountMl: 600, occurredAt: 2 }),
     buildDiaper({ occurredAt: 1 }),
@@ -241,6 +241,14 @@ test('an edit preserves a field that only a newer app knows', async () => {
   ]);
 });
 
+test('a note that the server cleaned replaces the one on the phone', async () => {
+  await device.createRecords(buildDiaper({ note: ' Rash ' }));
+
+  await device.runSync();
+
+  expect(await device.listAllEntries()).toMatchObject([{ payload: { note: 'Rash' } }]);
+});
+
 test('pulling back a pushed record does not refresh the screens', async () => {
   await device.createRecords({ ...buildDiaper(), payload: { note: '', color: null, kind: 'wet' } });
   const topics = [];
@@ -251,16 +259,25 @@ test('pulling back a pushed record does not refresh the screens', async () => {
   expect(topics).not.toContain('records');
 });
 
-test('another account on the same phone neither sees nor uploads pending records', async () => {
-  await device.createRecords(buildDiaper(), buildDiaper(), buildDiaper());
-  const otherAccount = await server.createAccount();
-  const samePhone = await openSyncDevice(server.url, otherAccount, device.sqlite);
+describe('when another account syncs on a phone with pending records', () => {
+  let otherAccount, samePhone;
 
-  await samePhone.runSync();
+  beforeEach(async () => {
+    await device.createRecords(buildDiaper(), buildDiaper(), buildDiaper());
+    otherAccount = await server.createAccount();
+    samePhone = await openSyncDevice(server.url, otherAccount, device.sqlite);
+    await samePhone.runSync();
+  });
 
-  expect([
-    ...(await samePhone.listAllEntries()),
-    ...(await pullRecords(server, otherAccount)),
-  ]).toEqual([]);
-  expect(await countUnsyncedRecords(device.store.reader)).toMatchObject({ pendingCount: 3 });
+  test('it does not see them', async () => {
+    expect(await samePhone.listAllEntries()).toEqual([]);
+  });
+
+  test('it does not upload them', async () => {
+    expect(await pullRecords(server, otherAccount)).toEqual([]);
+  });
+
+  test('they stay pending', async () => {
+    expect(await countUnsyncedRecords(device.store.reader)).toMatchObject({ pendingCount: 3 });
+  });
 });

@@ -61,7 +61,7 @@ export async function inviteCaregiver(
   try {
     await context.mailer.sendMail(buildInvitationMail(email, owner));
   } catch (error) {
-    // The invitation stands without its mail: the invitee sees it on signing in.
+    // The invitation is valid without its mail: the invitee sees it on signing in.
     context.logger.error({ err: error }, 'sending the invitation mail failed');
   }
 }
