@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { listOverflowingTexts } from './text-overflow';
 import type { Phone } from '../e2e/support/phone';
 
 /** The last variant is the one that a test continues in. */
@@ -44,7 +45,7 @@ async function listAccessibilityViolations(page: Page) {
 
 /**
  * Saves what `phone` shows as `<screen>.<state>.<theme>.<width>.png` in each theme and size,
- * and fails the test if axe finds a serious accessibility violation in either theme.
+ * and fails the test if a text overflows or axe finds a serious accessibility violation.
  * `scrollTarget` is scrolled into view in each size.
  */
 export async function captureScreen(
@@ -67,6 +68,7 @@ export async function captureScreen(
       await scrollTarget?.scrollIntoViewIfNeeded();
       const name = `${screen}.${state}.${colorScheme}.${width}`;
       await page.screenshot({ path: join(process.env.SCREENSHOT_DIRECTORY, `${name}.png`) });
+      expect.soft(await listOverflowingTexts(page), name).toEqual([]);
       if (width === 390) {
         expect.soft(await listAccessibilityViolations(page), name).toEqual([]);
       }

@@ -56,7 +56,7 @@ function CountTile({ label, count, guideText }: CountTileProps): ReactNode {
         {label}
       </Text>
       <Column justify="center" style={styles.count}>
-        <Text variant={count === 0 ? 'captionStrong' : 'title'} align="center">
+        <Text variant={count === null ? 'captionStrong' : 'title'} align="center">
           {countText}
         </Text>
       </Column>
