@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { attachUnits } from './attach-units';
 import { useForegroundColor, type ForegroundColor } from './theme/theme';
 import { TYPOGRAPHY, type TextVariant } from './theme/tokens';
 
@@ -23,6 +24,7 @@ export function Text({
   color = 'text',
   align,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const foregroundColor = useForegroundColor(color);
@@ -35,6 +37,8 @@ export function Text({
         { color: foregroundColor, textAlign: align, flexShrink: 1 },
         style,
       ]}
-    />
+    >
+      {typeof children === 'string' ? attachUnits(children) : children}
+    </NativeText>
   );
 }

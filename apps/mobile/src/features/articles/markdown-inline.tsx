@@ -3,15 +3,9 @@ import type { MarkedToken, Token, Tokens } from 'marked';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
 
+import { attachUnits } from '../../ui/attach-units';
 import { TYPOGRAPHY } from '../../ui/theme/tokens';
 import { useOpenLink } from '../guidance/use-open-link';
-
-const SPACE_BEFORE_UNIT = /(\d) (?=(?:°[CF]|ml|oz|g|(?:minute|hour|day|week|month)s?)\b)/g;
-
-/** A soft line break becomes a space, and a number stays on the line of its unit. */
-function normalizeSpaces(text: string): string {
-  return text.replace(/\n/g, ' ').replace(SPACE_BEFORE_UNIT, '$1\u00a0');
-}
 
 function InlineLink({ token }: { token: Tokens.Link }): ReactNode {
   const openLink = useOpenLink();
@@ -30,7 +24,7 @@ function InlineToken({ token }: { token: MarkedToken }): ReactNode {
   switch (token.type) {
     case 'text':
       // marked sets `escaped` on the content of an element such as <script>.
-      return token.escaped ? null : normalizeSpaces(token.text);
+      return token.escaped ? null : attachUnits(token.text.replaceAll('\n', ' '));
     case 'escape':
     case 'codespan':
     case 'image':

@@ -5,8 +5,33 @@ import { StyleSheet, View } from 'react-native';
 import { ACTIVE_BABY_ID, useBabies } from './babies-provider';
 import { BabyAvatar } from './baby-avatar';
 import { Chip } from '../../ui/controls/chip';
+import type { PressHandler } from '../../ui/controls/touchable';
 import { Row } from '../../ui/layout/stacks';
 import { useLocalValue } from '../account/use-local-value';
+
+interface BabyChipProps {
+  baby: Baby;
+  role: 'radio' | 'checkbox';
+  isSelected: boolean;
+  onPress: PressHandler;
+}
+
+export function BabyChip({ baby, ...chipProps }: BabyChipProps): ReactNode {
+  return (
+    <View style={styles.chip}>
+      <Chip
+        {...chipProps}
+        label={baby.payload.name}
+        labelLineCount={1}
+        leading={
+          <View style={styles.avatar}>
+            <BabyAvatar baby={baby} size={28} />
+          </View>
+        }
+      />
+    </View>
+  );
+}
 
 interface BabyChipsProps {
   babyId: string;
@@ -24,16 +49,10 @@ export function BabyChips({ babyId, onChange, ownerId, justify }: BabyChipsProps
     babies.length > 1 && (
       <Row wraps justify={justify} role="radiogroup" aria-label="Baby">
         {options.map((baby) => (
-          <Chip
+          <BabyChip
             key={baby.id}
             role="radio"
-            label={baby.payload.name}
-            leading={
-              <View style={styles.avatar}>
-                <BabyAvatar baby={baby} size={28} />
-              </View>
-            }
-            labelLineCount={1}
+            baby={baby}
             isSelected={baby.id === babyId}
             onPress={() => onChange(baby)}
           />
@@ -51,5 +70,7 @@ export function ActiveBabyChips(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // A long name leaves room for a second chip. The padding holds the chip's hit slop.
+  chip: { maxWidth: '62%', marginVertical: -4, paddingVertical: 4 },
   avatar: { marginLeft: -9 },
 });

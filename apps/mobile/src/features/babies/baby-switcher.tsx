@@ -11,7 +11,7 @@ import { useToday } from '../../services/use-clock';
 import { Button } from '../../ui/controls/button';
 import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/icon';
-import { ListGroup, ListRow, type ListRowProps } from '../../ui/layout/list';
+import { ListGroup, ListRow, useListIconSize, type ListRowProps } from '../../ui/layout/list';
 import { Sheet } from '../../ui/layout/sheet';
 import { Column, Row } from '../../ui/layout/stacks';
 import { useCloseScreen } from '../../ui/layout/use-close-screen';
@@ -23,10 +23,11 @@ export function BabyRow({
   ...rowProps
 }: { baby: Baby } & Omit<ListRowProps, 'title'>): ReactNode {
   const today = useToday();
+  const iconSize = useListIconSize();
   return (
     <ListRow
       {...rowProps}
-      leading={<BabyAvatar baby={baby} />}
+      leading={<BabyAvatar baby={baby} size={iconSize} />}
       title={baby.payload.name}
       detail={formatAge(baby.payload.birthDate, today)}
     />

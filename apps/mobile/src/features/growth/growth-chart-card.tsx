@@ -34,7 +34,7 @@ const INDICATOR_NOUNS: Record<GrowthIndicator, string> = {
 
 function EmptyChart({ indicator }: { indicator: GrowthIndicator }): ReactNode {
   return (
-    <Card>
+    <Card style={{ flexGrow: 1 }}>
       <EmptyState
         illustration={<StickerHalo name="flower" tone="growth" />}
         title={`No ${INDICATOR_NOUNS[indicator]} yet.`}

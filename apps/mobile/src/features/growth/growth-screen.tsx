@@ -38,9 +38,17 @@ export function GrowthScreen(): ReactNode {
     () => storedEntries && [...storedEntries].sort(compareGrowthEntries).reverse(),
     [storedEntries],
   );
+  const isEmpty = entries?.length === 0;
+  const chart = entries && (
+    <>
+      <ActiveBabyChips />
+      <GrowthChartCard baby={activeBaby} indicator={indicator} entries={entries} />
+    </>
+  );
+
   return (
     <Screen
-      isScrollable={false}
+      isScrollable={isEmpty}
       header={
         <>
           <StackHeader title="Growth" tone="growth" />
@@ -56,7 +64,8 @@ export function GrowthScreen(): ReactNode {
         <Button label="Add measurement" icon={Plus} onPress={() => openEntryForm('growth')} />
       }
     >
-      {entries && (
+      {isEmpty && chart}
+      {entries && !isEmpty && (
         <ScreenList
           data={entries}
           keyExtractor={({ id }) => id}
@@ -67,8 +76,7 @@ export function GrowthScreen(): ReactNode {
           )}
           ListHeaderComponent={
             <Column gap={12} style={styles.header}>
-              <ActiveBabyChips />
-              <GrowthChartCard baby={activeBaby} indicator={indicator} entries={entries} />
+              {chart}
             </Column>
           }
           ListFooterComponent={

@@ -46,7 +46,7 @@ export function ImportOverview({ parsedImport, summary }: ImportDraft): ReactNod
                   {formatter.formatNumber(summary.countsByType[type] ?? 0)}
                 </Text>
                 <Text variant="caption" color="textMuted">
-                  {ENTRY_KINDS[type].groupLabel}
+                  {ENTRY_KINDS[type][summary.countsByType[type] === 1 ? 'label' : 'groupLabel']}
                 </Text>
               </Column>
             </Row>

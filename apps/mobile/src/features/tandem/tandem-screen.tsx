@@ -15,6 +15,7 @@ import { Row } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
 import { TOUCH_TARGET } from '../../ui/theme/tokens';
 import { useBabies } from '../babies/babies-provider';
+import { BabyChip } from '../babies/baby-chips';
 import { useRouteBaby } from '../babies/use-route-baby';
 import { useFeedTimerActions } from '../breastfeeding/use-feed-timer';
 import { useCloseAfterTimer } from '../timers/use-close-after-timer';
@@ -34,10 +35,10 @@ function PairChooser({ pair, onChooseBaby }: PairProps): ReactNode {
           Pick two
         </Text>
         {babies.map((baby) => (
-          <Chip
+          <BabyChip
             key={baby.id}
             role="checkbox"
-            label={baby.payload.name}
+            baby={baby}
             isSelected={pair.includes(baby)}
             onPress={() => onChooseBaby(baby)}
           />

@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: CHIP_HEIGHT,
     minWidth: TOUCH_TARGET.minimum,
-    maxWidth: 280,
+    maxWidth: '100%',
     paddingHorizontal: 15,
     paddingVertical: 4,
     // A pill's corners would cut a label of several lines.

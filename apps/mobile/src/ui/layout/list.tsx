@@ -11,6 +11,10 @@ import { RADIUS } from '../theme/tokens';
 
 const ROW_PADDING = 16;
 
+export function useListIconSize(): number {
+  return useIsCompact() ? 36 : 44;
+}
+
 export interface ListRowProps extends Pick<
   TouchableProps,
   'role' | 'aria-checked' | 'accessibilityActions' | 'onAccessibilityAction'
@@ -46,12 +50,13 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const { border } = useColors();
   const isCompact = useIsCompact();
+  const iconSize = useListIconSize();
   const rowStyle = [styles.row, isCompact && styles.compactRow];
   const hasChevron = onPress !== undefined && value === undefined && trailing === undefined;
   const content = (
     <>
       <View style={[styles.separator, { backgroundColor: border }]} />
-      {leading ?? (icon && <IconBadge glyph={icon} tone={tone} size={isCompact ? 36 : 44} />)}
+      {leading ?? (icon && <IconBadge glyph={icon} tone={tone} size={iconSize} />)}
       <Column flex={1} gap={2}>
         <Text variant="label" color={tone === 'danger' ? 'danger' : 'text'}>
           {title}

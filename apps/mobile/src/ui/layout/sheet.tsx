@@ -77,7 +77,11 @@ export function Sheet({ title, icon, tone, accessory, footer, children }: SheetP
       <Animated.View
         style={[
           styles.sheet,
-          { backgroundColor: colors.background, paddingBottom: insets.bottom },
+          {
+            backgroundColor: colors.background,
+            boxShadow: `0 -1px 0 ${colors.border}`,
+            paddingBottom: insets.bottom,
+          },
           offsetStyle,
         ]}
       >
