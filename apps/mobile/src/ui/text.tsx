@@ -3,9 +3,8 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { attachUnits } from './attach-units';
 import { useForegroundColor, type ForegroundColor } from './theme/theme';
-import { TYPOGRAPHY, type TextVariant } from './theme/tokens';
+import { MAX_FONT_SCALE, TYPOGRAPHY, type TextVariant } from './theme/tokens';
 
-const MAX_FONT_SCALE = 2;
 /** Digits that are already this large would overflow the screen if they doubled. */
 const MAX_SCALED_FONT_SIZE = 76;
 

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { FieldBinding } from '../../ui/fields/form-field';
 import { TextField } from '../../ui/fields/text-field';
 import { Column, Row } from '../../ui/layout/stacks';
+import { useTextScaledSize } from '../../ui/theme/theme';
 
 /** One field for kilograms, or two for pounds and ounces. */
 export function WeightField({
@@ -12,9 +13,10 @@ export function WeightField({
   onChange,
   error,
 }: FieldBinding<WeightInput> & { label: string }): ReactNode {
+  const minWidth = useTextScaledSize(112);
   return (
-    <Row align="flex-start">
-      <Column flex={2}>
+    <Row wraps align="flex-start">
+      <Column flex={2} style={{ minWidth }}>
         <TextField
           label={label}
           suffix={value.unit}
@@ -25,7 +27,7 @@ export function WeightField({
         />
       </Column>
       {value.unit === 'lb' && (
-        <Column flex={1} style={{ minWidth: 112 }}>
+        <Column flex={1} style={{ minWidth }}>
           <TextField
             label="Ounces"
             suffix="oz"

@@ -11,7 +11,7 @@ import {
 import { router } from 'expo-router';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SourceLink } from './source-links';
 import { useCurrentMinute, useToday } from '../../services/use-clock';
@@ -20,7 +20,7 @@ import { IconBadge } from '../../ui/icon';
 import { Card } from '../../ui/layout/card';
 import { Column, Row } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
-import { useColors, useIsCompact } from '../../ui/theme/theme';
+import { useColors, useIsCompact, useTextScaledSize } from '../../ui/theme/theme';
 import { RADIUS, TYPOGRAPHY } from '../../ui/theme/tokens';
 import { useBabies } from '../babies/babies-provider';
 import { ENTRY_KINDS } from '../entries/entry-kinds';
@@ -42,7 +42,7 @@ interface CountTileProps {
 function CountTile({ label, count, guideText }: CountTileProps): ReactNode {
   const { background } = useColors();
   const isCompact = useIsCompact();
-  const { fontScale } = useWindowDimensions();
+  const flexBasis = useTextScaledSize(MIN_TILE_WIDTH);
   const countText = count === null ? 'Not recorded' : String(count);
   return (
     <Column
@@ -50,7 +50,7 @@ function CountTile({ label, count, guideText }: CountTileProps): ReactNode {
       role="group"
       aria-label={`${label}: ${countText}. Guide: ${guideText}`}
       align="center"
-      style={[styles.tile, { backgroundColor: background, flexBasis: MIN_TILE_WIDTH * fontScale }]}
+      style={[styles.tile, { backgroundColor: background, flexBasis }]}
     >
       <Text variant="captionStrong" color="textMuted">
         {label}

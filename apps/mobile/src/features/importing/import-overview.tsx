@@ -1,13 +1,14 @@
 import { ENTRY_TYPES, formatDateRange } from '@baby-tracker/domain';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { ImportDraft } from './use-import-flow';
 import { IconBadge } from '../../ui/icon';
 import { Card, CardLabel, HeroCard } from '../../ui/layout/card';
 import { Column, Row } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
+import { useTextScaledSize } from '../../ui/theme/theme';
 import { ENTRY_KINDS } from '../entries/entry-kinds';
 import { formatEntryCount } from '../entries/format-entry-count';
 import { useFormatter } from '../forms/use-formatter';
@@ -17,7 +18,7 @@ const MIN_COUNT_WIDTH = 120;
 /** What the files hold: their app, date span and counts by type. */
 export function ImportOverview({ parsedImport, summary }: ImportDraft): ReactNode {
   const formatter = useFormatter();
-  const minWidth = MIN_COUNT_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
+  const minWidth = useTextScaledSize(MIN_COUNT_WIDTH);
   const types = ENTRY_TYPES.filter((type) => type in summary.countsByType);
   return (
     <>

@@ -7,6 +7,7 @@ import { Row } from '../layout/stacks';
 import { Text } from '../text';
 import { Touchable, type PressHandler } from './touchable';
 import { useColors, useToneColors, type Tone } from '../theme/theme';
+import { MAX_BAR_FONT_SCALE } from '../theme/tokens';
 
 const ACTION_WIDTH = 72;
 
@@ -22,7 +23,7 @@ function ActionButton({ label, icon, tone, onPress }: SwipeAction): ReactNode {
   return (
     <Touchable label={label} onPress={onPress} style={[styles.action, { backgroundColor: strong }]}>
       <Icon glyph={icon} color="onPrimary" />
-      <Text variant="micro" color="onPrimary">
+      <Text variant="micro" color="onPrimary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {label}
       </Text>
     </Touchable>

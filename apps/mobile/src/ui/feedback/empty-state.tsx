@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Centered, Column } from '../layout/stacks';
 import { Text } from '../text';
+import { useTextScaledSize } from '../theme/theme';
 
 interface EmptyStateProps {
   /** `MotherAndBaby`, a `StickerHalo`, or a `Halo` around an icon. */
@@ -15,10 +16,11 @@ interface EmptyStateProps {
 
 /** Fills a screen that has nothing to show: empty, offline, failed or lacking a permission. */
 export function EmptyState({ illustration, title, message, children }: EmptyStateProps): ReactNode {
+  const maxWidth = useTextScaledSize(300);
   return (
     <Centered gap={16} style={styles.container}>
       {illustration}
-      <Column gap={8} style={styles.text}>
+      <Column gap={8} style={{ width: '100%', maxWidth }}>
         <Text variant="heading" role="heading" align="center">
           {title}
         </Text>
@@ -40,5 +42,4 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
 const styles = StyleSheet.create({
   container: { paddingVertical: 8 },
   actions: { minWidth: 168, maxWidth: '100%' },
-  text: { width: '100%', maxWidth: 300 },
 });

@@ -9,7 +9,7 @@ import type { PressHandler } from '../controls/touchable';
 import { Icon, type Glyph } from '../icon';
 import { Row } from '../layout/stacks';
 import { Text } from '../text';
-import { useToneColors, type Tone } from '../theme/theme';
+import { useTextScaledSize, useToneColors, type Tone } from '../theme/theme';
 import { RADIUS } from '../theme/tokens';
 
 interface NoticeProps {
@@ -24,24 +24,27 @@ export function Notice({ message, tone = 'neutral', icon, action }: NoticeProps)
   const { tint } = useToneColors(tone);
   const isError = tone === 'danger';
   const color = tone === 'neutral' ? 'textMuted' : tone;
+  const minWidth = useTextScaledSize(120);
   useAnnouncement(isError ? message : undefined);
   return (
-    <Row style={[styles.notice, { backgroundColor: tint }]}>
-      <Icon glyph={icon ?? (isError ? CircleAlert : Info)} size={18} color={color} />
-      <Text
-        variant="caption"
-        color={color}
-        role={isError ? 'alert' : undefined}
-        style={styles.message}
-      >
-        {message}
-      </Text>
+    <Row wraps justify="flex-end" style={[styles.notice, { backgroundColor: tint }]}>
+      <Row flex={1} style={{ minWidth }}>
+        <Icon glyph={icon ?? (isError ? CircleAlert : Info)} size={18} color={color} />
+        <Text
+          variant="caption"
+          color={color}
+          role={isError ? 'alert' : undefined}
+          style={styles.message}
+        >
+          {message}
+        </Text>
+      </Row>
       {action && <Button variant="plain" tone={tone} {...action} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: 14, borderRadius: RADIUS.control },
+  notice: { rowGap: 0, paddingHorizontal: 14, borderRadius: RADIUS.control },
   message: { flex: 1, paddingVertical: 10 },
 });

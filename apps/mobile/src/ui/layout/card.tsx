@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Touchable, type PressHandler } from '../controls/touchable';
 import { Icon, type Glyph } from '../icon';
 import { Text } from '../text';
 import { Row } from './stacks';
-import { getToneForeground, useColors, useToneColors, type Tone } from '../theme/theme';
+import {
+  getToneForeground,
+  useColors,
+  useTextScaledSize,
+  useToneColors,
+  type Tone,
+} from '../theme/theme';
 import { RADIUS, type Spacing } from '../theme/tokens';
 
 const RING_DIAMETERS = [184, 124, 64];
@@ -88,16 +88,12 @@ interface StatCardProps {
 /** One figure. Two fit side by side in a `StatGrid`. */
 export function StatCard({ icon, tone, label, value, detail, onPress }: StatCardProps): ReactNode {
   const { surface } = useColors();
-  const { fontScale } = useWindowDimensions();
+  const minWidth = useTextScaledSize(120);
   return (
     <Touchable
       label={`${label}: ${value}, ${detail}`}
       onPress={onPress}
-      style={[
-        styles.card,
-        styles.stat,
-        { backgroundColor: surface, minWidth: 120 * Math.min(fontScale, 2) },
-      ]}
+      style={[styles.card, styles.stat, { backgroundColor: surface, minWidth }]}
     >
       <CardLabel icon={icon} tone={tone} label={label} />
       <Text variant="heading" style={styles.statValue}>

@@ -10,11 +10,14 @@ import { useCloseScreen } from './use-close-screen';
 import type { Tone } from '../theme/theme';
 import { TOUCH_TARGET } from '../theme/tokens';
 
+/** A header does not scroll away, so its title scales less than the content does. */
+const MAX_TITLE_FONT_SCALE = 1.4;
+
 /** The large title of a tab, with its actions as children. */
 export function TabHeader({ title, children }: { title: string; children?: ReactNode }): ReactNode {
   return (
     <Row wraps justify="space-between" style={styles.header}>
-      <Text variant="title" role="heading">
+      <Text variant="title" role="heading" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
         {title}
       </Text>
       <Row>{children}</Row>
@@ -50,7 +53,12 @@ export function StackHeader({
         />
       </Row>
       {title !== undefined && (
-        <Text variant="heading" role="heading" align="center">
+        <Text
+          variant="heading"
+          role="heading"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          align="center"
+        >
           {title}
         </Text>
       )}

@@ -1,6 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { createContext, use, useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,8 @@ import { FormScrollView } from './form-scroll-view';
 import { ToastOutlet } from '../feedback/toast-outlet';
 import { useColors } from '../theme/theme';
 import { SCREEN_PADDING } from '../theme/tokens';
+
+const MAX_FOOTER_HEIGHT_RATIO = 0.45;
 
 /** True inside the tabs, where the tab bar already covers the bottom safe area. */
 export const HasTabBarContext = createContext(false);
@@ -19,7 +21,22 @@ export const ContentInsetContext = createContext(0);
 export function Footer({ children }: { children: ReactNode }): ReactNode {
   // A shadow in the background color fades the content that scrolls under the footer.
   const boxShadow = `0 -6px 6px ${useColors().background}`;
-  return Boolean(children) && <View style={[styles.footer, { boxShadow }]}>{children}</View>;
+  // With large text, a footer scrolls instead of leaving no room for the content.
+  const maxHeight = useWindowDimensions().height * MAX_FOOTER_HEIGHT_RATIO;
+  return (
+    Boolean(children) && (
+      <View style={{ boxShadow }}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={{ flexGrow: 0, maxHeight }}
+          contentContainerStyle={styles.footer}
+        >
+          {children}
+        </ScrollView>
+      </View>
+    )
+  );
 }
 
 interface ScreenProps {

@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import {
   COLORS,
+  MAX_FONT_SCALE,
   type Activity,
   type ActivityColors,
   type Colors,
@@ -51,4 +52,9 @@ export function getToneForeground(tone: Tone): ForegroundColor {
 export function useIsCompact(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_REGULAR_WIDTH;
+}
+
+/** Returns `size` scaled as text is, for a width that must hold some text. */
+export function useTextScaledSize(size: number): number {
+  return size * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 }

@@ -102,5 +102,6 @@ export const TOUCH_TARGET = { minimum: 48, primary: 56 };
 /** Reanimated skips animations under Reduce Motion by default. */
 export const SPRING = { duration: 240, dampingRatio: 0.9 };
 
+export const MAX_FONT_SCALE = 2;
 /** Labels in a bar of five or six controls cannot wrap, so they scale less than other text. */
 export const MAX_BAR_FONT_SCALE = 1.2;
