@@ -100,6 +100,16 @@ test('losing an accept race shows the server’s explanation', async () => {
   expect(screen.getByText(message)).toBeOnTheScreen();
 });
 
+test('an accepted call opens although the response to Accept is lost', async () => {
+  const { server, changeCall } = await renderAppWithCall('consultant');
+  server.handleEndpoint(acceptCallEndpoint, () => new Promise(() => undefined));
+  await pressButton(ACCEPT_LABEL);
+
+  await changeCall({ status: 'active' });
+
+  expect(screen.getByText('Connecting…')).toBeOnTheScreen();
+});
+
 test('without a microphone the request stays in the queue', async () => {
   const { call, callConditions } = await renderAppWithCall('consultant');
   callConditions.setState({ isMicrophoneDenied: true });

@@ -8,7 +8,8 @@ import { ConnectionBadge, QueueNotice, useConnectionStatus } from './connection-
 import { ConsultantOnly } from './consultant-only';
 import { PastCalls } from './past-calls';
 import { EmptyQueue, QueueSkeleton } from './queue-placeholders';
-import { useQueue, useRejoinAtLaunch, type Queue } from './use-queue';
+import { useOpenAssignedCall } from './use-open-assigned-call';
+import { useQueue, type Queue } from './use-queue';
 import { useRequestAlerts } from './use-request-alerts';
 import { WaitingCalls } from './waiting-calls';
 import { Button, IconButton } from '../../ui/controls/button';
@@ -36,6 +37,7 @@ function ActiveCallCard({ call }: { call: Call }): ReactNode {
 function LoadedQueue({ queue, isLive }: { queue: Queue; isLive: boolean }): ReactNode {
   const { activeCall, waitingCalls } = queue;
   const canAccept = isLive && activeCall === null;
+  useOpenAssignedCall(activeCall);
   useRequestAlerts(queue, canAccept);
   return (
     <>
@@ -52,7 +54,6 @@ function QueueContent(): ReactNode {
   const status = useConnectionStatus();
   const isFocused = useIsFocused();
   const isLive = status === 'connected' && error === null;
-  useRejoinAtLaunch(queue);
 
   return (
     <Screen

@@ -1,5 +1,6 @@
 import { acceptCallEndpoint, type QueuedCall } from '@baby-tracker/domain';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
 
 import { useOverlays } from '../../ui/feedback/overlays';
 import { useAccount } from '../account/use-account';
@@ -18,6 +19,7 @@ export function useAcceptCall(): CallAcceptance {
   const { api } = useAccount();
   const { showToast } = useOverlays();
   const { assignCall } = useCallAssignment();
+  const navigation = useNavigation();
   const queryClient = useQueryClient();
   const checkMedia = useMediaCheck();
 
@@ -26,13 +28,20 @@ export function useAcceptCall(): CallAcceptance {
     if ((await checkMedia(call)) === null) {
       return;
     }
+    // The server can accept the request and its response still be lost.
+    await assignCall(call.id);
     const result = await api.sendRequest(acceptCallEndpoint, { callId: call.id });
     invalidateServerQueries(queryClient, 'helpline_changed');
     if (result.status === 'ok') {
-      await assignCall(call.id);
       openCall(call.id);
-    } else {
+      return;
+    }
+    // After a lost response, `useOpenAssignedCall` may already have opened the call.
+    if (navigation.isFocused()) {
       showToast({ message: result.message, isError: true });
+    }
+    if (result.status === 'refused') {
+      await assignCall(null);
     }
   }
 

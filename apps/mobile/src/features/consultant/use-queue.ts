@@ -1,13 +1,10 @@
 import { getQueueEndpoint, type EndpointResponse } from '@baby-tracker/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
 
 import { getDataOrThrow, type ApiError } from '../../api/api-client';
 import { useServices } from '../../services/services';
 import { useAccount } from '../account/use-account';
 import { getServerQueryKey } from '../account/use-server-query';
-import { openCall } from '../call/open-call';
-import { useCallAssignment } from '../call/use-call-assignment';
 
 const ERROR_REFETCH_INTERVAL_MS = 5000;
 
@@ -30,19 +27,4 @@ export function useQueue(): UseQueryResult<Queue, ApiError> {
     refetchInterval: ({ state }) => state.error !== null && !isExpired && ERROR_REFETCH_INTERVAL_MS,
     meta: { refetchOn: ['authenticated', 'helpline_changed'] },
   });
-}
-
-/** Reopens this phone's call if it is still active at launch. */
-export function useRejoinAtLaunch(queue: Queue | undefined): void {
-  const { assignedCallId } = useCallAssignment();
-  const hasLoadedRef = useRef(false);
-  useEffect(() => {
-    if (queue === undefined || hasLoadedRef.current) {
-      return;
-    }
-    hasLoadedRef.current = true;
-    if (queue.activeCall?.id === assignedCallId) {
-      openCall(queue.activeCall.id);
-    }
-  }, [assignedCallId, queue]);
 }
