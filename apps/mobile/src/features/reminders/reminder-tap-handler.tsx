@@ -1,5 +1,5 @@
 import type { ReminderTarget } from '@baby-tracker/domain';
-import { router, usePathname } from 'expo-router';
+import { router, usePathname, useSegments } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useServices } from '../../services/services';
@@ -13,6 +13,7 @@ export function ReminderTapHandler(): null {
   const { babies, activeBaby } = useBabies();
   const [, setActiveBabyId] = useLocalValue(ACTIVE_BABY_ID);
   const pathname = usePathname();
+  const segments: string[] = useSegments();
   const pendingTargetRef = useRef<ReminderTarget>(null);
 
   async function activateBaby(babyId: string): Promise<boolean> {
@@ -24,12 +25,15 @@ export function ReminderTapHandler(): null {
 
   const openPendingTarget = useEffectEvent(async () => {
     const target = pendingTargetRef.current;
-    if (target === null) {
+    // A tap must not cover an active call.
+    if (target === null || pathname === '/call') {
+      pendingTargetRef.current = null;
       return;
     }
     // An open sheet closes first, and can ask about its edits. Its baby must not change under it,
-    // and iOS cannot push a screen above it.
-    if (pathname.startsWith('/sheets/')) {
+    // and iOS cannot push a screen above it. Navigating from outside the "(parent)" group would
+    // mount that group's layout a second time.
+    if (pathname.startsWith('/sheets/') || (!segments.includes('(parent)') && router.canGoBack())) {
       router.back();
       return;
     }

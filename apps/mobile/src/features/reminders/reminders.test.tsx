@@ -171,6 +171,17 @@ describe('tapping', () => {
     expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
   });
 
+  test('a tap closes a screen outside the "(parent)" group first', async () => {
+    const app = await renderApp();
+    await pressButton('Settings');
+    await pressButton('Privacy');
+    await tapNotification(app, { entryType: 'pump_session' });
+
+    await pressButton('Minimize');
+
+    expect(screen).toHavePathname('/settings');
+  });
+
   test('a tap for a missing baby opens nothing', async () => {
     const app = await renderApp();
 
