@@ -1,10 +1,10 @@
-import { rateCallEndpoint } from '@baby-tracker/domain';
+import { rateCallEndpoint, requestCallEndpoint } from '@baby-tracker/domain';
 import {
   ACTIVE_ENTITLEMENT,
   buildParentCall,
   renderHelpline,
 } from '@baby-tracker/test/screens/fake-helpline';
-import { pressButton, pressControl } from '@baby-tracker/test/screens/render-app';
+import { pressButton, pressControl, runAndFlush } from '@baby-tracker/test/screens/render-app';
 import { buildDiaper, TEST_NOW } from '@baby-tracker/test/support/build-entries';
 import { screen } from '@testing-library/react-native';
 
@@ -58,6 +58,16 @@ describe('requesting a call', () => {
     expect(app.helpline.call.summary).toBeNull();
   });
 
+  test('the summary is off again for the next request', async () => {
+    await renderSubscribed();
+    await pressControl('switch', /^Attach a summary/);
+    await pressButton('Start video call');
+
+    await pressButton('Leave the queue');
+
+    expect(screen.getByRole('switch', { name: /^Attach a summary/ })).not.toBeChecked();
+  });
+
   test('a summary that is attached on the paywall is sent after the purchase', async () => {
     const app = await renderHelpline({}, { contents: [buildDiaper({ kind: 'both' })] });
     await pressButton('Start video call');
@@ -66,6 +76,19 @@ describe('requesting a call', () => {
     await pressButton(/^Subscribe/);
 
     expect(app.helpline.call.summary).toContain('Diapers: wet 1, dirty 1');
+  });
+
+  test('a request whose response was lost can be assigned to this phone on the tab', async () => {
+    const app = await renderSubscribed();
+    app.server.handleEndpoint(requestCallEndpoint, () => Promise.reject(new Error()));
+    await pressButton('Start video call');
+    app.helpline.call = buildParentCall();
+    await app.updateCall({});
+
+    await pressButton(/^Use this phone/);
+    await app.updateCall(ACCEPTED);
+
+    expect(queryHangUpButton()).toBeOnTheScreen();
   });
 
   test('a denied camera offers a voice-only call', async () => {
@@ -183,6 +206,18 @@ describe('an accepted call', () => {
     await app.updateCall(ACCEPTED);
 
     expect(queryHangUpButton()).toBeOnTheScreen();
+  });
+
+  test('stays open when a reminder is tapped', async () => {
+    const app = await renderQueue(ACCEPTED);
+    const joinCall = jest.spyOn(app.services.callClient, 'join');
+
+    await runAndFlush(() =>
+      app.notifications.setState({ unhandledTap: { entryType: 'pump_session' } }),
+    );
+
+    expect(queryHangUpButton()).toBeOnTheScreen();
+    expect(joinCall).not.toHaveBeenCalled();
   });
 
   test('opens again after a restart', async () => {
