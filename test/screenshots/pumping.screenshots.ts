@@ -106,6 +106,16 @@ test('a session of a paired pump', async ({ server, openPhone }) => {
   await captureScreen(phone, 'today', 'volume-missing', phone.getButton(/^Last pump:/));
 });
 
+test('a timer beside a paired pump', async ({ server, openPhone }) => {
+  const phone = await openPhone({ account: await createParent(server) });
+  await pairPump(phone);
+  await phone.tapButton('Pump');
+  await phone.tapButton('Start timer');
+  await phone.callDevControl('pumpSimulator', 'switchOn');
+  await phone.getButton('Discard timer').waitFor();
+  await captureScreen(phone, 'pump', 'duplicate-timer');
+});
+
 test('a paired pump that fails mid-session', async ({ server, openPhone }) => {
   const phone = await openPhone({ account: await createParent(server, { sampleDayCount: 44 }) });
   await pairPump(phone);
@@ -113,7 +123,7 @@ test('a paired pump that fails mid-session', async ({ server, openPhone }) => {
   await phone.advanceClock(6 * MINUTE_MS);
   await phone.setDevState('pump', { isInRange: false });
   await phone.openTab('History');
-  await phone.getButton(/^Reconnecting/).waitFor();
+  await phone.getButton(/^Pumping · reconnecting/).waitFor();
   await captureScreen(phone, 'history', 'pump-reconnecting');
 
   await phone.advanceClock(11 * MINUTE_MS);

@@ -67,7 +67,7 @@ describe('pairing', () => {
     },
   );
 
-  test('a denied permission leads on to manual logging', async () => {
+  test('a denied permission offers manual logging', async () => {
     await openPairing({ availability: 'permission_denied' });
 
     await pressButton('Log a session by hand');
@@ -133,7 +133,7 @@ describe('pairing', () => {
 
 test.each([
   ['is connected', true],
-  ['has just dropped', false],
+  ['has just disconnected', false],
 ])('manual logging works while the paired pump %s', async (_, isInRange) => {
   const { pumpConditions, server } = await pairPump();
   await runAndFlush(() => pumpConditions.setState({ isInRange }));
@@ -148,13 +148,36 @@ test.each([
   ]);
 });
 
-test('a session continues after the app is killed, with its banner on other tabs', async () => {
+test('a timer that duplicates the pump’s session can be discarded from its notice', async () => {
+  const { pump, server } = await pairPump();
+  await pressButton('Pump');
+  await pressButton('Start timer');
+  await runAndFlush(pump.switchOn);
+
+  await pressButton('Discard timer');
+
+  expect(server.listRecords('pump_timer')).toEqual([]);
+  expect(server.listRecords('pump_session')).toMatchObject([{ payload: { endedAt: null } }]);
+});
+
+test('the banner on other tabs keeps timing during a link loss', async () => {
+  const app = await runPairedPump(2 * MINUTE_MS);
+  await pressControl('tab', 'History');
+  await runAndFlush(() => app.pumpConditions.setState({ isInRange: false }));
+
+  await app.advanceClock(MINUTE_MS);
+
+  expect(screen.getByRole('button', { name: /^Pumping · reconnecting/ })).toHaveTextContent(
+    /03:00/,
+  );
+});
+
+test('a session continues after the app is killed', async () => {
   const app = await runPairedPump(2 * MINUTE_MS);
   app.killApp();
   await app.advanceClock(3 * MINUTE_MS);
 
   await app.launchApp();
-  await pressControl('tab', 'History');
 
   expect(screen.getByRole('button', { name: /^Pump is running/ })).toHaveTextContent(/05:00/);
 });
@@ -175,7 +198,7 @@ test('switching the pump off clears the lock screen', async () => {
   expect(lockScreen.getState().timers).toEqual([]);
 });
 
-test('the volume prompt returns after the app is killed, and saves the volume', async () => {
+test('the volume of a session can be saved after the app is killed during its prompt', async () => {
   const app = await runPairedPump(5 * MINUTE_MS);
   await runAndFlush(app.pump.switchOff);
   app.killApp();

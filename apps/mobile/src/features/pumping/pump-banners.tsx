@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { LinkLossNotice, WriteFailureNotice } from './pump-notices';
+import { DuplicateTimerNotice, LinkLossNotice, WriteFailureNotice } from './pump-notices';
 import { openPumpTimer } from './pump-routes';
 import { useRunningPumpLabel } from './use-running-pump-label';
 import { useRunningPumpActions, useRunningPumps, type RunningPump } from './use-running-pumps';
@@ -30,6 +30,7 @@ export function PumpBanners({ hasHeroCard = false }: { hasHeroCard?: boolean }):
   return (
     <>
       <WriteFailureNotice />
+      <DuplicateTimerNotice />
       <LinkLossNotice />
       {pumps.slice(hasHeroCard ? 1 : 0).map((pump) => (
         <PumpBanner key={pump.id} pump={pump} />

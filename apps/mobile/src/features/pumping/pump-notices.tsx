@@ -1,3 +1,4 @@
+import { getPumpConnectionState } from '@baby-tracker/domain';
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import { use, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,6 +11,7 @@ import { useToneColors, type Tone } from '../../ui/theme/theme';
 import { openEntryForm } from '../entries/entry-kinds';
 import { useFormatter } from '../forms/use-formatter';
 import { IsBannerDockedContext } from '../timers/timer-banner';
+import { useActiveTimers, useTimerActions } from '../timers/use-timers';
 
 /** Above the tab bar it fills the width, as a banner does. */
 function DockableNotice(props: ComponentProps<typeof Notice> & { tone: Tone }): ReactNode {
@@ -30,6 +32,23 @@ export function WriteFailureNotice(): ReactNode {
         message="Your pumping isn’t saved yet. Your phone may be out of space. Free some up and we’ll save it."
       />
     )
+  );
+}
+
+/** A timer that runs beside the paired pump's session would save the same pumping twice. */
+export function DuplicateTimerNotice(): ReactNode {
+  const [timer] = useActiveTimers('pump_timer') ?? [];
+  const { discardTimer } = useTimerActions();
+  const connectionState = usePumpState(getPumpConnectionState);
+  if (timer === undefined || connectionState !== 'session_active') {
+    return null;
+  }
+  return (
+    <DockableNotice
+      tone="bottle"
+      message="Your pump is logging this too."
+      action={{ label: 'Discard timer', onPress: () => discardTimer(timer) }}
+    />
   );
 }
 

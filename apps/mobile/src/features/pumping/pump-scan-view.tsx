@@ -3,6 +3,7 @@ import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { ManualLoggingButton, PairingLayout, type PairingMessage } from './pairing-layout';
 import { usePumpScan, type ScanStatus } from './use-pump-scan';
@@ -26,7 +27,11 @@ const MESSAGES_WITHOUT_RESULTS: Record<ScanStatus, PairingMessage> = {
   failed: {
     icon: BluetoothOff,
     title: 'We couldn’t search',
-    message: 'Turn Bluetooth off and on, then search again.',
+    message: Platform.select({
+      android:
+        'Turn Bluetooth off and on, then search again. Android 11 and earlier also need Location turned on.',
+      default: 'Turn Bluetooth off and on, then search again.',
+    }),
   },
 };
 

@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 
-import { WriteFailureNotice } from './pump-notices';
+import { DuplicateTimerNotice, WriteFailureNotice } from './pump-notices';
 import { IdleReadout, RunningReadout } from './pump-readout';
 import { PumpSummary } from './pump-summary';
 import { useRunningPumpActions, useRunningPumps, type RunningPump } from './use-running-pumps';
@@ -65,6 +65,7 @@ export function PumpScreen(): ReactNode {
       }
     >
       <WriteFailureNotice />
+      <DuplicateTimerNotice />
       <Centered gap={8}>{pump ? <RunningReadout pump={pump} /> : <IdleReadout />}</Centered>
       <PumpSummary showsPairing={pump === undefined} />
     </Screen>

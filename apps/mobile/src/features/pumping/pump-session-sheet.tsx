@@ -67,7 +67,7 @@ function PumpSessionForm({ entry, timer, recentSessions }: PumpSessionFormProps)
   );
 }
 
-/** Adds a session by hand, edits one, or finishes a timer that ran past the limit. */
+/** Adds a manual session, edits a stored one, or finishes an overdue timer. */
 export function PumpSessionSheet(): ReactNode {
   const entry = useRouteRecord('pump_session');
   const timer = useRouteRecord('pump_timer');

@@ -28,8 +28,8 @@ const LABELS = {
   },
   reconnecting: {
     icon: BluetoothSearching,
-    title: 'Reconnecting',
-    hint: 'Keep your phone near your pump, with Bluetooth on.',
+    title: 'Pumping · reconnecting',
+    hint: 'We’re still timing this session.\nKeep your phone near, with Bluetooth on.',
   },
   untracked: {
     icon: BluetoothOff,

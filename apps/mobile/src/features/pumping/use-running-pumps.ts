@@ -39,7 +39,7 @@ export function useRunningPumps(): RunningPump[] | undefined {
 interface RunningPumpActions {
   getPumpSeconds: (pump: RunningPump, now: number) => number;
   startPump: () => Promise<void>;
-  /** Saves the session and prompts for its volume. A forgotten one opens the form instead. */
+  /** Saves the session and prompts for its volume. An overdue one opens the form instead. */
   stopPump: (pump: RunningPump) => Promise<void>;
   discardPump: (pump: RunningPump) => Promise<unknown>;
 }
