@@ -82,6 +82,11 @@ test('queue with requests and past calls', async ({ server, openPhone }) => {
   await phone.advanceClock(80 * SECOND_MS);
   await captureScreen(phone, 'queue', 'full');
 
+  await phone.tapButton(/note written/);
+  await phone.getButton('Update note').waitFor();
+  await captureScreen(phone, 'call-note', 'parents-waiting');
+  await phone.tapButton('Close');
+
   await phone.setAirplaneMode(true);
   await captureScreen(phone, 'queue', 'offline');
 

@@ -1,13 +1,21 @@
-import { getCallTime, joinDetails, saveCallNoteEndpoint, type Call } from '@baby-tracker/domain';
+import {
+  formatCount,
+  getCallTime,
+  joinDetails,
+  saveCallNoteEndpoint,
+  type Call,
+} from '@baby-tracker/domain';
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { ConsultantOnly } from './consultant-only';
 import { formatCallTitle } from './past-calls';
+import { useQueue } from './use-queue';
 import { useCurrentMinute } from '../../services/use-clock';
 import { Button } from '../../ui/controls/button';
 import { Notice } from '../../ui/feedback/notice';
@@ -30,6 +38,20 @@ import { useCall } from '../call/use-call';
 import { useFormatter } from '../forms/use-formatter';
 
 const SHEET_PROPS = { title: 'Your note', icon: NotebookPen };
+
+/** The sheet covers the queue. */
+function WaitingParentsNotice(): ReactNode {
+  const waitingCount = useQueue().data?.waitingCalls.length ?? 0;
+  return (
+    waitingCount > 0 && (
+      <Notice
+        icon={Users}
+        tone="bottle"
+        message={`${formatCount(waitingCount, 'parent is', 'parents are')} waiting in the queue.`}
+      />
+    )
+  );
+}
 
 function NoteForm({ call }: { call: Call }): ReactNode {
   const queryClient = useQueryClient();
@@ -68,6 +90,7 @@ function NoteForm({ call }: { call: Call }): ReactNode {
         </>
       }
     >
+      <WaitingParentsNotice />
       <CardLabel
         {...CALL_TOPIC_STYLES[call.topic]}
         label={joinDetails([formatCallTitle(call), time])}

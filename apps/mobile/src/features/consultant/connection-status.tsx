@@ -20,6 +20,12 @@ const STATUS_BADGES = {
   expired: { label: 'Signed out', tone: 'danger' },
 } as const;
 
+export const SIGN_IN_RECOVERY = {
+  message: 'Sign in again to take calls.',
+  actionLabel: 'Sign in',
+  onAction: (): void => router.navigate('/sign-in'),
+};
+
 type ConnectionStatus = keyof typeof STATUS_BADGES;
 
 export function useConnectionStatus(): ConnectionStatus {
@@ -57,11 +63,12 @@ interface QueueNoticeProps {
 
 export function QueueNotice({ status, isStale }: QueueNoticeProps): ReactNode {
   if (status === 'expired') {
+    const { message, actionLabel, onAction } = SIGN_IN_RECOVERY;
     return (
       <Notice
         icon={CloudOff}
-        message="Sign in again to take calls."
-        action={{ label: 'Sign in', onPress: () => router.navigate('/sign-in') }}
+        message={message}
+        action={{ label: actionLabel, onPress: onAction }}
       />
     );
   }

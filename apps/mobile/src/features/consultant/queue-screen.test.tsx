@@ -1,4 +1,6 @@
-import { acceptCallEndpoint, MINUTE_MS, SECOND_MS } from '@baby-tracker/domain';
+import { randomUUID } from 'node:crypto';
+
+import { acceptCallEndpoint, getQueueEndpoint, MINUTE_MS, SECOND_MS } from '@baby-tracker/domain';
 import { renderAppWithCall } from '@baby-tracker/test/screens/fake-calls';
 import { Refusal } from '@baby-tracker/test/screens/fake-server';
 import { fillField, pressButton, runAndFlush } from '@baby-tracker/test/screens/render-app';
@@ -155,6 +157,19 @@ test('the note form follows a call that ends under the summary', async () => {
   await pressButton('Done');
 
   expect(screen.getByLabelText('Care plan')).toBeOnTheScreen();
+});
+
+test('the note form says that another parent is waiting', async () => {
+  const { server, call } = await renderAcceptedCall();
+  server.handleEndpoint(getQueueEndpoint, () => ({
+    waitingCalls: [{ ...call, id: randomUUID() }],
+    activeCall: null,
+    serverTime: TEST_NOW,
+  }));
+
+  await pressButton('Hang up');
+
+  expect(screen.getByText('1 parent is waiting in the queue.')).toBeOnTheScreen();
 });
 
 test('a note that was postponed can be written from the list of calls', async () => {

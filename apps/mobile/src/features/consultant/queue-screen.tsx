@@ -1,10 +1,15 @@
 import { CALL_TOPIC_LABELS, type Call } from '@baby-tracker/domain';
-import { router, useIsFocused } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 
-import { ConnectionBadge, QueueNotice, useConnectionStatus } from './connection-status';
+import {
+  ConnectionBadge,
+  QueueNotice,
+  SIGN_IN_RECOVERY,
+  useConnectionStatus,
+} from './connection-status';
 import { ConsultantOnly } from './consultant-only';
 import { PastCalls } from './past-calls';
 import { EmptyQueue, QueueSkeleton } from './queue-placeholders';
@@ -13,12 +18,12 @@ import { useQueue, type Queue } from './use-queue';
 import { useRequestAlerts } from './use-request-alerts';
 import { WaitingCalls } from './waiting-calls';
 import { Button, IconButton } from '../../ui/controls/button';
+import { FailureView } from '../../ui/feedback/failure-view';
 import { CardLabel, HeroCard } from '../../ui/layout/card';
 import { TabHeader } from '../../ui/layout/headers';
 import { Screen } from '../../ui/layout/screen';
 import { Text } from '../../ui/text';
 import { KeepAwake } from '../call/keep-awake';
-import { LoadFailure } from '../call/load-failure';
 import { openCall } from '../call/open-call';
 
 function ActiveCallCard({ call }: { call: Call }): ReactNode {
@@ -52,43 +57,40 @@ function LoadedQueue({ queue, isLive }: { queue: Queue; isLive: boolean }): Reac
 function QueueContent(): ReactNode {
   const { data: queue, error, refetch } = useQueue();
   const status = useConnectionStatus();
-  const isFocused = useIsFocused();
   const isLive = status === 'connected' && error === null;
+  const header = (
+    <TabHeader title="Queue">
+      <ConnectionBadge status={status} />
+      <IconButton label="Settings" icon={Settings} onPress={() => router.navigate('/account')} />
+    </TabHeader>
+  );
 
+  if (queue === undefined && error !== null) {
+    const recovery =
+      status === 'expired'
+        ? SIGN_IN_RECOVERY
+        : { message: error.message, actionLabel: 'Try again', onAction: refetch };
+    return (
+      <Screen header={header} isScrollable={false}>
+        <FailureView title="We couldn’t load the queue" {...recovery} />
+      </Screen>
+    );
+  }
   return (
-    <Screen
-      header={
-        <TabHeader title="Queue">
-          <ConnectionBadge status={status} />
-          <IconButton
-            label="Settings"
-            icon={Settings}
-            onPress={() => router.navigate('/account')}
-          />
-        </TabHeader>
-      }
-    >
-      {isFocused && <KeepAwake />}
+    <Screen header={header}>
       <QueueNotice status={status} isStale={queue !== undefined && !isLive} />
-      {queue !== undefined && <LoadedQueue queue={queue} isLive={isLive} />}
-      {queue === undefined &&
-        (error === null ? (
-          <QueueSkeleton />
-        ) : (
-          <LoadFailure
-            title="We couldn’t load the queue"
-            message={error.message}
-            onRetry={refetch}
-          />
-        ))}
+      {queue === undefined ? <QueueSkeleton /> : <LoadedQueue queue={queue} isLive={isLive} />}
     </Screen>
   );
 }
 
 export function QueueScreen(): ReactNode {
+  // A locked phone gets no alerts, so the screen stays awake under the note form and Settings too.
+  const isCallOpen = usePathname() === '/call';
   return (
     <ConsultantOnly>
       <QueueContent />
+      {!isCallOpen && <KeepAwake />}
     </ConsultantOnly>
   );
 }

@@ -12,6 +12,7 @@ import { RatingStars } from './rating-stars';
 import { MotherAndBaby } from '../../ui/art/mother-and-baby';
 import { Button } from '../../ui/controls/button';
 import { EmptyState } from '../../ui/feedback/empty-state';
+import { FailureView } from '../../ui/feedback/failure-view';
 import { Notice } from '../../ui/feedback/notice';
 import { Skeleton } from '../../ui/feedback/skeleton';
 import { Card, CardLabel } from '../../ui/layout/card';
@@ -22,7 +23,6 @@ import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme/theme';
 import { RADIUS, SCREEN_PADDING } from '../../ui/theme/tokens';
 import { useLocalValue } from '../account/use-local-value';
-import { LoadFailure } from '../call/load-failure';
 import { useCallHistory } from '../call/use-call-history';
 
 const SKELETON_HEIGHT = 200;
@@ -62,26 +62,13 @@ function CallCard({ call }: { call: Call }): ReactNode {
   );
 }
 
-function HistoryPlaceholder({
-  history,
-}: {
-  history: ReturnType<typeof useCallHistory>;
-}): ReactNode {
-  if (history.isPending) {
+function HistoryPlaceholder({ isLoading }: { isLoading: boolean }): ReactNode {
+  if (isLoading) {
     return (
       <Column accessible role="progressbar" aria-label="Loading your calls" gap={12}>
         <Skeleton height={SKELETON_HEIGHT} />
         <Skeleton height={SKELETON_HEIGHT} />
       </Column>
-    );
-  }
-  if (history.isError) {
-    return (
-      <LoadFailure
-        title="We couldn’t load your calls"
-        message={history.error.message}
-        onRetry={history.refetch}
-      />
     );
   }
   return (
@@ -98,15 +85,27 @@ function HistoryPlaceholder({
 export function YourCallsScreen(): ReactNode {
   const history = useCallHistory();
   const [cachedCalls] = useLocalValue(CACHED_CALL_HISTORY);
-  const { isError, hasNextPage, isFetchingNextPage, fetchNextPage } = history;
+  const { error, hasNextPage, isFetchingNextPage, fetchNextPage } = history;
   const calls = history.data ?? cachedCalls;
+  const header = <StackHeader title="Your calls" tone="diaper" />;
+  if (error !== null && calls.length === 0) {
+    return (
+      <Screen isScrollable={false} header={header}>
+        <FailureView
+          title="We couldn’t load your calls"
+          message={error.message}
+          actionLabel="Try again"
+          onAction={history.refetch}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen
       isScrollable={false}
-      header={<StackHeader title="Your calls" tone="diaper" />}
+      header={header}
       footer={
-        calls.length > 0 &&
-        isError && (
+        error !== null && (
           <Notice
             icon={CloudOff}
             message="Showing your saved calls."
@@ -121,7 +120,7 @@ export function YourCallsScreen(): ReactNode {
         renderItem={({ item }) => <CallCard call={item} />}
         contentContainerStyle={styles.list}
         showsVerticalScrollIndicator={false}
-        ListEmptyComponent={<HistoryPlaceholder history={history} />}
+        ListEmptyComponent={<HistoryPlaceholder isLoading={history.isPending} />}
         ListFooterComponent={
           hasNextPage ? (
             <Button
