@@ -1,9 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
-import { AppState } from 'react-native';
+import { useCallback, useEffect, type ReactNode } from 'react';
 
 import { useCheckout } from './use-checkout';
 import { CACHED_ENTITLEMENT, useEntitlement } from './use-entitlement';
 import { useServices } from '../../services/services';
+import { useForegroundEffect } from '../../services/use-foreground-effect';
 import { useAccount } from '../account/use-account';
 
 function useEntitlementCache(): void {
@@ -36,23 +36,19 @@ function usePurchaseVerification(): void {
     [billingClient, verifyPurchase],
   );
 
-  useEffect(() => {
-    void verifyUnfinishedPurchases();
-    const unsubscribeFromSocket = socket.subscribe(({ type }) => {
-      if (type === 'authenticated') {
-        void verifyUnfinishedPurchases();
-      }
-    });
-    const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') {
-        void verifyUnfinishedPurchases();
-      }
-    });
-    return () => {
-      unsubscribeFromSocket();
-      appStateSubscription.remove();
-    };
-  }, [socket, verifyUnfinishedPurchases]);
+  useForegroundEffect(
+    useCallback(() => void verifyUnfinishedPurchases(), [verifyUnfinishedPurchases]),
+  );
+
+  useEffect(
+    () =>
+      socket.subscribe(({ type }) => {
+        if (type === 'authenticated') {
+          void verifyUnfinishedPurchases();
+        }
+      }),
+    [socket, verifyUnfinishedPurchases],
+  );
 }
 
 /** Keeps the cached entitlement current, and verifies purchases that complete outside the paywall. */

@@ -3,9 +3,9 @@ import { useServices } from '@baby-tracker/mobile/src/services/services';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { pumpConditions } from './dev-pump';
-import type { PumpSimulator } from './pump-simulator';
-import { PanelButton, PanelSection } from '../panel/panel-controls';
+import { PanelButton, PanelSection } from './panel-controls';
+import { pumpConditions } from '../pump/dev-pump';
+import type { PumpSimulator } from '../pump/pump-simulator';
 
 const TOGGLES = [
   { field: 'isInRange', label: 'In range' },
@@ -22,7 +22,7 @@ const AVAILABILITY_OPTIONS: { availability: PumpAvailability; label: string }[] 
 ];
 
 export function PumpSection(): ReactNode {
-  // `createDevServices` hands in the simulator on every platform.
+  // `createDevServices` injects the simulator on every platform.
   const simulator = useServices().pumpTransport as PumpSimulator;
   const conditions = useStore(pumpConditions);
   const { lastSwitchFrame, frameFormat } = conditions;
