@@ -11,6 +11,15 @@ import {
 } from './support/calls';
 import { expect, test } from './support/fixtures';
 
+/** The parent connects to the returned `instance`, and the consultant to `server`. */
+async function startCrossInstanceCall(fixtures) {
+  const instance = await fixtures.server.startInstance();
+  return {
+    instance,
+    ...(await startCall(fixtures, { parentOptions: { serverUrl: instance.url } })),
+  };
+}
+
 test('acceptance 10: both phones join an accepted call, and hanging up asks for a rating', async ({
   server,
   openPhone,
@@ -33,15 +42,15 @@ test('acceptance 10: both phones join an accepted call, and hanging up asks for 
   expect(await Promise.all([parent, consultant].map(countLiveTracks))).toEqual([0, 0]);
 });
 
-test('a call connects across two server instances, and resumes after one restarts', async ({
-  server,
-  openPhone,
-}) => {
-  const instance = await server.startInstance();
-  const { parent, consultant } = await startCall(
-    { server, openPhone },
-    { parentOptions: { serverUrl: instance.url } },
-  );
+test('a call connects across two server instances', async ({ server, openPhone }) => {
+  const { parent, consultant } = await startCrossInstanceCall({ server, openPhone });
+
+  await expectRemoteVideo(consultant);
+  await expectRemoteVideo(parent);
+});
+
+test('a call resumes after a server instance restarts', async ({ server, openPhone }) => {
+  const { instance, parent, consultant } = await startCrossInstanceCall({ server, openPhone });
   await expectRemoteVideo(consultant);
 
   await instance.app.close();
@@ -52,7 +61,7 @@ test('a call connects across two server instances, and resumes after one restart
   await expectRemoteVideo(parent);
 });
 
-test('a restarted app rejoins the call, and receives video even without a camera', async ({
+test('an app that restarts without a camera rejoins with one-way video', async ({
   server,
   openPhone,
 }) => {

@@ -9,36 +9,22 @@ import {
   saveCallNoteEndpoint,
 } from '@baby-tracker/domain';
 
+import { buildCall } from './build-call';
 import { Refusal } from './fake-server';
 import { renderApp, runAndFlush } from './render-app';
 import { TEST_NOW } from '../support/build-entries';
 
-const CALL_ID = '00000000-0000-4000-8000-0000000000c1';
 const NEGOTIATION_ID = '00000000-0000-4000-8000-0000000000c2';
 
-const WAITING_CALL = {
-  id: CALL_ID,
-  topic: 'latch_pain',
-  isVoiceOnly: false,
-  summary: null,
-  hasSummary: false,
-  isParentConnected: true,
-  status: 'waiting',
-  statusReason: null,
-  queuePosition: null,
-  consultantName: 'Sample Consultant',
-  createdAt: TEST_NOW,
-  startedAt: null,
-  connectedAt: null,
-  endedAt: null,
-  rating: null,
-  consultantNote: null,
-};
-
-/** Starts the app for `role` on a fake server that holds one call. The returned `call` is live. */
+/** Starts the app for `role` on a fake server that holds one call. The server mutates `call`. */
 export async function renderAppWithCall(role: string, overrides = {}, serverTime = TEST_NOW) {
-  const call = { ...WAITING_CALL, ...overrides };
-  const updateCall = (changes) => Object.assign(call, changes);
+  const call = {
+    ...buildCall({ consultantName: 'Sample Consultant' }),
+    hasSummary: false,
+    isParentConnected: true,
+    ...overrides,
+  };
+  const applyChanges = (changes) => Object.assign(call, changes);
   const listCalls = (status) => (call.status === status ? [call] : []);
 
   function readCall() {
@@ -67,23 +53,27 @@ export async function renderAppWithCall(role: string, overrides = {}, serverTime
         rtcConfiguration: { iceServers: [], iceTransportPolicy: 'all' },
         serverTime,
       }));
-      handleEndpoint(acceptCallEndpoint, () => updateCall({ status: 'active' }));
-      handleEndpoint(reportCallConnectedEndpoint, () => updateCall({ connectedAt: serverTime }));
-      handleEndpoint(leaveCallEndpoint, () => updateCall({ status: 'ended', endedAt: serverTime }));
-      handleEndpoint(saveCallNoteEndpoint, ({ consultantNote }) => updateCall({ consultantNote }));
+      handleEndpoint(acceptCallEndpoint, () => applyChanges({ status: 'active' }));
+      handleEndpoint(reportCallConnectedEndpoint, () => applyChanges({ connectedAt: serverTime }));
+      handleEndpoint(leaveCallEndpoint, () =>
+        applyChanges({ status: 'ended', endedAt: serverTime }),
+      );
+      handleEndpoint(saveCallNoteEndpoint, ({ consultantNote }) =>
+        applyChanges({ consultantNote }),
+      );
     },
   });
 
   function sendRoomMessage(message) {
     return runAndFlush(() =>
-      app.server.sendMessage({ callId: CALL_ID, negotiationId: NEGOTIATION_ID, ...message }),
+      app.server.sendMessage({ callId: call.id, negotiationId: NEGOTIATION_ID, ...message }),
     );
   }
 
-  function changeCall(changes) {
-    updateCall(changes);
+  function updateCall(changes) {
+    applyChanges(changes);
     return runAndFlush(() => app.server.sendMessage({ type: 'helpline_changed' }));
   }
 
-  return { ...app, callConditions: app.call, call, changeCall, sendRoomMessage };
+  return { ...app, callConditions: app.call, call, updateCall, sendRoomMessage };
 }

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   DAY_MS,
   getCallEndpoint,
@@ -17,6 +15,7 @@ import {
   type Call,
 } from '@baby-tracker/domain';
 
+import { buildCall } from './build-call';
 import { pressControl, renderApp, runAndFlush } from './render-app';
 import { TEST_NOW } from '../support/build-entries';
 
@@ -27,26 +26,6 @@ export const ACTIVE_ENTITLEMENT = {
   expiresAt: TEST_NOW + 30 * DAY_MS,
   willRenew: true,
 };
-
-export function buildParentCall(overrides: Partial<Call> = {}): Call {
-  return {
-    id: randomUUID(),
-    topic: 'latch_pain',
-    isVoiceOnly: false,
-    summary: null,
-    status: 'waiting',
-    statusReason: null,
-    queuePosition: 1,
-    consultantName: null,
-    createdAt: TEST_NOW,
-    startedAt: null,
-    connectedAt: null,
-    endedAt: null,
-    rating: null,
-    consultantNote: null,
-    ...overrides,
-  };
-}
 
 function handleHelplineEndpoints({ handleEndpoint }, state) {
   function grantEntitlement() {
@@ -66,7 +45,7 @@ function handleHelplineEndpoints({ handleEndpoint }, state) {
     serverTime: TEST_NOW,
   }));
   handleEndpoint(requestCallEndpoint, (request) => {
-    state.call = buildParentCall(request);
+    state.call = buildCall(request);
     return state.call;
   });
   handleEndpoint(getCallEndpoint, () => state.call);

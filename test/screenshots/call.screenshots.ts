@@ -109,7 +109,7 @@ test('failed join', async ({ server, openPhone }) => {
   await requestCall(server, account);
   await consultant.tapButton(/^Accept/);
   await consultant.getText('Connecting…').waitFor();
-  // Postpones the join timeout until the pictures are saved.
+  // Postpones the join timeout until the screenshots are saved.
   server.clock.advanceBy(-MINUTE_MS);
   await captureScreen(consultant, 'call', 'connecting');
 

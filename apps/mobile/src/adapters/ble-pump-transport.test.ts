@@ -203,7 +203,7 @@ describe('openLink', () => {
     expect(manager.monitorCharacteristicForDevice).toHaveBeenCalledTimes(2);
   });
 
-  test('reports a drop once, although the monitor fails too', async () => {
+  test('reports a disconnection once, although the monitor fails too', async () => {
     const { manager, linkListener, openLink } = createFixture();
     await openLink();
     const [, emitDisconnection] = manager.onDeviceDisconnected.mock.calls[0];
@@ -223,7 +223,7 @@ describe('openLink', () => {
     expect(linkListener.onDisconnected).toHaveBeenCalledOnce();
   });
 
-  test('closing cancels the connection without reporting a drop', async () => {
+  test('closing cancels the connection without reporting a disconnection', async () => {
     const { manager, linkListener, openLink } = createFixture();
     const closeLink = await openLink();
 

@@ -59,7 +59,7 @@ test('hasPendingPurchase finds a payment that awaits approval', async () => {
   expect(await client.hasPendingPurchase()).toBe(true);
 });
 
-test('requestPurchase sends the account ID and the base plan’s offer token', async () => {
+test('requestPurchase sends the account ID', async () => {
   const { client, iap } = createClient();
   iap.requestPurchase.mockResolvedValue([TRANSACTION]);
 
@@ -67,17 +67,37 @@ test('requestPurchase sends the account ID and the base plan’s offer token', a
 
   expect(iap.requestPurchase.mock.lastCall[0].request).toMatchObject({
     apple: { appAccountToken: ACCOUNT_ID },
-    google: { obfuscatedAccountId: ACCOUNT_ID, subscriptionOffers: [{ offerToken: 'base' }] },
+    google: { obfuscatedAccountId: ACCOUNT_ID },
   });
 });
 
-test('requestPurchase resolves with the listener’s transaction and leaves it unfinished', async () => {
-  const { client, iap, emitTransaction } = createClient();
+test('requestPurchase sends the base plan’s offer token', async () => {
+  const { client, iap } = createClient();
+  iap.requestPurchase.mockResolvedValue([TRANSACTION]);
+
+  await client.requestPurchase(PRODUCT_ID, ACCOUNT_ID);
+
+  expect(iap.requestPurchase.mock.lastCall[0].request.google).toMatchObject({
+    subscriptionOffers: [{ offerToken: 'base' }],
+  });
+});
+
+test('requestPurchase resolves with the listener’s transaction', async () => {
+  const { client, emitTransaction } = createClient();
   const outcome = client.requestPurchase(PRODUCT_ID, ACCOUNT_ID);
 
   emitTransaction(TRANSACTION);
 
   expect(await outcome).toEqual({ status: 'purchased', purchase: PURCHASE });
+});
+
+test('requestPurchase leaves the transaction unfinished', async () => {
+  const { client, iap, emitTransaction } = createClient();
+  const outcome = client.requestPurchase(PRODUCT_ID, ACCOUNT_ID);
+
+  emitTransaction(TRANSACTION);
+  await outcome;
+
   expect(iap.finishTransaction).not.toHaveBeenCalled();
 });
 

@@ -123,9 +123,9 @@ test.each([
 );
 
 test.each(['ended', 'waiting'])('the screen closes when the call becomes %s', async (status) => {
-  const { changeCall } = await connectCall();
+  const { updateCall } = await connectCall();
 
-  await changeCall({ status });
+  await updateCall({ status });
 
   expect(screen.getByText('Either side')).toBeOnTheScreen();
 });

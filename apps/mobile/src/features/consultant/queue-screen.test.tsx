@@ -103,11 +103,11 @@ test('losing an accept race shows the server’s explanation', async () => {
 });
 
 test('an accepted call opens although the response to Accept is lost', async () => {
-  const { server, changeCall } = await renderAppWithCall('consultant');
+  const { server, updateCall } = await renderAppWithCall('consultant');
   server.handleEndpoint(acceptCallEndpoint, () => new Promise(() => undefined));
   await pressButton(ACCEPT_LABEL);
 
-  await changeCall({ status: 'active' });
+  await updateCall({ status: 'active' });
 
   expect(screen.getByText('Connecting…')).toBeOnTheScreen();
 });
@@ -133,8 +133,8 @@ test('without a camera the consultant can still accept', async () => {
 });
 
 test('a request can be accepted again after a failed join', async () => {
-  const { changeCall } = await renderAcceptedCall();
-  await changeCall({ status: 'waiting' });
+  const { updateCall } = await renderAcceptedCall();
+  await updateCall({ status: 'waiting' });
 
   await pressButton(ACCEPT_LABEL);
 
@@ -150,9 +150,9 @@ test('the attached summary opens during the call', async () => {
 });
 
 test('the note form follows a call that ends under the summary', async () => {
-  const { changeCall } = await renderAcceptedCall({ summary: 'Mia' });
+  const { updateCall } = await renderAcceptedCall({ summary: 'Mia' });
   await pressButton('Summary');
-  await changeCall({ status: 'ended' });
+  await updateCall({ status: 'ended' });
 
   await pressButton('Done');
 

@@ -1,9 +1,6 @@
 import { rateCallEndpoint, requestCallEndpoint } from '@baby-tracker/domain';
-import {
-  ACTIVE_ENTITLEMENT,
-  buildParentCall,
-  renderHelpline,
-} from '@baby-tracker/test/screens/fake-helpline';
+import { buildCall } from '@baby-tracker/test/screens/build-call';
+import { ACTIVE_ENTITLEMENT, renderHelpline } from '@baby-tracker/test/screens/fake-helpline';
 import { pressButton, pressControl, runAndFlush } from '@baby-tracker/test/screens/render-app';
 import { buildDiaper, TEST_NOW } from '@baby-tracker/test/support/build-entries';
 import { screen } from '@testing-library/react-native';
@@ -18,8 +15,15 @@ const ENDED = {
   endedAt: TEST_NOW,
 };
 
-function renderSubscribed(appOptions) {
-  return renderHelpline({ entitlement: ACTIVE_ENTITLEMENT }, appOptions);
+function renderSubscribed() {
+  return renderHelpline({ entitlement: ACTIVE_ENTITLEMENT });
+}
+
+async function startCallWith(callConditions) {
+  const app = await renderSubscribed();
+  app.call.setState(callConditions);
+  await pressButton('Start video call');
+  return app;
 }
 
 async function renderQueue(overrides = {}) {
@@ -36,7 +40,7 @@ async function renderMinimizedQueue(overrides) {
 }
 
 function renderSecondPhone(overrides) {
-  return renderHelpline({ entitlement: ACTIVE_ENTITLEMENT, call: buildParentCall(overrides) });
+  return renderHelpline({ entitlement: ACTIVE_ENTITLEMENT, call: buildCall(overrides) });
 }
 
 function queryHangUpButton() {
@@ -82,7 +86,7 @@ describe('requesting a call', () => {
     const app = await renderSubscribed();
     app.server.handleEndpoint(requestCallEndpoint, () => Promise.reject(new Error()));
     await pressButton('Start video call');
-    app.helpline.call = buildParentCall();
+    app.helpline.call = buildCall();
     await app.updateCall({});
 
     await pressButton(/^Use this phone/);
@@ -92,23 +96,26 @@ describe('requesting a call', () => {
   });
 
   test('a denied camera offers a voice-only call', async () => {
-    const app = await renderSubscribed();
-    app.call.setState({ isCameraDenied: true });
-    await pressButton('Start video call');
+    const app = await startCallWith({ isCameraDenied: true });
 
     await pressButton('Start voice-only call');
 
     expect(app.helpline.call.isVoiceOnly).toBe(true);
   });
 
-  test('a denied microphone offers the settings and requests no call', async () => {
-    const app = await renderSubscribed();
-    app.call.setState({ isMicrophoneDenied: true });
-    await pressButton('Start video call');
+  test('a denied microphone offers the settings', async () => {
+    const app = await startCallWith({ isMicrophoneDenied: true });
 
     await pressButton('Open settings');
 
     expect(app.services.openSystemSettings).toHaveBeenCalled();
+  });
+
+  test('a denied microphone requests no call', async () => {
+    const app = await startCallWith({ isMicrophoneDenied: true });
+
+    await pressButton('Open settings');
+
     expect(app.helpline.call).toBeNull();
   });
 });
@@ -156,12 +163,19 @@ describe('the queue', () => {
     expect(screen.getByRole('button', { name: /^Helpline · 1st in line/ })).toBeOnTheScreen();
   });
 
-  test('leaving cancels the request and returns to the tab', async () => {
+  test('leaving cancels the request', async () => {
     const app = await renderQueue();
 
     await pressButton('Leave the queue');
 
     expect(app.helpline.call.status).toBe('cancelled');
+  });
+
+  test('leaving returns to the tab', async () => {
+    await renderQueue();
+
+    await pressButton('Leave the queue');
+
     expect(screen.getByRole('button', { name: 'Start video call' })).toBeOnTheScreen();
   });
 
@@ -185,12 +199,24 @@ describe('the queue', () => {
 });
 
 describe('an accepted call', () => {
-  test('opens over a form, which is still there afterwards', async () => {
+  async function openFormWhileQueued() {
     const app = await renderMinimizedQueue();
     await pressControl('tab', 'Today');
     await pressButton('Bottle');
+    return app;
+  }
+
+  test('opens over a form', async () => {
+    const app = await openFormWhileQueued();
+
     await app.updateCall(ACCEPTED);
+
     expect(queryHangUpButton()).toBeOnTheScreen();
+  });
+
+  test('returns to the form that it covered', async () => {
+    const app = await openFormWhileQueued();
+    await app.updateCall(ACCEPTED);
 
     await app.updateCall(ENDED);
 
@@ -276,7 +302,7 @@ describe('after a call', () => {
 
   test('a care plan can be read offline after a restart', async () => {
     const app = await renderHelpline({
-      call: buildParentCall({ ...ENDED, consultantNote: 'Chin first.' }),
+      call: buildCall({ ...ENDED, consultantNote: 'Chin first.' }),
     });
     await app.setAirplaneMode(true);
     await app.relaunchApp();

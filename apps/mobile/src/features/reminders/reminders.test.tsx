@@ -81,10 +81,17 @@ describe('scheduling', () => {
     expect(listFireHours(app)).toEqual([3]);
   });
 
-  test('a medicine reminder has only the interval that she picks', async () => {
+  test('a medicine reminder has no default interval', async () => {
+    await openReminders();
+
+    await pressControl('switch', /^Vitamin D for Mia/);
+
+    expect(screen.getByRole('button', { name: 'Save reminder' })).toBeDisabled();
+  });
+
+  test('a medicine reminder is scheduled with the selected interval', async () => {
     const app = await openReminders();
     await pressControl('switch', /^Vitamin D for Mia/);
-    expect(screen.getByRole('button', { name: 'Save reminder' })).toBeDisabled();
 
     await pressControl('radio', '24 hours');
     await pressButton('Save reminder');
