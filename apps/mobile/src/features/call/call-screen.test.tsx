@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@baby-tracker/domain';
+import { getCallEndpoint, HOUR_MS, MINUTE_MS } from '@baby-tracker/domain';
 import { renderAppWithCall } from '@baby-tracker/test/screens/fake-calls';
 import { flushUpdates, pressButton, runAndFlush } from '@baby-tracker/test/screens/render-app';
 import { TEST_NOW } from '@baby-tracker/test/support/build-entries';
@@ -69,6 +69,18 @@ test('a call that moved to another phone can be closed without hanging up', asyn
 
   expect(screen.getByText('Either side')).toBeOnTheScreen();
   expect(call.status).toBe('active');
+});
+
+test('a call that is still loading can be closed', async () => {
+  const app = await connectCall();
+  app.server.handleEndpoint(getCallEndpoint, () => new Promise(() => undefined));
+  app.killApp();
+  await app.launchApp();
+  await openCall(app);
+
+  await pressButton('Close');
+
+  expect(screen).toHavePathname('/');
 });
 
 test('switching shows the back camera', async () => {

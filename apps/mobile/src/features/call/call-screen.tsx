@@ -83,7 +83,7 @@ function CallContent({ callId }: { callId: string }): ReactNode {
       <CallStatusScreen
         icon={Smartphone}
         title="Call on your other phone"
-        message="This phone’s camera and microphone are off."
+        message="Your camera and microphone are off on this phone."
       >
         <Button label="Continue here" onPress={() => setAssignment(true)} />
         <Button label="Close" variant="tinted" onPress={closeScreen} />
@@ -112,7 +112,11 @@ function CallContent({ callId }: { callId: string }): ReactNode {
       </CallStatusScreen>
     );
   }
-  return <CallStatusScreen icon={Phone} title="Opening your call…" />;
+  return (
+    <CallStatusScreen icon={Phone} title="Opening your call…">
+      <Button label="Close" variant="tinted" onPress={closeScreen} />
+    </CallStatusScreen>
+  );
 }
 
 /** Dark in both themes, so that it does not glare at night or compete with the video. */
