@@ -8,9 +8,9 @@ import { openAuthenticatedSocket } from '../support/test-socket';
 const FAKE_CLIENT = { devState: { call: { usesFakeClient: true } } };
 const FAKE_CLIENTS = { parentOptions: FAKE_CLIENT, consultantOptions: FAKE_CLIENT };
 const SUMMARY = [
-  'Mia, 6 weeks\nJan 6 to Jan 8',
-  'Breastfeeds: 9 a day, 18 min each\nBottles: 1 a day, 80 ml',
-  'Diapers: 6 wet and 3 dirty a day\nWeight: 4.62 kg',
+  'Mia · 6 weeks, 2 days · born Nov 25, 2026\nJan 6 to Jan 8, 2027',
+  'Growth\nWeight on Jan 6: 4.62 kg\nBirth weight: 3.3 kg',
+  'Daily average\nFeeding: feeds 9, breastfeeds 8, nursing 154 min\nDiapers: wet 6, dirty 3',
 ].join('\n\n');
 
 test('video call', async ({ server, openPhone }) => {

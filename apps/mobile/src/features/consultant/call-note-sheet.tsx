@@ -33,7 +33,7 @@ import { useDiscardGuard } from '../../ui/layout/use-discard-guard';
 import { Text } from '../../ui/text';
 import { invalidateServerQueries, useServerMutation } from '../account/use-server-query';
 import { CALL_TOPIC_STYLES } from '../call/call-topics';
-import { SummaryCard } from '../call/summary-card';
+import { SummaryCards } from '../call/summary-cards';
 import { useCall } from '../call/use-call';
 import { useFormatter } from '../forms/use-formatter';
 
@@ -111,7 +111,7 @@ function NoteForm({ call }: { call: Call }): ReactNode {
       </FormField>
       {call.summary !== null && (
         <Section title="Their summary">
-          <SummaryCard summary={call.summary} />
+          <SummaryCards summary={call.summary} />
         </Section>
       )}
     </Sheet>

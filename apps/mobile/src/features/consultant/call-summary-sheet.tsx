@@ -8,7 +8,7 @@ import { Notice } from '../../ui/feedback/notice';
 import { Sheet } from '../../ui/layout/sheet';
 import { useCloseScreen } from '../../ui/layout/use-close-screen';
 import { ColorSchemeContext } from '../../ui/theme/theme';
-import { SummaryCard } from '../call/summary-card';
+import { SummaryCards } from '../call/summary-cards';
 import { isPermanentError, useCall } from '../call/use-call';
 
 /** Opens over the Call screen, and shares its dark theme. */
@@ -30,7 +30,7 @@ export function CallSummarySheet(): ReactNode {
           <Notice
             message={isActive ? 'The call continues while you read.' : 'The call has ended.'}
           />
-          {summary !== null && <SummaryCard summary={summary} />}
+          {summary !== null && <SummaryCards summary={summary} />}
         </Sheet>
       </ColorSchemeContext>
     </ConsultantOnly>

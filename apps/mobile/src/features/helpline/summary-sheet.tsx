@@ -7,7 +7,7 @@ import { Button } from '../../ui/controls/button';
 import { Notice } from '../../ui/feedback/notice';
 import { Sheet } from '../../ui/layout/sheet';
 import { useCloseScreen } from '../../ui/layout/use-close-screen';
-import { SummaryCard } from '../call/summary-card';
+import { SummaryCards } from '../call/summary-cards';
 
 export function SummarySheet(): ReactNode {
   const closeScreen = useCloseScreen();
@@ -24,7 +24,7 @@ export function SummarySheet(): ReactNode {
         tone="diaper"
         message="If you attach this, only the consultant who takes your call can read it. The rest of your log stays private."
       />
-      {summary !== null && <SummaryCard summary={summary} />}
+      {summary !== null && <SummaryCards summary={summary} />}
     </Sheet>
   );
 }
