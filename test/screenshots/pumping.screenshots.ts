@@ -27,7 +27,7 @@ test('the pump timer', async ({ server, openPhone }) => {
   await captureScreen(phone, 'pump-session', 'overdue-timer');
 });
 
-test('the pump as the main card', async ({ server, openPhone }) => {
+test('the pump as the main card, offline', async ({ server, openPhone }) => {
   const phone = await openPhone({ account: await createParent(server) });
   await phone.getButton('Pump').waitFor();
   await phone.relaunchApp('/tracking');
@@ -36,6 +36,7 @@ test('the pump as the main card', async ({ server, openPhone }) => {
   await phone.getButton('Start pumping').waitFor();
   await captureScreen(phone, 'today', 'pump-card-empty');
 
+  await phone.setAirplaneMode(true);
   await phone.tapButton('Start pumping');
   await phone.getButton('Stop pumping').waitFor();
   await phone.advanceClock(17 * MINUTE_MS);

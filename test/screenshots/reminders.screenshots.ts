@@ -65,6 +65,7 @@ test('reminders for twins with Android’s permissions', async ({ server, openPh
     },
   });
   await phone.getButton('Turn on').waitFor();
+  await phone.getButton(/^Last pump/).waitFor();
   await captureScreen(phone, 'today', 'lock-screen-offer');
 
   await openReminders(phone);

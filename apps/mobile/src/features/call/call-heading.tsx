@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Card, CardLabel } from '../../ui/layout/card';
 import { Row } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
+import { useIsCompact } from '../../ui/theme/theme';
 import { Stopwatch } from '../timers/stopwatch';
 
 interface CallHeadingProps {
@@ -22,9 +23,10 @@ export function CallHeading({
   isPeerMuted,
   clockOffsetMs,
 }: CallHeadingProps): ReactNode {
+  const isCompact = useIsCompact();
   return (
     <Card gap={2} style={styles.card}>
-      <Text variant="heading" role="heading" numberOfLines={2}>
+      <Text variant={isCompact ? 'label' : 'heading'} role="heading" numberOfLines={2}>
         {peerName}
       </Text>
       <Row wraps style={styles.details}>

@@ -1,6 +1,5 @@
 import {
   CALL_TOPIC_LABELS,
-  formatStopwatch,
   getElapsedSeconds,
   joinDetails,
   type QueuedCall,
@@ -18,6 +17,7 @@ import { ListGroup, ListRow, Section } from '../../ui/layout/list';
 import { Column } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
 import { CALL_TOPIC_STYLES } from '../call/call-topics';
+import { formatWaitTime } from '../call/format-wait-time';
 
 interface WaitingCallProps {
   call: QueuedCall;
@@ -30,10 +30,9 @@ interface WaitingCallProps {
   };
 }
 
-/** "4:12". */
 function useWaitTime({ createdAt }: QueuedCall, clockOffsetMs: number): string {
   const seconds = useClockValue((now) => getElapsedSeconds(createdAt, now + clockOffsetMs));
-  return formatStopwatch(seconds).replace(/^0/, '');
+  return formatWaitTime(seconds);
 }
 
 function NextCallCard({ call, clockOffsetMs, buttonProps }: WaitingCallProps): ReactNode {

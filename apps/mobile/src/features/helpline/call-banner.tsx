@@ -26,7 +26,7 @@ interface BannerProps {
 
 function QueueBanner({ call, isOnThisPhone }: BannerProps): ReactNode {
   const { ordinalPosition, isConnected, getWaitSeconds } = useQueueStatus(call);
-  const connectedDetail = isOnThisPhone ? 'We’ll open the call for you' : 'Tap to take it here';
+  const connectedDetail = isOnThisPhone ? 'Keep the app open' : 'Tap to take it here';
   return (
     <TimerBanner
       icon={isConnected ? Video : WifiOff}

@@ -53,7 +53,7 @@ export function CallRequestView(): ReactNode {
       ) : (
         <Section title="Choose a plan">
           <PlanPicker paywall={paywall} />
-          <CheckoutControls paywall={paywall} variant="plain" />
+          <CheckoutControls paywall={paywall} variant="tinted" />
         </Section>
       )}
       <HelplineLinks />

@@ -17,6 +17,7 @@ import { HelplineHeader } from './helpline-header';
 import { QueuePosition } from './queue-position';
 import { useHelpline, useSetLatestCall } from './use-helpline';
 import { useQueueStatus } from './use-queue-status';
+import { useClockValue } from '../../services/use-clock';
 import { Button } from '../../ui/controls/button';
 import { Notice } from '../../ui/feedback/notice';
 import { useAnnouncement } from '../../ui/feedback/use-announcement';
@@ -27,8 +28,8 @@ import { Text } from '../../ui/text';
 import { useAccount } from '../account/use-account';
 import { useServerMutation } from '../account/use-server-query';
 import { useArticleLibrary } from '../articles/use-article-library';
+import { formatWaitTime } from '../call/format-wait-time';
 import { useMediaCheck } from '../call/use-media-check';
-import { Stopwatch } from '../timers/stopwatch';
 
 const ARTICLE_IDS: Record<CallTopic, string> = {
   latch_pain: 'deeper-latch',
@@ -76,6 +77,7 @@ function JoinFailureNotice({ isVoiceOnly }: { isVoiceOnly: boolean }): ReactNode
 
 function QueueProgress({ call }: { call: Call }): ReactNode {
   const { ordinalPosition, isConnected, getWaitSeconds } = useQueueStatus(call);
+  const waitTime = formatWaitTime(useClockValue(getWaitSeconds));
   const title = isConnected ? `You’re ${ordinalPosition} in line` : 'Reconnecting…';
   const connectedMessage = useHelpline().data?.isConsultantOnline
     ? 'You can keep logging while you wait.'
@@ -90,12 +92,7 @@ function QueueProgress({ call }: { call: Call }): ReactNode {
         </Text>
         <Column>
           <Text color="textMuted" align="center">
-            {CALL_TOPIC_LABELS[call.topic]} · waiting{' '}
-            <Stopwatch
-              color="textMuted"
-              getSeconds={getWaitSeconds}
-              style={{ fontVariant: ['tabular-nums'] }}
-            />
+            {CALL_TOPIC_LABELS[call.topic]} · waiting {waitTime}
           </Text>
           <Text color="textMuted" align="center">
             {isConnected

@@ -26,7 +26,9 @@ function PermissionCard(): ReactNode {
       <Text variant="heading" role="alert">
         Notifications are off
       </Text>
-      <Text color="textMuted">Allow them to get reminders. Logging works either way.</Text>
+      <Text color="textMuted" style={{ marginBottom: 8 }}>
+        Allow them to get reminders. Logging works either way.
+      </Text>
       {permission === 'requestable' ? (
         <Button
           label="Allow notifications"

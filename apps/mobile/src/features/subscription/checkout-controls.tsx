@@ -9,7 +9,7 @@ import { Notice } from '../../ui/feedback/notice';
 import { useAnnouncement } from '../../ui/feedback/use-announcement';
 import { Column, Row } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
-import type { Tone } from '../../ui/theme/theme';
+import { useIsCompact, type Tone } from '../../ui/theme/theme';
 import { useAccount } from '../account/use-account';
 
 function describeResult(result: CheckoutResult): { tone: Tone; message: string } | undefined {
@@ -47,21 +47,23 @@ export function CheckoutControls({
   variant,
 }: {
   paywall: Paywall;
-  /** "plain" is for a screen that has another main button. */
-  variant: 'filled' | 'plain';
+  /** "tinted" is for a screen that has another main button. */
+  variant: 'filled' | 'tinted';
 }): ReactNode {
   const { selectedOffer, runAction, runningAction, result } = paywall;
   const { isExpired } = useAccount();
   const canVerify = useIsOnline() && !isExpired;
   const canPurchase = selectedOffer !== undefined && canVerify;
+  // On a compact screen the period would wrap, so only the plan's card shows it.
+  const priceText = useIsCompact() ? selectedOffer?.displayPrice : selectedOffer?.billingTerms;
   const notice = result && describeResult(result);
   // Notice announces only errors.
   useAnnouncement(notice?.tone === 'danger' ? undefined : notice?.message);
   return (
-    <Column gap={variant === 'filled' ? 8 : 0}>
+    <Column gap={8}>
       {notice && <Notice {...notice} />}
       <Button
-        label={selectedOffer ? `Subscribe for ${selectedOffer.billingTerms}` : 'Subscribe'}
+        label={priceText === undefined ? 'Subscribe' : `Subscribe for ${priceText}`}
         variant={variant}
         tone={variant === 'filled' ? 'neutral' : 'pump'}
         isLoading={runningAction === 'purchase'}
