@@ -13,12 +13,10 @@ const STEP_DEGREES = 0.1;
 
 /** Steps by a tenth of a degree. A blank field starts at 37 °C, not at the lower limit. */
 export function stepTemperatureInput(input: QuantityInput, direction: 1 | -1): QuantityInput {
-  if (getQuantityValue(input) === null) {
-    return createQuantityInput(FIRST_STEP_CELSIUS, input.unit, input.decimalSeparator);
-  }
   return stepQuantityInput(input, {
     step: direction * STEP_DEGREES,
     limits: TEMPERATURE_LIMITS_CELSIUS,
+    firstStepValue: FIRST_STEP_CELSIUS,
   });
 }
 

@@ -58,13 +58,18 @@ interface QuantityStep {
   /** In the unit of the input. A negative step decreases the value. */
   step: number;
   limits: Limits;
+  /** The metric value that a step gives a blank input. Without it, a blank input counts as 0. */
+  firstStepValue?: number | null;
 }
 
 /** Moves `input` to the next multiple of `step`, within `limits`. */
 export function stepQuantityInput(
   input: QuantityInput,
-  { step, limits }: QuantityStep,
+  { step, limits, firstStepValue = null }: QuantityStep,
 ): QuantityInput {
+  if (firstStepValue !== null && parseDecimal(input.text) === null) {
+    return createQuantityInput(firstStepValue, input.unit, input.decimalSeparator);
+  }
   const stepCount = Math.floor(roundToDecimals((parseDecimal(input.text) ?? 0) / step, 6)) + 1;
   const value = clampToLimits(
     roundToDecimals(stepCount * step, 2),

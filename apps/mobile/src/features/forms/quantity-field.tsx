@@ -14,13 +14,17 @@ const STEPS_BY_UNIT: Partial<Record<Unit, number>> = { ml: 5, oz: 0.5, min: 1 };
 const DEFAULT_STEP = 0.1;
 
 type QuantityFieldProps = FieldBinding<QuantityInput> &
-  Pick<AmountFieldProps, 'label' | 'tone' | 'illustration' | 'unitControl'> & { limits: Limits };
+  Pick<AmountFieldProps, 'label' | 'tone' | 'illustration' | 'unitControl'> & {
+    limits: Limits;
+    firstStepValue?: number | null;
+  };
 
 /** An `AmountField` for a `QuantityInput`, whose steppers stay within `limits`. */
 export function QuantityField({
   value,
   onChange,
   limits,
+  firstStepValue,
   ...props
 }: QuantityFieldProps): ReactNode {
   const stepSize = STEPS_BY_UNIT[value.unit] ?? DEFAULT_STEP;
@@ -31,7 +35,7 @@ export function QuantityField({
       text={value.text}
       onChangeText={(text) => onChange(editQuantityText(value, text))}
       onStep={(direction) =>
-        onChange(stepQuantityInput(value, { step: direction * stepSize, limits }))
+        onChange(stepQuantityInput(value, { step: direction * stepSize, limits, firstStepValue }))
       }
     />
   );

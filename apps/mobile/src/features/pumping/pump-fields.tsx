@@ -15,6 +15,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 
+import { useRecentPumpSessions } from './use-pump-sessions';
 import { IconButton } from '../../ui/controls/button';
 import { SegmentedControl, type SegmentOption } from '../../ui/controls/segmented-control';
 import { FormField, type FieldBinding } from '../../ui/fields/form-field';
@@ -66,13 +67,16 @@ export function DurationField({ value, onChange, error }: FieldBinding<QuantityI
   );
 }
 
-/** The volume, by side or as a total, and the note. */
+/** The volume, by side or as a total, and the note. A blank volume steps to the last session's. */
 export function VolumeFields({
   control,
 }: {
   control: Control<PumpFormValues, unknown, PumpFormOutput>;
 }): ReactNode {
   const volumeMode = useWatch({ control, name: 'volumeMode' });
+  const lastVolumes = useRecentPumpSessions()?.find(
+    ({ payload }) => !payload.volumeMissing,
+  )?.payload;
   return (
     <>
       {volumeMode === 'sides' ? (
@@ -86,6 +90,7 @@ export function VolumeFields({
                     label={SIDE_LABELS[side]}
                     tone="pump"
                     limits={PUMP_SIDE_LIMITS_ML}
+                    firstStepValue={lastVolumes?.[`${side}Ml`]}
                   />
                 )}
               </FormField>
@@ -95,7 +100,13 @@ export function VolumeFields({
       ) : (
         <FormField control={control} name="totalMl">
           {(field) => (
-            <QuantityField {...field} label="Total" tone="pump" limits={PUMP_TOTAL_LIMITS_ML} />
+            <QuantityField
+              {...field}
+              label="Total"
+              tone="pump"
+              limits={PUMP_TOTAL_LIMITS_ML}
+              firstStepValue={lastVolumes?.totalMl}
+            />
           )}
         </FormField>
       )}

@@ -38,6 +38,16 @@ test('stopping the timer saves the session before asking for its volume', async 
   ]);
 });
 
+test('the first step of a blank volume gives that of the last session', async () => {
+  await renderApp({ contents: [buildPumpSession({ leftMl: 65, rightMl: 55 })] });
+  await pressButton('Pump');
+  await pressButton('Manual');
+
+  await pressButton('Increase left');
+
+  expect(screen.getByLabelText('Left (ml)')).toHaveDisplayValue('65');
+});
+
 test('a skipped volume can be added from the card on Today', async () => {
   await runTimer(18 * MINUTE_MS);
   await pressButton('Stop and save');
