@@ -10,6 +10,7 @@ import {
 import {
   buildBottle,
   buildMedicine,
+  buildPumpSession,
   buildSleep,
   buildSolids,
   buildTemperature,
@@ -167,6 +168,14 @@ describe('hidden types', () => {
 
     expect(screen.getByRole('button', { name: 'Start pumping' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Last bottle: 90 ml, 2h ago' })).toBeOnTheScreen();
+  });
+
+  test('without breastfeeding, the timeline totals the pumped milk', async () => {
+    await hideTypes(['Breastfeed'], {
+      contents: [buildBottle(), buildPumpSession({ totalMl: 120 })],
+    });
+
+    expect(screen.getByText('1 feed · 120 ml pumped')).toBeOnTheScreen();
   });
 
   test('without breastfeeding and pumping, Today leads with the last bottle', async () => {

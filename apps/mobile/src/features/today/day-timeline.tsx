@@ -12,6 +12,7 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 
+import { useLeadType } from './lead-card';
 import { useClockValue, useToday } from '../../services/use-clock';
 import { Card } from '../../ui/layout/card';
 import { Row } from '../../ui/layout/stacks';
@@ -23,7 +24,7 @@ import { useEntriesByDate } from '../entries/use-entries';
 import { useFormatter } from '../forms/use-formatter';
 
 /** In drawing order, so that a feed during a sleep stays visible. */
-const TIMELINE_TYPES = ['sleep', 'feed', 'bottle', 'diaper'] as const;
+const TIMELINE_TYPES = ['sleep', 'pump_session', 'feed', 'bottle', 'diaper'] as const;
 const AXIS_HOURS = [0, 6, 12, 18];
 
 function getDayPercent(minutes: number): DimensionValue {
@@ -54,16 +55,22 @@ function NowLine(): ReactNode {
   );
 }
 
-/** Today from midnight to midnight: blocks for feeds and sleep, and dots for diapers. */
+/**
+ * Today from midnight to midnight: blocks for feeds and sleep, and dots for diapers. Pumping shows
+ * when breastfeeding is hidden.
+ */
 export function DayTimeline({ totals }: { totals: EntryTotals }): ReactNode {
   const { surfaceMuted } = useColors();
-  const { timeZone, formatHour } = useFormatter();
+  const { timeZone, formatHour, formatVolume } = useFormatter();
   const today = useToday();
-  const entries =
-    useEntriesByDate(TIMELINE_TYPES, { firstDate: addDays(today, -1), lastDate: today }) ?? [];
+  const showsPumping = useLeadType() === 'pump_session';
+  const types = TIMELINE_TYPES.filter((type) => type !== 'pump_session' || showsPumping);
+  const entries = useEntriesByDate(types, { firstDate: addDays(today, -1), lastDate: today }) ?? [];
   const blocks = buildTimelineBlocks(entries, today, timeZone);
   const description = [
-    formatCount(totals.breastfeedCount, 'breastfeed'),
+    showsPumping
+      ? formatCount(totals.pumpSessionCount, 'pump session')
+      : formatCount(totals.breastfeedCount, 'breastfeed'),
     formatCount(totals.bottleCount, 'bottle'),
     formatCount(totals.diaperCount, 'diaper'),
     formatCount(totals.sleepCount, 'sleep'),
@@ -75,6 +82,7 @@ export function DayTimeline({ totals }: { totals: EntryTotals }): ReactNode {
         <Text variant="caption" color="textMuted">
           {joinDetails([
             formatCount(totals.feedCount, 'feed'),
+            showsPumping && `${formatVolume(totals.pumpedMl)} pumped`,
             totals.nursingSeconds > 0 && `${formatCompactDuration(totals.nursingSeconds)} nursing`,
           ])}
         </Text>
