@@ -5,6 +5,7 @@ import {
   CALL_QUEUE_TIMEOUT_MS,
   DAY_MS,
   getHelplineEndpoint,
+  getQueueEndpoint,
   leaveCallEndpoint,
   MINUTE_MS,
   reportCallConnectedEndpoint,
@@ -76,6 +77,11 @@ test('denied devices', async ({ server, openPhone }) => {
   await phone.getText('Reconnecting…').waitFor();
   await captureScreen(phone, 'waiting', 'reconnecting');
 
+  // The timeout counts from when the server notices the disconnection.
+  const consultant = await createConsultant(server);
+  await expect
+    .poll(() => server.sendRequest(consultant, getQueueEndpoint))
+    .toMatchObject({ body: { waitingCalls: [{ isParentConnected: false }] } });
   server.clock.advanceBy(CALL_DISCONNECTION_TIMEOUT_MS);
   await expect
     .poll(() => server.sendRequest(account, getHelplineEndpoint))

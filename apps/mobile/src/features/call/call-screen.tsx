@@ -16,7 +16,6 @@ import { useHangUpGuard } from './use-hang-up-guard';
 import { Button } from '../../ui/controls/button';
 import { useOverlays } from '../../ui/feedback/overlays';
 import { useCloseScreen } from '../../ui/layout/use-close-screen';
-import { ColorSchemeContext } from '../../ui/theme/theme';
 import { useAccount } from '../account/use-account';
 
 /** Leaves the screen. `call` is the last state that this account was allowed to read. */
@@ -119,13 +118,13 @@ function CallContent({ callId }: { callId: string }): ReactNode {
   );
 }
 
-/** Dark in both themes, so that it does not glare at night or compete with the video. */
+/** `AppStack` shows this route dark in both themes, so that it does not compete with the video. */
 export function CallScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <ColorSchemeContext value="dark">
+    <>
       {useIsFocused() && <StatusBar style="light" />}
       <CallContent key={id} callId={id} />
-    </ColorSchemeContext>
+    </>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Halo } from '../../ui/art/halo';
-import { Sticker } from '../../ui/art/sticker';
+import { StickerHalo } from '../../ui/art/sticker-halo';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Skeleton } from '../../ui/feedback/skeleton';
 import { Column } from '../../ui/layout/stacks';
@@ -19,11 +18,7 @@ export function QueueSkeleton(): ReactNode {
 export function EmptyQueue(): ReactNode {
   return (
     <EmptyState
-      illustration={
-        <Halo tone="diaper" size={160}>
-          <Sticker name="turtle" size={96} />
-        </Halo>
-      }
+      illustration={<StickerHalo name="turtle" tone="diaper" />}
       title="No one is waiting"
       message="Keep this screen open. Your phone vibrates when a parent needs you."
     />

@@ -7,8 +7,7 @@ import { HelplineNotice } from './helpline-notice';
 import { StartCallButton } from './start-call-button';
 import { useRequestCall } from './use-request-call';
 import { useIsOnline } from '../../services/use-is-online';
-import { Halo } from '../../ui/art/halo';
-import { Sticker } from '../../ui/art/sticker';
+import { StickerHalo } from '../../ui/art/sticker-halo';
 import { Button } from '../../ui/controls/button';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Screen } from '../../ui/layout/screen';
@@ -69,11 +68,7 @@ export function MissedCallView({ call }: { call: Call }): ReactNode {
       {/* The notice of an ended subscription would repeat the heading. */}
       {(isActive || !isOnline) && <HelplineNotice />}
       <EmptyState
-        illustration={
-          <Halo tone="sleep">
-            <Sticker name="cloud" size={104} />
-          </Halo>
-        }
+        illustration={<StickerHalo name="cloud" tone="sleep" />}
         {...describeMissedCall(call)}
       />
     </Screen>

@@ -12,8 +12,7 @@ import { StartCallButton } from './start-call-button';
 import { SummaryOption } from './summary-option';
 import { useCallSummary } from './use-call-summary';
 import { useRequestCall } from './use-request-call';
-import { Halo } from '../../ui/art/halo';
-import { Sticker } from '../../ui/art/sticker';
+import { StickerHalo } from '../../ui/art/sticker-halo';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { ListGroup, ListRow } from '../../ui/layout/list';
 import { Screen } from '../../ui/layout/screen';
@@ -66,11 +65,7 @@ export function PaywallScreen(): ReactNode {
       >
         <HelplineNotice />
         <EmptyState
-          illustration={
-            <Halo tone="bottle">
-              <Sticker name="star" size={104} />
-            </Halo>
-          }
+          illustration={<StickerHalo name="star" tone="bottle" />}
           title="You’re subscribed"
           message="We’ll check your camera and microphone, then find you a consultant."
         />

@@ -87,7 +87,7 @@ function QueueProgress({ call }: { call: Call }): ReactNode {
     <Centered gap={16}>
       <QueuePosition label={ordinalPosition} tone={isConnected ? 'pump' : 'bottle'} />
       <Column gap={4}>
-        <Text variant="title" role="heading" align="center">
+        <Text variant="title" role="heading" align="center" maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
         <Column>

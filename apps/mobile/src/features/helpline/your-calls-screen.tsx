@@ -4,7 +4,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { CACHED_CALL_HISTORY } from './call-history-cache';
 import { EndedCallHeading } from './ended-call-heading';
@@ -18,10 +18,11 @@ import { Skeleton } from '../../ui/feedback/skeleton';
 import { Card, CardLabel } from '../../ui/layout/card';
 import { StackHeader } from '../../ui/layout/headers';
 import { Screen } from '../../ui/layout/screen';
+import { ScreenList } from '../../ui/layout/screen-list';
 import { Column, Row } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme/theme';
-import { RADIUS, SCREEN_PADDING } from '../../ui/theme/tokens';
+import { RADIUS } from '../../ui/theme/tokens';
 import { useLocalValue } from '../account/use-local-value';
 import { useCallHistory } from '../call/use-call-history';
 
@@ -31,7 +32,7 @@ function CallCard({ call }: { call: Call }): ReactNode {
   const { diaper } = useColors();
   const { id, consultantNote, rating } = call;
   return (
-    <Card>
+    <Card style={styles.card}>
       <EndedCallHeading call={call} />
       {consultantNote === null ? (
         <Notice icon={NotebookText} message="Your consultant hasn’t written a care plan yet." />
@@ -102,7 +103,7 @@ export function YourCallsScreen(): ReactNode {
   }
   return (
     <Screen
-      isScrollable={false}
+      isScrollable={calls.length === 0}
       header={header}
       footer={
         error !== null && (
@@ -114,35 +115,30 @@ export function YourCallsScreen(): ReactNode {
         )
       }
     >
-      <FlatList
-        tabIndex={0}
-        data={calls}
-        renderItem={({ item }) => <CallCard call={item} />}
-        contentContainerStyle={styles.list}
-        showsVerticalScrollIndicator={false}
-        ListEmptyComponent={<HistoryPlaceholder isLoading={history.isPending} />}
-        ListFooterComponent={
-          hasNextPage ? (
-            <Button
-              label="Show earlier calls"
-              variant="tinted"
-              isLoading={isFetchingNextPage}
-              onPress={fetchNextPage}
-            />
-          ) : null
-        }
-      />
+      {calls.length === 0 ? (
+        <HistoryPlaceholder isLoading={history.isPending} />
+      ) : (
+        <ScreenList
+          data={calls}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <CallCard call={item} />}
+          ListFooterComponent={
+            hasNextPage ? (
+              <Button
+                label="Show earlier calls"
+                variant="tinted"
+                isLoading={isFetchingNextPage}
+                onPress={fetchNextPage}
+              />
+            ) : null
+          }
+        />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  list: {
-    flexGrow: 1,
-    gap: 12,
-    paddingHorizontal: SCREEN_PADDING,
-    paddingTop: 4,
-    paddingBottom: 12,
-  },
+  card: { marginTop: 4, marginBottom: 8 },
   carePlan: { padding: 14, borderRadius: RADIUS.control },
 });

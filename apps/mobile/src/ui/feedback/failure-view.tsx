@@ -16,7 +16,7 @@ interface FailureViewProps {
   onAction: PressHandler;
 }
 
-/** A whole screen that needs no navigator, for when the app cannot show anything else. */
+/** Fills its parent with a failure and its remedy. It needs no navigator, and scrolls itself. */
 export function FailureView({
   title,
   message,

@@ -44,7 +44,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Spans the full width below everything else. */
   bottomBar?: ReactNode;
-  /** Set to false when `children` is a `ScreenList`. */
+  /** Set to false when `children` scrolls itself, as a `ScreenList` does. */
   isScrollable?: boolean;
   children?: ReactNode;
 }
