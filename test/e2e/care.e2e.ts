@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@baby-tracker/domain';
 
 import { TEST_NOW } from '../support/build-entries';
-import { TEST_BABY_ID } from '../support/build-record';
-import { addTwin, createParent, listServerRecords, TWIN_BABY_ID } from './support/accounts';
+import { TEST_BABY_ID, TWIN_BABY_ID } from '../support/build-record';
+import { addTwin, createParent, listServerRecords } from './support/accounts';
 import { expect, test } from './support/fixtures';
 
 test('sleep: a timed nap survives a relaunch, and Today then counts the time awake', async ({

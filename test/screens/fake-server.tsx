@@ -71,6 +71,10 @@ export function createFakeServer(profile: Profile, getNow: () => number) {
     sockets.forEach((socket) => socket.onmessage({ data: JSON.stringify(message) }));
   }
 
+  function announceChange() {
+    sendMessage({ type: 'records_changed', ownerId: profile.id, syncVersion: versions.length });
+  }
+
   function openSocket() {
     const socket = {
       send(text) {
@@ -124,6 +128,7 @@ export function createFakeServer(profile: Profile, getNow: () => number) {
     transport: { url: SERVER_URL, fetch: fetchResponse, openSocket },
     handleEndpoint,
     sendMessage,
+    announceChange,
     receivedMessages,
     storeRecord,
     listRecords,

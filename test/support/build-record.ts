@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { isParentRecordType, type RecordContent, type SyncRecord } from '@baby-tracker/domain';
 
 export const TEST_BABY_ID = '00000000-0000-4000-8000-0000000000b1';
+export const TWIN_BABY_ID = '00000000-0000-4000-8000-0000000000b2';
 const TEST_CLIENT_ID = '00000000-0000-4000-8000-0000000000c1';
 /** Earlier than every test clock, so that no server refuses it as being in the future. */
 export const TEST_WRITE_TIME = Date.UTC(2026, 0, 1);

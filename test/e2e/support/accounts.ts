@@ -5,7 +5,7 @@ import type { Payload, RecordContent } from '@baby-tracker/domain';
 
 import type { Phone } from './phone';
 import { buildBaby, TEST_NOW, TEST_REGION } from '../../support/build-entries';
-import { buildRecord, TEST_BABY_ID } from '../../support/build-record';
+import { buildRecord, TEST_BABY_ID, TWIN_BABY_ID } from '../../support/build-record';
 import { pullRecords, pushRecords } from '../../support/server-records';
 import type { TestAccount, TestServer } from '../../support/test-server';
 
@@ -42,8 +42,6 @@ export async function createParent(
   ]);
   return account;
 }
-
-export const TWIN_BABY_ID = '00000000-0000-4000-8000-0000000000b2';
 
 /** Adds a second baby, Leo, with the ID `TWIN_BABY_ID`. */
 export async function addTwin(

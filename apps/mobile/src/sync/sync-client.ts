@@ -57,7 +57,7 @@ export class SyncClient {
    * This phone's own push is announced too, often while its sync is still running. If that sync
    * fails, only its retry follows: an immediate one would push and be announced again, in a loop.
    */
-  private async syncToVersion(ownerId: string, syncVersion: number | undefined): Promise<void> {
+  private async syncToVersion(ownerId: string, syncVersion: number): Promise<void> {
     const hasSucceeded = await this.lastSync;
     const isAtVersion = this.cursors.some(
       (cursor) => cursor.ownerId === ownerId && cursor.syncVersion === syncVersion,

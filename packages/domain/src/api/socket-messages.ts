@@ -38,7 +38,7 @@ export const serverMessageSchema = v.variant('type', [
   v.object({
     type: v.literal('records_changed'),
     ownerId: idSchema,
-    syncVersion: v.optional(syncVersionSchema),
+    syncVersion: syncVersionSchema,
   }),
   /** The profile, or who shares a log with this account, has changed. */
   v.object({ type: v.literal('account_changed') }),

@@ -7,7 +7,7 @@ import {
   TEST_NOW,
   TEST_REGION,
 } from '@baby-tracker/test/support/build-entries';
-import { buildRecord, TEST_BABY_ID } from '@baby-tracker/test/support/build-record';
+import { buildRecord, TEST_BABY_ID, TWIN_BABY_ID } from '@baby-tracker/test/support/build-record';
 import { buildFeedTimer, buildTimer } from '@baby-tracker/test/support/build-timers';
 import { describe, expect, test } from 'vitest';
 
@@ -18,10 +18,9 @@ import { listPlannedNotifications, planReminders } from './plan-reminders';
 import { describeSubject, listReminderSubjects } from './reminder-subjects';
 
 const OWNER_ID = 'owner';
-const TWIN_ID = 'twin';
 const FORMATTER = createFormatter(TEST_REGION, 'metric');
 const MIA = buildRecord(OWNER_ID, buildBaby());
-const LEO = buildRecord(OWNER_ID, buildBaby({ name: 'Leo' }), { id: TWIN_ID });
+const LEO = buildRecord(OWNER_ID, buildBaby({ name: 'Leo' }), { id: TWIN_BABY_ID });
 const FEED_REMINDER = { subject: { type: 'feed', babyId: TEST_BABY_ID }, intervalHours: 3 };
 const PUMP_REMINDER = { subject: { type: 'pump_session', babyId: null }, intervalHours: 2.5 };
 const MEDICINE_REMINDER = {
@@ -62,7 +61,7 @@ describe('planReminders', () => {
   });
 
   test('ignores the feeds of another baby', () => {
-    const entries = [{ ...buildFeed(), babyId: TWIN_ID }];
+    const entries = [{ ...buildFeed(), babyId: TWIN_BABY_ID }];
 
     expect(planReminder(FEED_REMINDER, { entries }).status).toBe('no_entry');
   });
@@ -101,7 +100,7 @@ describe('planReminders', () => {
   });
 
   test('ignores the timers of another baby or activity', () => {
-    const timers = [{ ...buildFeedTimer(), babyId: TWIN_ID }, buildTimer('sleep_timer')];
+    const timers = [{ ...buildFeedTimer(), babyId: TWIN_BABY_ID }, buildTimer('sleep_timer')];
 
     expect(planReminder(FEED_REMINDER, { entries: [buildFeed()], timers }).status).toBe('planned');
   });

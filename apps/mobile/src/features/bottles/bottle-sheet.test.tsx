@@ -17,10 +17,10 @@ async function openBottleSheet(options) {
 
 /** Opens a stored bottle, and then receives a version of it with `fields` from another phone. */
 async function openBottleChangedElsewhere(fields) {
-  const { server, profile } = await renderApp({ contents: [buildBottle()] });
+  const { server } = await renderApp({ contents: [buildBottle()] });
   await pressButton(/^Last feed/);
   server.storeRecord({ ...server.listRecords('bottle')[0], updatedAt: TEST_NOW, ...fields });
-  await runAndFlush(() => server.sendMessage({ type: 'records_changed', ownerId: profile.id }));
+  await runAndFlush(server.announceChange);
   return server;
 }
 

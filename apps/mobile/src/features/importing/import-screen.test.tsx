@@ -7,11 +7,10 @@ import {
   renderApp,
 } from '@baby-tracker/test/screens/render-app';
 import { buildBaby, buildBottle } from '@baby-tracker/test/support/build-entries';
-import { buildRecord, TEST_BABY_ID } from '@baby-tracker/test/support/build-record';
+import { buildRecord, TEST_BABY_ID, TWIN_BABY_ID } from '@baby-tracker/test/support/build-record';
 import { buildHuckleberryFile, buildImportFile } from '@baby-tracker/test/support/import-fixtures';
 import { screen } from '@testing-library/react-native';
 
-const TWIN_ID = '00000000-0000-4000-8000-0000000000b2';
 const HUCKLEBERRY_FILE = buildHuckleberryFile(
   'Feed,2027-01-05 08:00,,,Formula,Bottle,80ml,',
   'Bath,2027-01-05 18:00,,,,,,',
@@ -138,7 +137,7 @@ test('an unknown child can become an existing baby', async () => {
 describe('with twins', () => {
   function addTwin({ server }) {
     const [{ ownerId }] = server.listRecords('baby');
-    server.storeRecord(buildRecord(ownerId, buildBaby({ name: 'Leo' }), { id: TWIN_ID }));
+    server.storeRecord(buildRecord(ownerId, buildBaby({ name: 'Leo' }), { id: TWIN_BABY_ID }));
   }
 
   test('a file that names no child cannot be imported until a baby is chosen', async () => {
@@ -155,7 +154,7 @@ describe('with twins', () => {
     await pressButton('Import 2 entries');
     await flushUpdates();
 
-    expect(server.listRecords('bottle')).toMatchObject([{ babyId: TWIN_ID }]);
+    expect(server.listRecords('bottle')).toMatchObject([{ babyId: TWIN_BABY_ID }]);
   });
 
   test('two files that name no child are refused instead of merged', async () => {

@@ -10,6 +10,7 @@ import {
   buildDiaper,
   TEST_NOW,
 } from '@baby-tracker/test/support/build-entries';
+import { TWIN_BABY_ID } from '@baby-tracker/test/support/build-record';
 import { buildHuckleberryFile, parseValidFiles } from '@baby-tracker/test/support/import-fixtures';
 import { openTestStore } from '@baby-tracker/test/support/sync-device';
 import { expect, test } from 'vitest';
@@ -18,7 +19,6 @@ import { saveImport, undoLastImport } from './save-import';
 import { listBabies } from '../../database/record-queries';
 
 const BOTTLE_ROW = 'Feed,2027-01-05 08:00,,,Formula,Bottle,80ml,';
-const OTHER_BABY_ID = '00000000-0000-4000-8000-0000000000b2';
 /** Three batches, and three pages of existing entries. */
 const DIAPER_ROWS = Array.from({ length: 1100 }, (_, index) => {
   const timeText = new Date(TEST_NOW - index * MINUTE_MS).toISOString().slice(0, 16);
@@ -31,7 +31,7 @@ async function openImportStore() {
   const testStore = await openTestStore();
   const { store, source } = testStore;
   const newBaby = {
-    key: { ownerId: store.accountId, id: OTHER_BABY_ID },
+    key: { ownerId: store.accountId, id: TWIN_BABY_ID },
     payload: buildBaby({ name: 'Leo' }).payload,
   };
 
@@ -78,7 +78,7 @@ test('a row that was also logged here is not added', async () => {
 test.each([
   ['amount', { payload: { amountMl: 95 } }],
   ['time', { occurredAt: Date.UTC(2026, 11, 1) }],
-  ['baby', { babyId: OTHER_BABY_ID }],
+  ['baby', { babyId: TWIN_BABY_ID }],
 ])('importing again leaves an entry whose %s was edited', async (_field, fields) => {
   const { store, importRows, listAllEntries } = await openImportStore();
   await importRows([BOTTLE_ROW]);
@@ -147,7 +147,7 @@ test('undo removes a baby that the import added', async () => {
 test('undo keeps an added baby that has other entries', async () => {
   const { store, newBaby, importRows, undoImport } = await openImportStore();
   await importRows([BOTTLE_ROW], { newBabies: [newBaby] });
-  const scope = { ownerId: store.accountId, babyId: OTHER_BABY_ID };
+  const scope = { ownerId: store.accountId, babyId: TWIN_BABY_ID };
   await store.applyChanges([buildCreateChange(crypto.randomUUID(), scope, buildDiaper())]);
 
   await undoImport();

@@ -1,10 +1,8 @@
 import { pressButton, renderApp, runAndFlush } from '@baby-tracker/test/screens/render-app';
 import { buildBaby, buildFeed } from '@baby-tracker/test/support/build-entries';
-import { buildRecord } from '@baby-tracker/test/support/build-record';
+import { buildRecord, TWIN_BABY_ID } from '@baby-tracker/test/support/build-record';
 import { buildFeedTimer, buildTimer } from '@baby-tracker/test/support/build-timers';
 import { screen } from '@testing-library/react-native';
-
-const TWIN_ID = '00000000-0000-4000-8000-0000000000b2';
 
 function listTitles({ lockScreen }) {
   return lockScreen.getState().timers.map(({ title }) => title);
@@ -19,12 +17,12 @@ test('every timer shows, with one feed for each twin', async () => {
     contents: [buildFeedTimer(), buildTimer('pump_timer'), buildTimer('sleep_timer')],
   });
   const ownerId = app.profile.id;
-  app.server.storeRecord(buildRecord(ownerId, buildBaby({ name: 'Leo' }), { id: TWIN_ID }));
+  app.server.storeRecord(buildRecord(ownerId, buildBaby({ name: 'Leo' }), { id: TWIN_BABY_ID }));
   app.server.storeRecord(
-    buildRecord(ownerId, buildFeedTimer({ side: 'right' }), { babyId: TWIN_ID }),
+    buildRecord(ownerId, buildFeedTimer({ side: 'right' }), { babyId: TWIN_BABY_ID }),
   );
 
-  await runAndFlush(() => app.server.sendMessage({ type: 'records_changed', ownerId }));
+  await runAndFlush(app.server.announceChange);
 
   expect(listTitles(app).sort()).toEqual([
     'Feeding on the left',

@@ -16,10 +16,9 @@ import {
   buildPumpSession,
   TEST_NOW,
 } from '@baby-tracker/test/support/build-entries';
-import { buildRecord, TEST_BABY_ID } from '@baby-tracker/test/support/build-record';
+import { buildRecord, TEST_BABY_ID, TWIN_BABY_ID } from '@baby-tracker/test/support/build-record';
 import { screen } from '@testing-library/react-native';
 
-const TWIN_ID = '00000000-0000-4000-8000-0000000000b2';
 const CONTENTS = [
   buildFeed({ occurredAt: TEST_NOW - HOUR_MS }),
   buildPumpSession(),
@@ -44,13 +43,9 @@ function listFireHours({ notifications }) {
   return notifications.getState().reminders.map(({ fireTime }) => (fireTime - TEST_NOW) / HOUR_MS);
 }
 
-function announceChange({ server, profile }) {
-  return runAndFlush(() => server.sendMessage({ type: 'records_changed', ownerId: profile.id }));
-}
-
 function pullRecord(app, content, overrides?) {
   app.server.storeRecord(buildRecord(app.profile.id, content, overrides));
-  return announceChange(app);
+  return runAndFlush(app.server.announceChange);
 }
 
 function tapNotification({ notifications }, target) {
@@ -147,10 +142,10 @@ describe('permissions', () => {
 describe('tapping', () => {
   test('the tap that launches the app opens the timer of its baby', async () => {
     const app = await renderApp();
-    await pullRecord(app, buildBaby({ name: 'Leo' }), { id: TWIN_ID });
+    await pullRecord(app, buildBaby({ name: 'Leo' }), { id: TWIN_BABY_ID });
     app.killApp();
 
-    app.notifications.setState({ unhandledTap: { entryType: 'feed', babyId: TWIN_ID } });
+    app.notifications.setState({ unhandledTap: { entryType: 'feed', babyId: TWIN_BABY_ID } });
     await app.launchApp();
 
     expect(screen.getByText('Offer Leo either side')).toBeOnTheScreen();
@@ -192,7 +187,7 @@ describe('tapping', () => {
   test('a tap for a missing baby opens nothing', async () => {
     const app = await renderApp();
 
-    await tapNotification(app, { entryType: 'feed', babyId: TWIN_ID });
+    await tapNotification(app, { entryType: 'feed', babyId: TWIN_BABY_ID });
 
     expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
   });
@@ -234,7 +229,7 @@ describe('cancelling', () => {
     app.server.handleEndpoint(listLogsEndpoint, () =>
       Promise.reject(new Refusal(410, 'account_deleted')),
     );
-    await announceChange(app);
+    await runAndFlush(app.server.announceChange);
 
     expect(listFireHours(app)).toEqual([]);
   });
@@ -266,7 +261,7 @@ describe('cancelling', () => {
     expect(listFireHours(app)).toEqual([3]);
 
     logList.logs = [];
-    await announceChange(app);
+    await runAndFlush(app.server.announceChange);
 
     expect(listFireHours(app)).toEqual([]);
   });

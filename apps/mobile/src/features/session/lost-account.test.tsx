@@ -18,9 +18,7 @@ async function renderLostAccount() {
   for (const endpoint of [listLogsEndpoint, signOutEndpoint]) {
     app.server.handleEndpoint(endpoint, () => Promise.reject(new Refusal(401, 'unauthorized')));
   }
-  await runAndFlush(() =>
-    app.server.sendMessage({ type: 'records_changed', ownerId: app.profile.id }),
-  );
+  await runAndFlush(() => app.server.sendMessage({ type: 'account_changed' }));
   return app;
 }
 

@@ -10,9 +10,9 @@ async function logBottle() {
   await pressButton('Save bottle');
 }
 
-async function refuseSync({ server, profile }, statusCode, code) {
+async function refuseSync({ server }, statusCode, code) {
   server.handleEndpoint(listLogsEndpoint, () => Promise.reject(new Refusal(statusCode, code)));
-  await runAndFlush(() => server.sendMessage({ type: 'records_changed', ownerId: profile.id }));
+  await runAndFlush(() => server.sendMessage({ type: 'account_changed' }));
 }
 
 function listDatabaseFiles({ services }) {

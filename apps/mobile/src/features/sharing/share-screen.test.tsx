@@ -6,11 +6,10 @@ import {
   renderApp,
 } from '@baby-tracker/test/screens/render-app';
 import { buildBaby, buildBottle, TEST_NOW } from '@baby-tracker/test/support/build-entries';
-import { buildRecord } from '@baby-tracker/test/support/build-record';
+import { buildRecord, TWIN_BABY_ID } from '@baby-tracker/test/support/build-record';
 import { parseCsvRows } from '@baby-tracker/test/support/parse-csv-rows';
 import { screen } from '@testing-library/react-native';
 
-const TWIN_ID = '00000000-0000-4000-8000-0000000000b2';
 const BOTTLES = [buildBottle(), buildBottle({ occurredAt: TEST_NOW - 10 * DAY_MS, amountMl: 60 })];
 
 async function openShare(appOptions = {}) {
@@ -79,10 +78,10 @@ test('another baby’s export has only that baby’s entries, in that baby’s u
     prepareFakes({ server }) {
       const [{ ownerId }] = server.listRecords('baby');
       server.storeRecord(
-        buildRecord(ownerId, buildBaby({ name: 'Leo', units: 'imperial' }), { id: TWIN_ID }),
+        buildRecord(ownerId, buildBaby({ name: 'Leo', units: 'imperial' }), { id: TWIN_BABY_ID }),
       );
       server.storeRecord(
-        buildRecord(ownerId, buildBottle({ amountMl: 59.15 }), { babyId: TWIN_ID }),
+        buildRecord(ownerId, buildBottle({ amountMl: 59.15 }), { babyId: TWIN_BABY_ID }),
       );
     },
   });
