@@ -45,12 +45,10 @@ function buildUnchangedCondition(sentRecords: readonly SyncRecord[]): SQL {
     ON sent.owner_id = value ->> 0 AND sent.id = value ->> 1 AND sent.updated_at = value ->> 2)`;
 }
 
-/** Leaves out a rejected record that was deleted, since nobody can open or correct it. */
 export async function countUnsyncedRecords(executor: Executor): Promise<UnsyncedCounts> {
   const counts = new Map(
     await executor.values<[SyncState, number]>(
-      sql`SELECT sync_state, count(*) FROM records WHERE ${IS_UNSYNCED}
-        AND (sync_state = 'pending' OR deleted_at IS NULL) GROUP BY sync_state`,
+      sql`SELECT sync_state, count(*) FROM records WHERE ${IS_UNSYNCED} GROUP BY sync_state`,
     ),
   );
   return { pendingCount: counts.get('pending') ?? 0, rejectedCount: counts.get('rejected') ?? 0 };
