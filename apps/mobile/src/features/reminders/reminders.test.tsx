@@ -229,7 +229,7 @@ describe('cancelling', () => {
     app.server.handleEndpoint(listLogsEndpoint, () =>
       Promise.reject(new Refusal(410, 'account_deleted')),
     );
-    await runAndFlush(app.server.announceChange);
+    await runAndFlush(() => app.server.sendMessage({ type: 'account_changed' }));
 
     expect(listFireHours(app)).toEqual([]);
   });
