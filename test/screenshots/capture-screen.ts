@@ -54,6 +54,8 @@ export async function captureScreen(
   state: string,
   scrollTarget?: ReturnType<Page['locator']>,
 ) {
+  // A field that selects its text on focus can do so after a test has filled it.
+  await page.addStyleTag({ content: '::selection { background: transparent }' });
   const devtools = await page.context().newCDPSession(page);
   for (const { width, height, insets } of PHONE_SIZES) {
     await page.setViewportSize({ width, height });

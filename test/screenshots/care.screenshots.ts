@@ -80,7 +80,6 @@ test('temperature', async ({ server, openPhone }) => {
   await captureScreen(phone, 'temperature', 'over-limit');
 
   await phone.fillField('Reading (°C)', '38.2');
-  await phone.getByRole('textbox', 'Reading (°C)').blur();
   await captureScreen(phone, 'temperature', 'fever', phone.getText('Call a doctor now'));
 
   await phone.tapButton('Save temperature');

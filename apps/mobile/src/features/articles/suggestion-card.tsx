@@ -16,6 +16,7 @@ import { HeroCard } from '../../ui/layout/card';
 import { Column, Row } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
 import { useIsCompact } from '../../ui/theme/theme';
+import { MAX_TITLE_FONT_SCALE } from '../../ui/theme/tokens';
 import { useBabies } from '../babies/babies-provider';
 
 /** The one of `articles` that suits the active baby's age. */
@@ -40,7 +41,9 @@ export function SuggestionCard({ articles }: { articles: readonly Article[] }): 
             <Text variant="captionStrong" color="sleep">
               {label}
             </Text>
-            <Text variant="heading">{article.title}</Text>
+            <Text variant="heading" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+              {article.title}
+            </Text>
             <Text variant="caption" color="textMuted">
               {readingTime}
             </Text>

@@ -4,13 +4,14 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../ui/layout/card';
 import { Column, Row } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
-import { useColors } from '../../ui/theme/theme';
+import { useColors, useTextScaledSize } from '../../ui/theme/theme';
 
 /** Matches "Diapers: wet 6, dirty 3". */
 const LABELED_LINE_PATTERN = /^(.+?): (.+)$/;
 
 function SummaryLine({ line }: { line: string }): ReactNode {
   const { border } = useColors();
+  const minWidth = useTextScaledSize(140);
   const [, label, value] = LABELED_LINE_PATTERN.exec(line) ?? [];
   if (label === undefined) {
     return (
@@ -20,11 +21,11 @@ function SummaryLine({ line }: { line: string }): ReactNode {
     );
   }
   return (
-    <Row align="baseline" style={[styles.row, { borderColor: border }]}>
+    <Row wraps align="baseline" style={[styles.row, { borderColor: border }]}>
       <Text variant="caption" color="textMuted" style={styles.label}>
         {label}
       </Text>
-      <Text selectable style={styles.value}>
+      <Text selectable style={[styles.value, { minWidth }]}>
         {value}
       </Text>
     </Row>
@@ -56,6 +57,6 @@ export function SummaryCards({ summary }: { summary: string }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { paddingTop: 8, borderTopWidth: 1 },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 72 },
   value: { flex: 3 },
 });

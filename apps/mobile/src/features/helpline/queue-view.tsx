@@ -25,6 +25,7 @@ import { ListGroup, ListRow } from '../../ui/layout/list';
 import { Screen } from '../../ui/layout/screen';
 import { Centered, Column } from '../../ui/layout/stacks';
 import { Text } from '../../ui/text';
+import { MAX_TITLE_FONT_SCALE } from '../../ui/theme/tokens';
 import { useAccount } from '../account/use-account';
 import { useServerMutation } from '../account/use-server-query';
 import { useArticleLibrary } from '../articles/use-article-library';
@@ -87,7 +88,12 @@ function QueueProgress({ call }: { call: Call }): ReactNode {
     <Centered gap={16}>
       <QueuePosition label={ordinalPosition} tone={isConnected ? 'pump' : 'bottle'} />
       <Column gap={4}>
-        <Text variant="title" role="heading" align="center" maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="title"
+          role="heading"
+          align="center"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >
           {title}
         </Text>
         <Column>

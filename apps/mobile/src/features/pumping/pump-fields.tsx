@@ -22,6 +22,7 @@ import { FormField, type FieldBinding } from '../../ui/fields/form-field';
 import { NoteField, TextField } from '../../ui/fields/text-field';
 import { playTapHaptic } from '../../ui/haptics';
 import { Column, Row } from '../../ui/layout/stacks';
+import { useTextScaledSize } from '../../ui/theme/theme';
 import { QuantityField } from '../forms/quantity-field';
 
 const DURATION_STEPPERS = [
@@ -35,14 +36,16 @@ const VOLUME_MODE_OPTIONS: SegmentOption<PumpFormValues['volumeMode']>[] = [
 ];
 
 export function DurationField({ value, onChange, error }: FieldBinding<QuantityInput>): ReactNode {
+  const minWidth = useTextScaledSize(120);
+
   function stepDuration(step: number): void {
     playTapHaptic();
     onChange(stepQuantityInput(value, { step, limits: PUMP_DURATION_LIMITS_SECONDS }));
   }
 
   return (
-    <Row align="flex-start">
-      <Column flex={1}>
+    <Row wraps align="flex-start" justify="flex-end">
+      <Column flex={1} style={{ minWidth }}>
         <TextField
           label="Duration"
           suffix="min"

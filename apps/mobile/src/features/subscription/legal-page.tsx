@@ -32,7 +32,7 @@ export function LegalPage({ title, tone, headline, summary, sections }: LegalPag
       </HeroCard>
       {sections.map((section) => (
         <Card key={section.title}>
-          <Row gap={12}>
+          <Row wraps gap={12}>
             <IconBadge glyph={section.icon} tone={section.tone} size={36} />
             <Text variant="heading" role="heading">
               {section.title}

@@ -82,7 +82,7 @@ export function DayTimeline({ totals }: { totals: EntryTotals }): ReactNode {
         <Text variant="caption" color="textMuted">
           {joinDetails([
             formatCount(totals.feedCount, 'feed'),
-            showsPumping && `${formatVolume(totals.pumpedMl)} pumped`,
+            showsPumping && totals.pumpedMl > 0 && `${formatVolume(totals.pumpedMl)} pumped`,
             totals.nursingSeconds > 0 && `${formatCompactDuration(totals.nursingSeconds)} nursing`,
           ])}
         </Text>

@@ -70,6 +70,8 @@ export function AmountField({
             {...focusProps}
             label={`${label} (${unit})`}
             variant={text.length > MAX_FULL_SIZE_LENGTH ? 'display' : 'amount'}
+            // The digits are already large, and three of them fill half of a narrow screen.
+            maxFontSizeMultiplier={1}
             inputMode="decimal"
             placeholder="–"
             selectTextOnFocus

@@ -8,10 +8,7 @@ import { Text } from '../text';
 import { Row } from './stacks';
 import { useCloseScreen } from './use-close-screen';
 import type { Tone } from '../theme/theme';
-import { TOUCH_TARGET } from '../theme/tokens';
-
-/** A header does not scroll away, so its title scales less than the content does. */
-const MAX_TITLE_FONT_SCALE = 1.4;
+import { MAX_TITLE_FONT_SCALE, TOUCH_TARGET } from '../theme/tokens';
 
 /** The large title of a tab, with its actions as children. */
 export function TabHeader({ title, children }: { title: string; children?: ReactNode }): ReactNode {

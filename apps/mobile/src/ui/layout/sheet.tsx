@@ -19,7 +19,7 @@ import { Footer } from './screen';
 import { Row } from './stacks';
 import { useCloseScreen } from './use-close-screen';
 import { useColors, useIsCompact, type Tone } from '../theme/theme';
-import { RADIUS, SCREEN_PADDING, SPRING } from '../theme/tokens';
+import { MAX_TITLE_FONT_SCALE, RADIUS, SCREEN_PADDING, SPRING } from '../theme/tokens';
 
 const ENTRANCE_OFFSET = 240;
 const CLOSE_DISTANCE = 100;
@@ -91,7 +91,11 @@ export function Sheet({ title, icon, tone, accessory, footer, children }: SheetP
             <Row wraps justify="space-between">
               <Row gap={12} style={styles.shrinking}>
                 {icon && <IconBadge glyph={icon} tone={tone} />}
-                <Text variant={isCompact ? 'heading' : 'title'} role="heading">
+                <Text
+                  variant={isCompact ? 'heading' : 'title'}
+                  role="heading"
+                  maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                >
                   {title}
                 </Text>
               </Row>

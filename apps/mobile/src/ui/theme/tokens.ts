@@ -105,3 +105,6 @@ export const SPRING = { duration: 240, dampingRatio: 0.9 };
 export const MAX_FONT_SCALE = 2;
 /** Labels in a bar of five or six controls cannot wrap, so they scale less than other text. */
 export const MAX_BAR_FONT_SCALE = 1.2;
+
+/** For a title that does not scroll away, or whose words would no longer fit on a line. */
+export const MAX_TITLE_FONT_SCALE = 1.4;
