@@ -11,7 +11,7 @@ const LABELED_LINE_PATTERN = /^(.+?): (.+)$/;
 
 function SummaryLine({ line }: { line: string }): ReactNode {
   const { border } = useColors();
-  const minWidth = useTextScaledSize(140);
+  const minWidth = useTextScaledSize(120);
   const [, label, value] = LABELED_LINE_PATTERN.exec(line) ?? [];
   if (label === undefined) {
     return (
