@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 
 import { DAY_MS, type Profile } from '@baby-tracker/domain';
 import { and, desc, eq, inArray, lte } from 'drizzle-orm';
@@ -25,7 +25,7 @@ type Authentication =
   | { status: 'account_deleted' };
 
 export function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
+  return hash('sha256', token, 'base64url');
 }
 
 async function deleteExcessSessions(

@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { restoreState } from './tables';
 import type { Database, Executor } from '../database/database';
 
-interface LogListing {
+export interface LogListing {
   restoreGeneration: string;
   logs: { ownerId: string; syncVersion: number }[];
 }

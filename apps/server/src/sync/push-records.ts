@@ -6,6 +6,7 @@ import {
 } from '@baby-tracker/domain';
 
 import type { ServerContext } from '../server-context';
+import type { LogListing } from './logs';
 import { readRecordsById, type LogAccess } from './read-records';
 import { upsertRecords } from './upsert-records';
 
@@ -39,12 +40,19 @@ function checkRecords(
   });
 }
 
-/** Returns one result for each of `inputs`, or null if the account is not a member of the log. */
+interface PushOutcome {
+  /** One for each input. */
+  results: PushResult[];
+  /** Holds only the pushed log, as of the push's commit. */
+  listing: LogListing;
+}
+
+/** Returns null if the account is not a member of the log. */
 export async function pushRecords(
   { clock, database, socketHub }: ServerContext,
   access: LogAccess,
   inputs: unknown[],
-): Promise<PushResult[] | null> {
+): Promise<PushOutcome | null> {
   const checks = checkRecords(inputs, access, clock.getNow());
   const validRecords = checks
     .filter((check) => check.status === 'valid')
@@ -53,12 +61,9 @@ export async function pushRecords(
   if (upsert === null) {
     return null;
   }
+  const log = { ownerId: access.ownerId, syncVersion: upsert.syncVersion };
   // A retry announces too, in case the first attempt committed but ended before it announced.
-  void socketHub.sendToAccounts(upsert.memberIds, {
-    type: 'records_changed',
-    ownerId: access.ownerId,
-    syncVersion: upsert.syncVersion,
-  });
+  void socketHub.sendToAccounts(upsert.memberIds, { type: 'records_changed', ...log });
 
   const writtenIds = upsert.writtenIds && new Set(upsert.writtenIds);
 
@@ -69,7 +74,7 @@ export async function pushRecords(
   const losingIds = validRecords.map(({ id }) => id).filter((id) => !isWritten(id));
   const winningRecords = await readRecordsById(database, access, losingIds);
 
-  return checks.map((check) => {
+  const results = checks.map((check): PushResult => {
     if (check.status !== 'valid') {
       return check;
     }
@@ -81,4 +86,5 @@ export async function pushRecords(
       ? { status: 'rejected', reason: 'record.id belongs to a record that is not shared' }
       : { status: 'superseded', record };
   });
+  return { results, listing: { restoreGeneration: upsert.restoreGeneration, logs: [log] } };
 }

@@ -12,7 +12,7 @@ import { HttpError } from '../http/http-error';
 import type { Router } from '../http/router';
 import { serializeFields, type SerializedJson } from '../http/serialized-json';
 import type { ServerContext } from '../server-context';
-import { listReadableLogs } from './logs';
+import { listReadableLogs, type LogListing } from './logs';
 import { pushRecords } from './push-records';
 import { readRecordPage } from './read-records';
 
@@ -27,9 +27,9 @@ async function pullPage(
   database: Database,
   accountId: string,
   cursor: SyncCursor,
+  { logs, restoreGeneration }: LogListing,
 ): Promise<SerializedJson<RecordPage>> {
   const access = { ownerId: cursor.ownerId, accountId };
-  const { logs, restoreGeneration } = await listReadableLogs(database, accountId);
   const log = logs.find(({ ownerId }) => ownerId === cursor.ownerId);
   if (log === undefined) {
     throw createForbiddenLogError();
@@ -60,20 +60,22 @@ export function registerSyncRoutes(router: Router, context: ServerContext): void
     pushEndpoint,
     async ({ input, session }) => {
       const access = { ownerId: input.ownerId, accountId: session.profile.id };
-      const results = await pushRecords(context, access, input.records);
-      if (results === null) {
+      const outcome = await pushRecords(context, access, input.records);
+      if (outcome === null) {
         throw createForbiddenLogError();
       }
+      const { results, listing } = outcome;
       if (input.cursor === undefined) {
         return { results };
       }
-      const page = await pullPage(database, access.accountId, input.cursor);
+      const page = await pullPage(database, access.accountId, input.cursor, listing);
       return serializeFields<EndpointResponse<typeof pushEndpoint>>({ results, page });
     },
     { bodyLimit: MAX_PUSH_BODY_BYTES },
   );
 
-  router.addEndpoint(pullEndpoint, ({ input, session }) =>
-    pullPage(database, session.profile.id, input),
-  );
+  router.addEndpoint(pullEndpoint, async ({ input, session }) => {
+    const listing = await listReadableLogs(database, session.profile.id);
+    return pullPage(database, session.profile.id, input, listing);
+  });
 }

@@ -10,6 +10,7 @@ interface UpsertResult {
   memberIds: string[];
   /** The log's version after the push. */
   syncVersion: number;
+  restoreGeneration: string;
 }
 
 // $1 is the owner, $2 the caller, $3 the record count and $4 the records as JSON.
@@ -65,8 +66,10 @@ const UPSERT_RECORDS = {
     )
     SELECT json_build_object(
       'writtenIds', CASE WHEN (SELECT count(*) FROM written) < $3 THEN array(SELECT id FROM written) END,
-      'memberIds', member_ids, 'syncVersion', previous_version + $3) AS result
+      'memberIds', member_ids, 'syncVersion', previous_version + $3,
+      'restoreGeneration', (SELECT restore_generation FROM restore_state))
     FROM counter`,
+  rowMode: 'array' as const,
 };
 
 /**
@@ -79,6 +82,6 @@ export async function upsertRecords(
   records: SyncRecord[],
 ): Promise<UpsertResult | null> {
   const values = [ownerId, accountId, records.length, JSON.stringify(records)];
-  const { rows } = await database.$client.query<{ result: UpsertResult }>(UPSERT_RECORDS, values);
-  return rows[0]?.result ?? null;
+  const { rows } = await database.$client.query<[UpsertResult]>(UPSERT_RECORDS, values);
+  return rows[0]?.[0] ?? null;
 }
