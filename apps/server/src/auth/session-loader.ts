@@ -14,6 +14,7 @@ interface SessionRow {
 
 export type SessionLoader = (tokenHash: string) => Promise<SessionRow | undefined>;
 
+// The subquery hides the array's length, for which PostgreSQL would plan each call again.
 const SELECT_SESSIONS = {
   name: 'select_sessions',
   text: `
@@ -21,7 +22,7 @@ const SELECT_SESSIONS = {
       SELECT json_build_object('id', id, 'email', email, 'role', role, 'displayName', display_name)
       FROM profiles WHERE id = account_id
     ) AS profile
-    FROM sessions WHERE token_hash = ANY ($1)`,
+    FROM sessions WHERE token_hash = ANY ((SELECT $1::text[])::text[])`,
 };
 
 /**
