@@ -3,7 +3,7 @@ import { countStreakDays, getDayNumber } from '@baby-tracker/domain';
 import { listEntryTimes, type EntrySource } from '../../database/entry-queries';
 
 /** Other queries and saves take their turn between pages, so each waits for one page at most. */
-const PAGE_SIZE = 500;
+const PAGE_SIZE = 300;
 
 /** Counts the days of the diaper streak, reading back only as far as the streak goes. */
 export async function readStreak(
