@@ -64,6 +64,7 @@ test('acceptance 4: a 4 oz bottle is stored as 118.29 ml and shown as 4 oz', asy
   await phone.getText('Either side').waitFor();
   await phone.tapButton('Settings');
   await phone.chooseOption(/Imperial/);
+  await expect(phone.getByRole('radio', /Imperial/)).toBeChecked();
   await phone.tapButton('Back');
 
   await phone.tapButton('Bottle');
